@@ -1,0 +1,58 @@
+from datetime import timedelta
+from typing import Annotated
+
+from fastapi import Depends, Request, Security
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from cemre.auth import sessions
+from cemre.auth.credentials import compute_digest
+from cemre.auth.errors import InvalidSessionError, PasswordChangeRequiredError
+from cemre.auth.sessions import SessionUser
+from cemre.core.database import open_transaction
+from cemre.core.dependencies import ApiRuntime, Database
+from cemre.core.rate_limit import enforce_rate_limit
+
+bearer_scheme = HTTPBearer(scheme_name="SessionToken", auto_error=False)
+
+
+def authenticate_request(
+    request: Request,
+    runtime: ApiRuntime,
+    database: Database,
+    bearer: Annotated[HTTPAuthorizationCredentials | None, Security(bearer_scheme)],
+) -> SessionUser:
+    if bearer is None:
+        raise InvalidSessionError("Authorization header is missing")
+    session_id = sessions.decode_session_id(runtime.settings, bearer.credentials)
+    user = sessions.get_session_user(database, session_id=session_id)
+    if "X-Background-Request" not in request.headers:
+        sessions.extend_session(database, user)
+    return user
+
+
+# Also admits a farmer who still has a temporary password.
+AuthenticatedUser = Annotated[SessionUser, Depends(authenticate_request)]
+
+
+async def require_permanent_password(user: AuthenticatedUser) -> SessionUser:
+    if user.must_change_password:
+        raise PasswordChangeRequiredError(f"user_id={user.id} has a temporary password")
+    return user
+
+
+SignedInUser = Annotated[SessionUser, Depends(require_permanent_password)]
+
+
+def throttle_source_address(request: Request, runtime: ApiRuntime) -> None:
+    """Count the request in a transaction of its own.
+
+    Carriers put many phones behind one address, so its row must not stay locked during bcrypt.
+    """
+    address = request.client.host if request.client else ""
+    with open_transaction(runtime.engine) as database:
+        enforce_rate_limit(
+            database,
+            key=f"sign_in:{compute_digest(runtime.settings.session_secret, address)}",
+            limit=runtime.settings.sign_in_attempts_per_address_per_minute,
+            window=timedelta(minutes=1),
+        )

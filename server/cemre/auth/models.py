@@ -1,0 +1,43 @@
+from datetime import datetime
+from enum import StrEnum, auto
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from cemre.core.models import Base, OwnerId, PrimaryKey, Timestamp
+
+
+class ChallengePurpose(StrEnum):
+    SIGN_IN = auto()
+    DRAWDOWN = auto()
+
+
+class Challenge(Base):
+    """An outstanding SMS code. Consuming or replacing the code deletes its row."""
+
+    __tablename__ = "challenges"
+
+    id: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[OwnerId]
+    purpose: Mapped[ChallengePurpose]
+    code_digest: Mapped[str]
+    created_at: Mapped[Timestamp] = mapped_column(index=True)
+
+
+class FailureCounter(Base):
+    """Consecutive wrong passwords and codes under one lockout key."""
+
+    __tablename__ = "failure_counters"
+
+    key: Mapped[str] = mapped_column(primary_key=True)
+    failure_count: Mapped[int]
+    locked_until: Mapped[datetime | None]
+    updated_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class UserSession(Base):
+    __tablename__ = "sessions"
+
+    id: Mapped[PrimaryKey]
+    user_id: Mapped[OwnerId]
+    last_active_at: Mapped[Timestamp]
+    expires_at: Mapped[datetime] = mapped_column(index=True)

@@ -1,0 +1,45 @@
+import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field, StringConstraints
+
+from cemre.budget.models import EntryType, ProductKind
+from cemre.core.schemas import Money, PositiveAmount
+from cemre.sync.record_schemas import RecordRead, RecordWrite
+
+Label = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=40)]
+
+
+class ProductWrite(RecordWrite):
+    name: Label
+    kind: ProductKind
+
+
+class ProductRead(RecordRead):
+    name: str
+    kind: ProductKind
+
+
+class BudgetEntryWrite(RecordWrite):
+    product_id: UUID
+    field_id: UUID | None = None
+    type: EntryType
+    category: Label
+    amount: PositiveAmount
+    date: datetime.date
+    quantity: float | None = Field(default=None, gt=0, lt=1e12)
+    unit: Label | None = None
+    note: str | None = Field(default=None, max_length=500)
+
+
+class BudgetEntryRead(RecordRead):
+    product_id: UUID
+    field_id: UUID | None
+    type: EntryType
+    category: str
+    amount: Money
+    date: datetime.date
+    quantity: float | None
+    unit: str | None
+    note: str | None

@@ -1,0 +1,3 @@
+from cemre.core.tasks import TaskDefinition
+
+TASKS: list[TaskDefinition] = []

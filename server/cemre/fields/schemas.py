@@ -1,0 +1,34 @@
+from datetime import date
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from pydantic import Field, StringConstraints
+
+from cemre.agronomy.crops import Crop
+from cemre.core.clock import get_current_time
+from cemre.core.schemas import Coordinate
+from cemre.fields.boundary import MAX_POINT_COUNT, MIN_POINT_COUNT
+from cemre.fields.models import Irrigation
+from cemre.sync.record_schemas import RecordRead, RecordTimestamp, RecordWrite
+
+
+class FieldWrite(RecordWrite):
+    name: Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=60)]
+    crop: Crop
+    sowing_date: date | None = None
+    irrigation: Irrigation
+    polygon: list[Coordinate] = Field(min_length=MIN_POINT_COUNT, max_length=MAX_POINT_COUNT)
+
+
+class FieldCreate(FieldWrite):
+    id: UUID = Field(default_factory=uuid4)
+    updated_at: RecordTimestamp = Field(default_factory=get_current_time)
+
+
+class FieldRead(RecordRead):
+    name: str
+    crop: Crop
+    sowing_date: date | None
+    irrigation: Irrigation
+    polygon: list[Coordinate]
+    area_ha: float

@@ -1,0 +1,35 @@
+from typing import Annotated
+
+from fastapi import Request, Security, params
+from fastapi.security import APIKeyHeader
+
+from cemre.audit.models import AuditEvent
+from cemre.core.dependencies import Database
+from cemre.operator.errors import InvalidOperatorKeyError, MissingScopeError
+from cemre.operator.keys import find_active_key
+from cemre.operator.models import OperatorScope
+
+api_key_header = APIKeyHeader(name="X-Api-Key", scheme_name="OperatorKey", auto_error=False)
+
+
+def require_scope(scope: OperatorScope) -> params.Depends:
+    """Build a router dependency that requires `scope` and audits every write that commits."""
+
+    def authorize_operator(
+        request: Request,
+        database: Database,
+        api_key: Annotated[str | None, Security(api_key_header)],
+    ) -> None:
+        operator_key = find_active_key(database, api_key=api_key) if api_key else None
+        if operator_key is None:
+            raise InvalidOperatorKeyError("X-Api-Key matches no active key")
+        if scope not in operator_key.scopes:
+            raise MissingScopeError(f"operator_key_id={operator_key.id} lacks scope={scope}")
+        if request.method != "GET":
+            action = f"operator.{request.scope['route'].name}"
+            subject = request.scope["raw_path"].decode("latin-1")
+            database.add(
+                AuditEvent(action=action, operator_key_id=operator_key.id, subject=subject)
+            )
+
+    return params.Depends(authorize_operator)

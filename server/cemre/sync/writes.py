@@ -1,0 +1,102 @@
+"""Last write wins, for every kind of synced record."""
+
+from datetime import datetime, timedelta
+from typing import Generic, TypeVar
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from cemre.core.clock import get_current_time
+from cemre.core.errors import NotFoundError
+from cemre.core.events import EventTopic, publish_event
+from cemre.sync.errors import FutureTimestampError
+from cemre.sync.models import RecordKind, RecordVersion, SyncedRecord
+from cemre.sync.record_schemas import RecordWrite
+from cemre.users.locking import lock_user
+
+MAX_CLOCK_SKEW = timedelta(minutes=5)
+
+RecordT = TypeVar("RecordT", bound=SyncedRecord)
+
+
+def append_change(
+    database: Session,
+    *,
+    user_id: UUID,
+    kind: RecordKind,
+    record_id: UUID,
+    updated_at: datetime,
+    is_deleted: bool = False,
+) -> RecordVersion:
+    """Move a record to the end of its owner's change feed.
+
+    The caller holds the user's lock until commit, so revisions become visible in order.
+    """
+    last_revision = database.scalar(
+        select(func.max(RecordVersion.revision)).filter_by(user_id=user_id)
+    )
+    publish_event(database, EventTopic.SYNC, user_id=user_id)
+    return database.merge(
+        RecordVersion(
+            id=record_id,
+            user_id=user_id,
+            kind=kind,
+            revision=(last_revision or 0) + 1,
+            updated_at=updated_at,
+            is_deleted=is_deleted,
+        )
+    )
+
+
+class RecordWriter(Generic[RecordT]):
+    """One write to one record, under its owner's lock. `record` is None if it does not exist."""
+
+    def __init__(
+        self, database: Session, model: type[RecordT], *, user_id: UUID, record_id: UUID
+    ) -> None:
+        lock_user(database, user_id=user_id)
+        version = database.get(RecordVersion, record_id)
+        if version and (version.user_id, version.kind) != (user_id, model.record_kind):
+            raise NotFoundError(f"record_id={record_id} has another owner or kind")
+        self._database = database
+        self._model = model
+        self._version = version
+        self._user_id = user_id
+        self._record_id = record_id
+        self.record = database.get(model, record_id)
+
+    def find_winner(self, updated_at: datetime) -> RecordT | RecordVersion | None:
+        """Return the stored record or tombstone if it defeats a write at `updated_at`."""
+        if updated_at > get_current_time() + MAX_CLOCK_SKEW:
+            raise FutureTimestampError(f"updated_at={updated_at} exceeds MAX_CLOCK_SKEW")
+        if self._version is None or self._version.updated_at < updated_at:
+            return None
+        return self.record or self._version
+
+    def save_record(self, body: RecordWrite, **derived_values: object) -> RecordT:
+        record = self.record or self._model(
+            id=self._record_id,
+            user_id=self._user_id,
+            created_at=min(body.created_at or body.updated_at, body.updated_at),
+        )
+        for name, value in (body.model_dump(exclude={"created_at"}) | derived_values).items():
+            setattr(record, name, value)
+        self._database.add(record)
+        self._append_change(body.updated_at, is_deleted=False)
+        return record
+
+    def delete_record(self, updated_at: datetime) -> RecordVersion:
+        if self.record is not None:
+            self._database.delete(self.record)
+        return self._append_change(updated_at, is_deleted=True)
+
+    def _append_change(self, updated_at: datetime, *, is_deleted: bool) -> RecordVersion:
+        return append_change(
+            self._database,
+            user_id=self._user_id,
+            kind=self._model.record_kind,
+            record_id=self._record_id,
+            updated_at=updated_at,
+            is_deleted=is_deleted,
+        )

@@ -1,0 +1,19 @@
+from fastapi import APIRouter
+
+from cemre.auth.dependencies import SignedInUser
+from cemre.core.dependencies import Database
+from cemre.users import service
+from cemre.users.models import User
+from cemre.users.schemas import ProfileRead, ProfileUpdate
+
+router = APIRouter(prefix="/profile", tags=["profile"])
+
+
+@router.get("", response_model=ProfileRead)
+def get_profile(user: SignedInUser, database: Database) -> User:
+    return database.get_one(User, user.id)
+
+
+@router.patch("", response_model=ProfileRead)
+def update_profile(body: ProfileUpdate, user: SignedInUser, database: Database) -> User:
+    return service.update_profile(database, user_id=user.id, changes=body)

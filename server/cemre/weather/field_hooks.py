@@ -1,0 +1,10 @@
+"""Called by the field service, in its transaction."""
+
+from sqlalchemy.orm import Session
+
+from cemre.fields.models import Field
+from cemre.runtime import Runtime
+
+
+def schedule_field_weather(database: Session, runtime: Runtime, field: Field) -> None:
+    """Handle a new or redrawn `field`, which is already flushed."""

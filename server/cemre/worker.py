@@ -1,0 +1,45 @@
+"""Assembly of the Celery worker and its schedule."""
+
+from celery import Celery
+
+from cemre.alerts.tasks import TASKS as ALERT_TASKS
+from cemre.auth.tasks import TASKS as AUTH_TASKS
+from cemre.contact.tasks import TASKS as CONTACT_TASKS
+from cemre.core.logging import log_exception
+from cemre.core.tasks import TaskDefinition, get_task_name
+from cemre.imagery.tasks import TASKS as IMAGERY_TASKS
+from cemre.loans.tasks import TASKS as LOAN_TASKS
+from cemre.runtime import Runtime
+from cemre.weather.tasks import TASKS as WEATHER_TASKS
+
+TASKS = [*ALERT_TASKS, *AUTH_TASKS, *CONTACT_TASKS, *IMAGERY_TASKS, *LOAN_TASKS, *WEATHER_TASKS]
+
+
+def register_task(runtime: Runtime, definition: TaskDefinition) -> None:
+    celery = runtime.task_queue.celery
+    name = get_task_name(definition.function)
+
+    @celery.task(name=name, shared=False)
+    def run_task(**arguments: object) -> None:
+        try:
+            definition.function(runtime, **arguments)
+        except Exception as error:
+            # Celery would log the exception message, which can quote personal data.
+            log_exception("task_failed", error, task=name)
+
+    if definition.interval is not None:
+        celery.conf.beat_schedule[name] = {"task": name, "schedule": definition.interval}
+
+
+def create_worker(runtime: Runtime) -> Celery:
+    celery = runtime.task_queue.celery
+    celery.conf.update(
+        beat_schedule={},
+        task_ignore_result=True,
+        task_acks_late=True,
+        worker_prefetch_multiplier=1,
+        broker_connection_retry_on_startup=True,
+    )
+    for definition in TASKS:
+        register_task(runtime, definition)
+    return celery

@@ -1,0 +1,4 @@
+from sqlalchemy.orm import Session
+
+
+def seed_prices(database: Session) -> None: ...

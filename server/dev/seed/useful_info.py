@@ -1,0 +1,4 @@
+from sqlalchemy.orm import Session
+
+
+def seed_useful_info(database: Session) -> None: ...
