@@ -1,0 +1,127 @@
+import "leaflet/dist/leaflet.css";
+
+import { map as createMap, type Map as LeafletMap } from "leaflet";
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
+
+import { createTextureLayer } from "./createTextureLayer";
+import {
+  PreviewImageOverlay,
+  PreviewMarker,
+  PreviewShape,
+  PreviewTileLayer,
+  toLatLngBounds,
+} from "./previewLayers";
+import type { MapViewProps } from "../../src/shared/device/map";
+import type { Coordinate } from "../../src/shared/utils/geometry";
+
+const DEFAULT_MAX_ZOOM = 20;
+
+/** The stand-in for Google Maps. End-to-end tests read its `data-bounds` attribute. */
+export function PreviewMapView({
+  ref,
+  mapType,
+  initialBounds,
+  isInteractive = true,
+  maxZoom = DEFAULT_MAX_ZOOM,
+  padding = { top: 0, bottom: 0 },
+  shapes,
+  markers,
+  imageOverlays,
+  tileLayers,
+  onPress,
+  onBoundsChange,
+  onTilesLoad,
+}: MapViewProps) {
+  const containerRef = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<LeafletMap | null>(null);
+  const [cameraTarget, setCameraTarget] = useState({ bounds: initialBounds });
+
+  useImperativeHandle(ref, () => ({ fitBounds: (bounds) => setCameraTarget({ bounds }) }));
+
+  const handlePress = useEffectEvent(({ lat, lng }: Coordinate) => onPress?.({ lat, lng }));
+  const handleTilesLoad = useEffectEvent(() => onTilesLoad?.());
+  const fitCameraTarget = useEffectEvent((leafletMap: LeafletMap) =>
+    leafletMap.fitBounds(toLatLngBounds(cameraTarget.bounds), {
+      animate: false,
+      paddingTopLeft: [0, padding.top],
+      paddingBottomRight: [0, padding.bottom],
+    }),
+  );
+  // As on phones, the reported bounds exclude the padding.
+  const reportBounds = useEffectEvent((leafletMap: LeafletMap) => {
+    const { x: width, y: height } = leafletMap.getSize();
+    const { lat: north, lng: west } = leafletMap.containerPointToLatLng([0, padding.top]);
+    const { lat: south, lng: east } = leafletMap.containerPointToLatLng([
+      width,
+      height - padding.bottom,
+    ]);
+    const bounds = { south, west, north, east };
+    leafletMap.getContainer().setAttribute("data-bounds", JSON.stringify(bounds));
+    onBoundsChange?.(bounds);
+  });
+
+  useEffect(() => {
+    const container = containerRef.current!;
+    const leafletMap = createMap(container, {
+      attributionControl: false,
+      zoomControl: false,
+      zoomSnap: 0,
+      zoomAnimation: false,
+      fadeAnimation: false,
+      keyboard: false,
+      doubleClickZoom: false,
+      minZoom: 4,
+      maxZoom,
+      dragging: isInteractive,
+      scrollWheelZoom: isInteractive,
+      touchZoom: isInteractive,
+    });
+    leafletMap.on("click", (event) => handlePress(event.latlng));
+    leafletMap.on("moveend", () => reportBounds(leafletMap));
+    fitCameraTarget(leafletMap);
+    // A screen below the top of the stack has no size.
+    const observer = new ResizeObserver(() => {
+      if (container.clientHeight === 0) return;
+      leafletMap.invalidateSize();
+      setMap(leafletMap);
+    });
+    observer.observe(container);
+    return () => {
+      observer.disconnect();
+      leafletMap.remove();
+    };
+  }, [isInteractive, maxZoom]);
+
+  useEffect(() => {
+    if (map) fitCameraTarget(map);
+  }, [map, cameraTarget]);
+
+  useEffect(() => {
+    if (!map) return;
+    const layer = createTextureLayer(mapType).addTo(map);
+    handleTilesLoad();
+    return () => void layer.remove();
+  }, [map, mapType]);
+
+  return (
+    <>
+      <div ref={containerRef} className="preview-map" data-testid="map" />
+      {map && (
+        <>
+          {tileLayers?.map((tiles) => (
+            <PreviewTileLayer key={tiles.id} map={map} tiles={tiles} />
+          ))}
+          {imageOverlays?.map((overlay) => (
+            <PreviewImageOverlay key={overlay.id} map={map} overlay={overlay} />
+          ))}
+          {shapes?.map((shape) => (
+            <PreviewShape key={shape.id} map={map} shape={shape} />
+          ))}
+          {markers?.map((marker) => (
+            <PreviewMarker key={marker.id} map={map} marker={marker} />
+          ))}
+        </>
+      )}
+    </>
+  );
+}

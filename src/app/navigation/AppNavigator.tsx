@@ -1,0 +1,46 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+
+import { navigationRef } from "./navigationRef";
+import { RootStackNavigator } from "./RootStackNavigator";
+import { useCaptureProtection } from "./useCaptureProtection";
+import { useSessionStore } from "../../domain/session/sessionStore";
+import type { RouteName } from "../../shared/navigation/routeAccess";
+import { darkColors, lightColors } from "../../shared/styles/colors";
+import { useTheme } from "../../shared/styles/ThemeProvider";
+
+function replaceBackground(theme: Theme, background: string): Theme {
+  return { ...theme, colors: { ...theme.colors, background } };
+}
+
+const LIGHT_THEME = replaceBackground(DefaultTheme, lightColors.background);
+const DARK_THEME = replaceBackground(DarkTheme, darkColors.background);
+
+export function AppNavigator() {
+  const { isDark } = useTheme();
+  const [routeName, setRouteName] = useState<RouteName>();
+  const isReady = routeName !== undefined;
+  const hasSessionExpired = useSessionStore((session) => session.status === "expired");
+
+  useCaptureProtection(routeName);
+
+  useEffect(() => {
+    if (isReady && hasSessionExpired) navigationRef.navigate("SignIn", undefined, { pop: true });
+  }, [isReady, hasSessionExpired]);
+
+  function recordRouteName() {
+    setRouteName(navigationRef.getCurrentRoute()?.name as RouteName | undefined);
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={isDark ? DARK_THEME : LIGHT_THEME}
+      documentTitle={{ enabled: false }}
+      onReady={recordRouteName}
+      onStateChange={recordRouteName}
+    >
+      <RootStackNavigator />
+    </NavigationContainer>
+  );
+}

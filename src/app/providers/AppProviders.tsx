@@ -1,0 +1,36 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import type { PropsWithChildren } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+
+import { ConnectivityProvider } from "./ConnectivityProvider";
+import { IdleTimeoutProvider } from "./IdleTimeoutProvider";
+import { queryClient } from "../../domain/cache/queryClient";
+import { useSettingsStore } from "../../domain/settings/settingsStore";
+import { ToastHost } from "../../shared/components/Toast";
+import { getDeviceAdapters } from "../../shared/device/deviceAdapters";
+import { ThemeProvider } from "../../shared/styles/ThemeProvider";
+
+export function AppProviders({ children }: PropsWithChildren) {
+  const { SafeAreaProvider } = getDeviceAdapters();
+  const themeSetting = useSettingsStore((settings) => settings.theme);
+
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider setting={themeSetting}>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <QueryClientProvider client={queryClient}>
+              <ConnectivityProvider>
+                <IdleTimeoutProvider>
+                  {children}
+                  <ToastHost />
+                </IdleTimeoutProvider>
+              </ConnectivityProvider>
+            </QueryClientProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,3 @@
+export function LiabilityDetailScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MyBankScreen() {
+  return null;
+}

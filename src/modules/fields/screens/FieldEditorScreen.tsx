@@ -1,0 +1,3 @@
+export function FieldEditorScreen() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Field } from "../../../domain/fields/useFields";
+
+export function ProblemsTab(_props: { field: Field }) {
+  return null;
+}

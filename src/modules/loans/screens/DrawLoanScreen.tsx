@@ -1,0 +1,3 @@
+export function DrawLoanScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DrawdownsScreen() {
+  return null;
+}

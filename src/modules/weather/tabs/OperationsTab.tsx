@@ -1,0 +1,5 @@
+import type { Field } from "../../../domain/fields/useFields";
+
+export function OperationsTab(_props: { field: Field }) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Field } from "../../../domain/fields/useFields";
+
+export function WeatherTab(_props: { field: Field }) {
+  return null;
+}

@@ -1,0 +1,103 @@
+import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from "axios";
+
+import type { ApiPath, HttpMethod, RequestOptions, ResponseBody, Schemas } from "./apiTypes";
+import { getDeviceAdapters } from "../../shared/device/deviceAdapters";
+import { i18n } from "../../shared/i18n/i18n";
+import { ApiError } from "../../shared/utils/ApiError";
+import { subscribeToUserActivity } from "../../shared/utils/userActivity";
+
+const REQUEST_TIMEOUT_MS = 15_000;
+// A request that starts later than this after a touch was not caused by the user.
+const FOREGROUND_WINDOW_MS = 5000;
+
+interface ApiSession {
+  token: string;
+  onUnauthorized: () => void;
+}
+
+interface UntypedOptions {
+  path?: Record<string, string | number>;
+  query?: object;
+  body?: unknown;
+  signal?: AbortSignal;
+}
+
+export const axiosInstance = axios.create({
+  timeout: REQUEST_TIMEOUT_MS,
+  paramsSerializer: { indexes: null },
+});
+
+let apiSession: ApiSession | null = null;
+let lastActivityTime = 0;
+
+subscribeToUserActivity(() => {
+  lastActivityTime = Date.now();
+});
+
+export function setApiSession(session: ApiSession | null): void {
+  apiSession = session;
+}
+
+/** Resolves a path from a response, such as an `imageUrl`, against the API's address. */
+export function resolveApiUrl(path: string): string {
+  return getDeviceAdapters().apiUrl + path;
+}
+
+function createApiError(response: AxiosResponse<Partial<Schemas["Problem"]> | null> | undefined) {
+  return new ApiError({
+    status: response?.status ?? null,
+    code: response?.data?.code,
+    detail: response?.data?.detail,
+    serverTime: response?.data?.serverTime,
+    retryAfterSeconds: Number(response?.headers["retry-after"]) || undefined,
+  });
+}
+
+async function sendRequest<Data>(
+  pathTemplate: string,
+  { path, query, body, signal }: UntypedOptions,
+  config: AxiosRequestConfig,
+): Promise<Data> {
+  const session = apiSession;
+  const isBackground = Date.now() - lastActivityTime > FOREGROUND_WINDOW_MS;
+  try {
+    const response = await axiosInstance.request<Data>({
+      ...config,
+      baseURL: getDeviceAdapters().apiUrl,
+      url: pathTemplate.replace(/{(\w+)}/g, (_, name: string) =>
+        encodeURIComponent(path?.[name] ?? ""),
+      ),
+      params: query,
+      data: body,
+      signal,
+      headers: {
+        "Accept-Language": i18n.language,
+        Authorization: session ? `Bearer ${session.token}` : undefined,
+        "X-Background-Request": isBackground ? "1" : undefined,
+      },
+    });
+    return response.data;
+  } catch (error) {
+    if (!isAxiosError(error)) throw error;
+    // A late 401 of an earlier session must not end the current one.
+    if (error.response?.status === 401 && session === apiSession) session?.onUnauthorized();
+    throw createApiError(error.response);
+  }
+}
+
+/** Calls a route. Its path, parameters, body and response are checked against the OpenAPI types. */
+export function requestApi<Method extends HttpMethod, Path extends ApiPath<Method>>(
+  method: Method,
+  path: Path,
+  options: RequestOptions<Method, Path>,
+): Promise<ResponseBody<Method, Path>> {
+  return sendRequest(path, options as UntypedOptions, { method });
+}
+
+export async function downloadFile<Path extends ApiPath<"get">>(
+  path: Path,
+  options: RequestOptions<"get", Path>,
+): Promise<Uint8Array> {
+  const config = { method: "get", responseType: "arraybuffer" } as const;
+  return new Uint8Array(await sendRequest<ArrayBuffer>(path, options as UntypedOptions, config));
+}

@@ -1,0 +1,22 @@
+import Constants from "expo-constants";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import { NativeDatePicker } from "./NativeDatePicker";
+import { nativeFiles } from "./nativeFiles";
+import { NativeMapView } from "./NativeMapView";
+import { nativeDeviceLock, nativeScreenCapture, nativeSecureStore } from "./nativeSecurity";
+import { nativeSharing } from "./nativeSharing";
+import { resolveApiBaseUrl } from "./resolveApiBaseUrl";
+import type { DeviceAdapters } from "../../shared/device/deviceAdapters";
+
+export const nativeAdapters: DeviceAdapters = {
+  apiUrl: resolveApiBaseUrl(process.env.EXPO_PUBLIC_API_URL, Constants.expoConfig?.hostUri),
+  SafeAreaProvider,
+  MapView: NativeMapView,
+  DatePicker: NativeDatePicker,
+  secureStore: nativeSecureStore,
+  files: nativeFiles,
+  sharing: nativeSharing,
+  deviceLock: nativeDeviceLock,
+  screenCapture: nativeScreenCapture,
+};

@@ -1,0 +1,34 @@
+import { Directory, File, Paths } from "expo-file-system";
+
+import type { FileAdapter } from "../../shared/device/deviceAdapters";
+
+function prepareFile(path: string): File {
+  const file = new File(Paths.document, path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+export const nativeFiles: FileAdapter = {
+  async importFile(sourceUri, path) {
+    await new File(sourceUri).copy(prepareFile(path));
+  },
+  async writeFile(path, content) {
+    prepareFile(path).write(content);
+  },
+  async findFileUri(path) {
+    const file = new File(Paths.document, path);
+    return file.exists ? file.uri : null;
+  },
+  async deleteFile(path) {
+    const file = new File(Paths.document, path);
+    if (file.exists) file.delete();
+  },
+  async deleteDirectory(path) {
+    const directory = new Directory(Paths.document, path);
+    if (directory.exists) directory.delete();
+  },
+  async createUploadPart({ uri, name, mimeType }) {
+    // React Native's FormData streams a file from this descriptor; its type says Blob.
+    return { uri, name, type: mimeType } as unknown as Blob;
+  },
+};

@@ -1,0 +1,48 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { AmountText } from "./AmountText";
+import { AppText } from "./AppText";
+import { createThemedStyles } from "../styles/ThemeProvider";
+import { spacing } from "../styles/tokens";
+
+interface Statistic {
+  label: string;
+  value: string;
+  leading?: ReactNode;
+}
+
+/** The divided figures at the bottom of a hero `BalanceCard`. */
+export function BalanceStatistics({ statistics }: { statistics: Statistic[] }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {statistics.map(({ label, value, leading }, index) => (
+        <View key={label} accessible style={[styles.statistic, index > 0 && styles.divided]}>
+          <View style={styles.labelRow}>
+            {leading}
+            <AppText variant="label" color="onHeroSecondary" style={styles.label}>
+              {label}
+            </AppText>
+          </View>
+          <AmountText text={value} variant="title3" color="onHero" />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: "row",
+    gap: spacing.md,
+    marginTop: spacing.md,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.heroBorder,
+  },
+  statistic: { flex: 1, justifyContent: "space-between" },
+  divided: { paddingLeft: spacing.lg, borderLeftWidth: 1, borderColor: colors.heroBorder },
+  labelRow: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,70 @@
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
+import type { Tone } from "../styles/colors";
+import { useTheme } from "../styles/ThemeProvider";
+import { radii, sizes, spacing } from "../styles/tokens";
+
+interface BannerProps {
+  tone: Tone;
+  icon: IconName;
+  title?: string;
+  message?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({ tone, icon, title, message, action }: BannerProps) {
+  const { colors } = useTheme();
+  return (
+    <View
+      role={tone === "danger" ? "alert" : "status"}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}
+    >
+      <Icon name={icon} color={tone} />
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          {title ? (
+            <AppText weight="semibold" color={tone}>
+              {title}
+            </AppText>
+          ) : null}
+          {message ? (
+            <AppText variant="label" color={tone}>
+              {message}
+            </AppText>
+          ) : null}
+        </View>
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <AppText weight="semibold" color={tone}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.control,
+  },
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.md,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: 10 },
+  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: "center" },
+});

@@ -1,0 +1,31 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+
+import type { ColorName } from "../styles/colors";
+import { useTheme } from "../styles/ThemeProvider";
+
+const MATERIAL_PREFIX = "mci:";
+
+type IoniconName = keyof typeof Ionicons.glyphMap;
+type MaterialName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+/** An Ionicons name, or a MaterialCommunityIcons name after `mci:`. */
+export type IconName = IoniconName | `${typeof MATERIAL_PREFIX}${MaterialName}`;
+
+export const ICON_FONTS = { ...Ionicons.font, ...MaterialCommunityIcons.font };
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+export function Icon({ name, size = 22, color = "text" }: IconProps) {
+  const { colors } = useTheme();
+  const glyphProps = { size, color: colors[color], "aria-hidden": true };
+  if (name.startsWith(MATERIAL_PREFIX)) {
+    const materialName = name.slice(MATERIAL_PREFIX.length) as MaterialName;
+    return <MaterialCommunityIcons name={materialName} {...glyphProps} />;
+  }
+  return <Ionicons name={name as IoniconName} {...glyphProps} />;
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "./AppText";
+import type { ColorName } from "../styles/colors";
+import { sizes, spacing } from "../styles/tokens";
+
+interface KeyValueRowProps {
+  label: string;
+  value: string;
+  valueColor?: ColorName;
+  leading?: ReactNode;
+  isEmphasized?: boolean;
+}
+
+export function KeyValueRow({ label, value, valueColor, leading, isEmphasized }: KeyValueRowProps) {
+  return (
+    <View accessible style={styles.row}>
+      <View style={styles.labelGroup}>
+        {leading}
+        <AppText
+          color={isEmphasized ? "text" : "textSecondary"}
+          weight={isEmphasized ? "semibold" : "medium"}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      </View>
+      <AppText weight="semibold" color={valueColor} align="right" isTabular style={styles.value}>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    columnGap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  labelGroup: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  label: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1 },
+});

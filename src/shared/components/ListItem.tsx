@@ -1,0 +1,78 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
+import type { ColorName } from "../styles/colors";
+import { sizes, spacing } from "../styles/tokens";
+
+interface ListItemProps {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** Moves below the title when both do not fit on one line. */
+  trailing?: ReactNode;
+  /** The icon at the end of a pressable item; null for none. */
+  actionIcon?: IconName | null;
+  accessibilityLabel?: string;
+  onPress?: () => void;
+}
+
+export function ListItem({
+  title,
+  titleColor,
+  subtitle,
+  leading,
+  trailing,
+  actionIcon = "chevron-forward",
+  accessibilityLabel,
+  onPress,
+}: ListItemProps) {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <AppText weight="semibold" color={titleColor}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="label" color="textSecondary">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {trailing}
+      </View>
+    </>
+  );
+  if (!onPress) return <View style={styles.item}>{content}</View>;
+
+  return (
+    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.item}>
+      {content}
+      {actionIcon && <Icon name={actionIcon} size={18} color="textSecondary" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: {
+    minHeight: sizes.listItem,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+});

@@ -1,0 +1,73 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { create } from "zustand";
+
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+import { createThemedStyles } from "../styles/ThemeProvider";
+import { radii, shadows, spacing } from "../styles/tokens";
+import { playHaptic } from "../utils/haptics";
+
+const TOAST_DURATION_MS = 4000;
+// Clears the tab bar or a footer button.
+const BOTTOM_OFFSET = 80;
+
+interface ToastMessage {
+  text: string;
+  kind: "success" | "error";
+}
+
+const useToastStore = create<{ message: ToastMessage | null }>(() => ({ message: null }));
+
+export function showToast(kind: ToastMessage["kind"], text: string): void {
+  playHaptic(kind);
+  AccessibilityInfo.announceForAccessibility(text);
+  useToastStore.setState({ message: { kind, text } });
+}
+
+export function hideToast(): void {
+  useToastStore.setState({ message: null });
+}
+
+export function ToastHost() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const message = useToastStore((state) => state.message);
+
+  useEffect(() => {
+    if (!message) return;
+    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [message]);
+
+  if (!message) return null;
+  return (
+    <View style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <Icon
+        name={message.kind === "success" ? "checkmark-circle" : "alert-circle"}
+        color="background"
+      />
+      <AppText color="background" style={styles.text}>
+        {message.text}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  toast: {
+    position: "absolute",
+    left: spacing.lg,
+    right: spacing.lg,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.control,
+    backgroundColor: colors.text,
+    boxShadow: shadows.floating,
+    pointerEvents: "none",
+  },
+  text: { flex: 1 },
+}));

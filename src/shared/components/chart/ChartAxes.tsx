@@ -1,0 +1,46 @@
+import { G, Line, Text } from "react-native-svg";
+
+import type { ChartLayout } from "./computeChartLayout";
+import { useTheme } from "../../styles/ThemeProvider";
+import { typography } from "../../styles/tokens";
+import type { CalendarDate } from "../../utils/dates";
+
+interface ChartAxesProps {
+  layout: ChartLayout;
+  width: number;
+  formatDate: (date: CalendarDate) => string;
+}
+
+export function ChartAxes({ layout, width, formatDate }: ChartAxesProps) {
+  const { colors } = useTheme();
+  const { plot, valueTicks, dateTicks, getX, getY } = layout;
+  const { fontFamily, fontSize } = typography.caption;
+  const labelProps = { fontFamily, fontSize, fill: colors.textSecondary };
+
+  return (
+    <>
+      {valueTicks.map(({ value, label }) => (
+        <G key={value}>
+          <Line x1={0} x2={plot.right} y1={getY(value)} y2={getY(value)} stroke={colors.border} />
+          <Text x={width} y={getY(value) + 4} textAnchor="end" {...labelProps}>
+            {label}
+          </Text>
+        </G>
+      ))}
+      {dateTicks.map((date) => {
+        const isAtLeftEdge = getX(date) === plot.left;
+        return (
+          <Text
+            key={date}
+            x={isAtLeftEdge ? 0 : getX(date)}
+            y={plot.bottom + 22}
+            textAnchor={isAtLeftEdge ? "start" : "middle"}
+            {...labelProps}
+          >
+            {formatDate(date)}
+          </Text>
+        );
+      })}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { Circle, Line, Rect, Text } from "react-native-svg";
+
+import { useTheme } from "../../styles/ThemeProvider";
+import { fontFamilies, typography } from "../../styles/tokens";
+
+const LABEL_HEIGHT = 30;
+const LABEL_CHARACTER_WIDTH = 8;
+const LABEL_PADDING = 20;
+
+interface ChartReadoutProps {
+  label: string;
+  x: number;
+  /** The y coordinate of each series that has a value on the selected date. */
+  valueYs: number[];
+  bottom: number;
+  chartWidth: number;
+}
+
+/** The cursor and label of the selected date. */
+export function ChartReadout({ label, x, valueYs, bottom, chartWidth }: ChartReadoutProps) {
+  const { colors } = useTheme();
+  const labelWidth = label.length * LABEL_CHARACTER_WIDTH + LABEL_PADDING;
+  const labelX = Math.max(0, Math.min(x - labelWidth / 2, chartWidth - labelWidth));
+
+  return (
+    <>
+      <Line
+        x1={x}
+        x2={x}
+        y1={LABEL_HEIGHT}
+        y2={bottom}
+        stroke={colors.primary}
+        strokeDasharray="3 4"
+      />
+      {valueYs.map((y, index) => (
+        <Circle
+          key={index}
+          cx={x}
+          cy={y}
+          r={6}
+          fill={colors.accent}
+          stroke={colors.primary}
+          strokeWidth={2.5}
+        />
+      ))}
+      <Rect x={labelX} width={labelWidth} height={LABEL_HEIGHT} rx={12} fill={colors.text} />
+      <Text
+        x={labelX + labelWidth / 2}
+        y={20}
+        textAnchor="middle"
+        fontFamily={fontFamilies.semibold}
+        fontSize={typography.label.fontSize}
+        fill={colors.background}
+      >
+        {label}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,108 @@
+import { StyleSheet, View, type GestureResponderEvent } from "react-native";
+import Svg from "react-native-svg";
+
+import { ChartAxes } from "./ChartAxes";
+import { ChartReadout } from "./ChartReadout";
+import { computeChartLayout, type ChartLayoutInput } from "./computeChartLayout";
+import { SeriesPath, type PixelPoint } from "./SeriesPath";
+import { useLayoutWidth } from "../../hooks/useLayoutWidth";
+import { useFormatters } from "../../i18n/useFormatters";
+import type { CalendarDate } from "../../utils/dates";
+import { playHaptic } from "../../utils/haptics";
+
+const MAX_MARKERS_PER_SERIES = 12;
+
+interface LineChartProps extends Omit<ChartLayoutInput, "width"> {
+  /** What the chart shows, in words, for screen readers. */
+  summary: string;
+  /** Formats the value in the readout. */
+  formatValue: (value: number) => string;
+  selectedDate: CalendarDate | null;
+  onSelectDate: (date: CalendarDate) => void;
+}
+
+function Plot({
+  formatValue,
+  selectedDate,
+  onSelectDate,
+  ...layoutInput
+}: Omit<LineChartProps, "summary"> & { width: number }) {
+  const { formatDate } = useFormatters();
+  const { series, width, height } = layoutInput;
+  const layout = computeChartLayout(layoutInput);
+  const isSingleSeries = series.length === 1;
+  const selectedValues = series
+    .flatMap((line) => line.points)
+    .filter((point) => point.date === selectedDate)
+    .map((point) => point.value);
+
+  function selectNearestDate(event: GestureResponderEvent) {
+    const date = layout.findNearestDate(event.nativeEvent.locationX);
+    if (date === selectedDate) return;
+    playHaptic("selection");
+    onSelectDate(date);
+  }
+
+  return (
+    <>
+      <Svg width={width} height={height}>
+        <ChartAxes layout={layout} width={width} formatDate={(date) => formatDate(date, "short")} />
+        {series.map((line, seriesIndex) => {
+          const points = line.points.map(({ date, value }): PixelPoint => [
+            layout.getX(date),
+            layout.getY(value),
+          ]);
+          const markerStep = Math.ceil(points.length / MAX_MARKERS_PER_SERIES);
+          return (
+            <SeriesPath
+              key={seriesIndex}
+              seriesIndex={seriesIndex}
+              points={points}
+              markerPoints={
+                isSingleSeries
+                  ? points.slice(-1)
+                  : points.filter((_, index) => index % markerStep === 0)
+              }
+              fillToY={isSingleSeries ? layout.plot.bottom : undefined}
+            />
+          );
+        })}
+        {selectedDate !== null && selectedValues.length > 0 && (
+          <ChartReadout
+            label={[
+              formatDate(selectedDate, "short"),
+              ...(isSingleSeries ? selectedValues.map((value) => formatValue(value)) : []),
+            ].join(" · ")}
+            x={layout.getX(selectedDate)}
+            valueYs={selectedValues.map(layout.getY)}
+            bottom={layout.plot.bottom}
+            chartWidth={width}
+          />
+        )}
+      </Svg>
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={selectNearestDate}
+        onResponderMove={selectNearestDate}
+        style={StyleSheet.absoluteFill}
+      />
+    </>
+  );
+}
+
+/** Lines on a true time axis. Touching or dragging selects the nearest date that has a value. */
+export function LineChart({ summary, ...plotProps }: LineChartProps) {
+  const { width, onLayout } = useLayoutWidth();
+  const hasPoints = plotProps.series.some((line) => line.points.length > 0);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={summary}
+      onLayout={onLayout}
+      style={{ height: plotProps.height }}
+    >
+      {width > 0 && hasPoints && <Plot {...plotProps} width={width} />}
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../../styles/tokens";
+import { AppText } from "../AppText";
+import { Icon } from "../Icon";
+
+export function FieldError({ message }: { message?: string }) {
+  if (!message) return null;
+  return (
+    <View role="alert" aria-live="polite" style={styles.error}>
+      <Icon name="alert-circle" size={18} color="danger" />
+      <AppText variant="label" color="danger" style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { flexDirection: "row", gap: spacing.xs, paddingHorizontal: spacing.xs },
+  message: { flexShrink: 1 },
+});

@@ -1,0 +1,68 @@
+import { useEffect, useState, type PropsWithChildren } from "react";
+import { useTranslation } from "react-i18next";
+import { View, type StyleProp, type ViewStyle } from "react-native";
+
+import { MapLabel } from "./MapLabel";
+import { getDeviceAdapters } from "../../device/deviceAdapters";
+import type { MapViewProps } from "../../device/map";
+import { useIsOnline } from "../../hooks/useIsOnline";
+import { createThemedStyles } from "../../styles/ThemeProvider";
+import { spacing } from "../../styles/tokens";
+
+const TILE_TIMEOUT_MS = 10_000;
+
+interface AppMapProps extends Omit<MapViewProps, "onTilesLoad"> {
+  accessibilityLabel: string;
+  /** Replaces the default notice about missing tiles. */
+  tileFailureMessage?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The device's map with a notice when its tiles fail. `children` are drawn over it. */
+export function AppMap({
+  accessibilityLabel,
+  tileFailureMessage,
+  style,
+  children,
+  ...mapProps
+}: PropsWithChildren<AppMapProps>) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const [hasLoadedTiles, setHasLoadedTiles] = useState(false);
+  const [hasTimedOut, setHasTimedOut] = useState(false);
+  const { MapView } = getDeviceAdapters();
+  // Google Maps reports no tile failure, so it is inferred from the network and a timeout.
+  const hasTileFailure = !isOnline || (hasTimedOut && !hasLoadedTiles);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHasTimedOut(true), TILE_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <View role="group" aria-label={accessibilityLabel} style={[styles.container, style]}>
+      <MapView {...mapProps} onTilesLoad={() => setHasLoadedTiles(true)} />
+      {hasTileFailure && (
+        <View style={[styles.notice, { top: (mapProps.padding?.top ?? 0) + spacing.sm }]}>
+          <MapLabel
+            icon="cloud-offline"
+            text={tileFailureMessage ?? t("common.map.tilesUnavailable")}
+          />
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { overflow: "hidden", backgroundColor: colors.surfaceMuted },
+  notice: {
+    position: "absolute",
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: "center",
+    pointerEvents: "none",
+  },
+}));

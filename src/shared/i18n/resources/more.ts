@@ -1,0 +1,3 @@
+export const tr = {};
+
+export const en: typeof tr = {};

@@ -1,0 +1,65 @@
+import { useImperativeHandle } from "react";
+import { Pressable, View } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import type { DatePickerProps, DeviceAdapters } from "../src/shared/device/deviceAdapters";
+import type { MapViewProps } from "../src/shared/device/map";
+
+/** Tests read its props from `getByTestId("map")` and fire its callbacks with `fireEvent`. */
+function FakeMapView({ ref, ...props }: MapViewProps) {
+  useImperativeHandle(ref, () => ({ fitBounds: jest.fn() }));
+  return (
+    <View testID="map" {...props}>
+      {props.markers?.map((marker) => (
+        <Pressable
+          key={marker.id}
+          role="button"
+          aria-label={marker.accessibilityLabel}
+          onPress={marker.onPress}
+        >
+          {marker.content}
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+function FakeDatePicker(props: DatePickerProps) {
+  return <View testID="date-picker" {...props} />;
+}
+
+export function createFakeAdapters(): DeviceAdapters {
+  const secrets = new Map<string, string>();
+  const filePaths = new Set<string>();
+  return {
+    apiUrl: "https://api.invalid",
+    SafeAreaProvider,
+    MapView: FakeMapView,
+    DatePicker: FakeDatePicker,
+    secureStore: {
+      getSecret: async (key) => secrets.get(key) ?? null,
+      setSecret: async (key, value) => void secrets.set(key, value),
+      deleteSecret: async (key) => void secrets.delete(key),
+    },
+    files: {
+      importFile: async (_sourceUri, path) => void filePaths.add(path),
+      writeFile: async (path) => void filePaths.add(path),
+      findFileUri: async (path) => (filePaths.has(path) ? `file:///documents/${path}` : null),
+      deleteFile: async (path) => void filePaths.delete(path),
+      async deleteDirectory(directory) {
+        for (const path of filePaths) if (path.startsWith(`${directory}/`)) filePaths.delete(path);
+      },
+      createUploadPart: async ({ uri }) => new Blob([uri]),
+    },
+    sharing: {
+      shareFile: jest.fn().mockResolvedValue(undefined),
+      sharePdf: jest.fn().mockResolvedValue(undefined),
+      shareText: jest.fn().mockResolvedValue(undefined),
+    },
+    deviceLock: {
+      hasScreenLock: jest.fn().mockResolvedValue(true),
+      authenticateOwner: jest.fn().mockResolvedValue(true),
+    },
+    screenCapture: { setCaptureBlocked: jest.fn().mockResolvedValue(undefined) },
+  };
+}

@@ -1,0 +1,32 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { notifyManager, onlineManager } from "@tanstack/react-query";
+import { act, cleanup, configure } from "@testing-library/react-native";
+
+import { createFakeAdapters } from "./fakeAdapters";
+import { createFakeApi } from "./fakeApi";
+import { queryClient } from "../src/domain/cache/queryClient";
+import { signOut } from "../src/domain/session/sessionLifecycle";
+import { useSettingsStore } from "../src/domain/settings/settingsStore";
+import { hideToast } from "../src/shared/components/Toast";
+import { registerDeviceAdapters } from "../src/shared/device/deviceAdapters";
+import { i18n } from "../src/shared/i18n/i18n";
+
+configure({ asyncUtilTimeout: 10_000 });
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+beforeEach(async () => {
+  registerDeviceAdapters(createFakeAdapters());
+  createFakeApi();
+  onlineManager.setOnline(true);
+  useSettingsStore.setState({ language: "tr", theme: "light", areBalancesMasked: false });
+  await i18n.changeLanguage("tr");
+  await AsyncStorage.clear();
+});
+
+afterEach(async () => {
+  cleanup();
+  await signOut();
+  jest.useRealTimers();
+  queryClient.clear();
+  hideToast();
+});
