@@ -1,0 +1,52 @@
+from cemre.auth.credentials import hash_password, verify_password
+from tests.support.sign_in import submit_credentials
+
+NEW_PASSWORD = "Yağmurlu-gün-7"
+
+
+def change_password(client, current_password, new_password=NEW_PASSWORD):
+    body = {"currentPassword": current_password, "newPassword": new_password}
+    return client.post("/auth/password", json=body)
+
+
+def test_passwords_that_differ_after_byte_72_do_not_match():
+    prefix = "ğ" * 36
+
+    assert not verify_password(f"{prefix}a", hash_password(f"{prefix}b"))
+
+
+def test_new_password_replaces_the_old_one(client, farmer_client, login):
+    change_password(farmer_client, login.password)
+
+    assert submit_credentials(client, login).status_code == 422
+    assert submit_credentials(client, login, NEW_PASSWORD).status_code == 200
+
+
+def test_change_ends_only_the_other_sessions(farmer, farmer_client, create_user_client, login):
+    second_phone = create_user_client(farmer)
+
+    change_password(farmer_client, login.password)
+
+    assert second_phone.get("/profile").status_code == 401
+    assert farmer_client.get("/profile").status_code == 200
+
+
+def test_guesses_of_the_current_password_are_limited(farmer_client):
+    statuses = [change_password(farmer_client, "wrong password").status_code for _ in range(5)]
+
+    assert statuses == [422, 422, 422, 422, 423]
+
+
+def test_unchanged_password_is_refused(farmer_client, login):
+    response = change_password(farmer_client, login.password, login.password)
+
+    assert response.json()["code"] == "unchanged_password"
+
+
+def test_change_lifts_the_temporary_password_restriction(create_user, create_user_client, login):
+    client = create_user_client(create_user(login, must_change_password=True))
+    assert client.get("/card-loan").json()["code"] == "password_change_required"
+
+    change_password(client, login.password)
+
+    assert client.get("/card-loan").status_code == 200
