@@ -9,6 +9,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 
 from cemre.core.middleware import BodyLimitMiddleware, RequestContextMiddleware
 from cemre.core.problems import PROBLEM_MEDIA_TYPE, Problem, register_error_handlers
+from cemre.live.hub import run_event_hub
 from cemre.routers import ROUTERS
 from cemre.runtime import Runtime
 
@@ -25,6 +26,7 @@ def define_api() -> FastAPI:
         title="Cemre API",
         version=version("cemre"),
         openapi_url=None,
+        lifespan=run_event_hub,
         responses={"default": PROBLEM_RESPONSE},
         generate_unique_id_function=lambda route: route.name,
     )

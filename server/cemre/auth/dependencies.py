@@ -1,10 +1,11 @@
 from datetime import timedelta
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends, Request, Security
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from cemre.auth import sessions
+from cemre.auth import device_tokens, sessions
 from cemre.auth.credentials import compute_digest
 from cemre.auth.errors import InvalidSessionError, PasswordChangeRequiredError
 from cemre.auth.sessions import SessionUser
@@ -15,15 +16,21 @@ from cemre.core.rate_limit import enforce_rate_limit
 bearer_scheme = HTTPBearer(scheme_name="SessionToken", auto_error=False)
 
 
-def authenticate_request(
-    request: Request,
-    runtime: ApiRuntime,
-    database: Database,
+async def get_bearer_token(
     bearer: Annotated[HTTPAuthorizationCredentials | None, Security(bearer_scheme)],
-) -> SessionUser:
+) -> str:
     if bearer is None:
         raise InvalidSessionError("Authorization header is missing")
-    session_id = sessions.decode_session_id(runtime.settings, bearer.credentials)
+    return bearer.credentials
+
+
+BearerToken = Annotated[str, Depends(get_bearer_token)]
+
+
+def authenticate_request(
+    request: Request, token: BearerToken, runtime: ApiRuntime, database: Database
+) -> SessionUser:
+    session_id = sessions.decode_session_id(runtime.settings, token)
     user = sessions.get_session_user(database, session_id=session_id)
     if "X-Background-Request" not in request.headers:
         sessions.extend_session(database, user)
@@ -41,6 +48,16 @@ async def require_permanent_password(user: AuthenticatedUser) -> SessionUser:
 
 
 SignedInUser = Annotated[SessionUser, Depends(require_permanent_password)]
+
+
+def authenticate_alert_reader(token: BearerToken, runtime: ApiRuntime, database: Database) -> UUID:
+    if token.startswith(device_tokens.DEVICE_TOKEN_PREFIX):
+        return device_tokens.get_device_owner_id(database, token=token)
+    session_id = sessions.decode_session_id(runtime.settings, token)
+    return sessions.get_session_user(database, session_id=session_id).id
+
+
+AlertReaderId = Annotated[UUID, Depends(authenticate_alert_reader)]
 
 
 def throttle_source_address(request: Request, runtime: ApiRuntime) -> None:

@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum, auto
+from uuid import UUID
 
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -40,4 +41,14 @@ class UserSession(Base):
     id: Mapped[PrimaryKey]
     user_id: Mapped[OwnerId]
     last_active_at: Mapped[Timestamp]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class DeviceToken(Base):
+    __tablename__ = "device_tokens"
+
+    # The session that issued the token. Its sign-out revokes the token; its expiry does not.
+    session_id: Mapped[UUID] = mapped_column(primary_key=True)
+    user_id: Mapped[OwnerId]
+    token_digest: Mapped[str] = mapped_column(unique=True)
     expires_at: Mapped[datetime] = mapped_column(index=True)

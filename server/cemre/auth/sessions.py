@@ -9,7 +9,7 @@ from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
 from cemre.auth.errors import InvalidSessionError
-from cemre.auth.models import Challenge, UserSession
+from cemre.auth.models import Challenge, DeviceToken, UserSession
 from cemre.core.clock import get_current_time
 from cemre.core.events import EventTopic, publish_event
 from cemre.settings import Settings
@@ -23,13 +23,9 @@ TOKEN_ALGORITHM = "HS256"
 TOKEN_AUDIENCE = "cemre-session"
 
 SESSION_QUERY = (
-    select(User.id, User.must_change_password, UserSession.last_active_at)
+    select(User.id, User.must_change_password, UserSession.last_active_at, UserSession.expires_at)
     .join(UserSession, UserSession.user_id == User.id)
-    .where(
-        UserSession.id == bindparam("session_id"),
-        UserSession.expires_at > bindparam("now"),
-        ~User.is_blocked,
-    )
+    .where(UserSession.id == bindparam("session_id"), ~User.is_blocked)
 )
 
 
@@ -39,6 +35,12 @@ class SessionUser:
     session_id: UUID
     must_change_password: bool
     last_active_at: datetime
+    expires_at: datetime
+
+    @property
+    def deadline(self) -> datetime:
+        """When the session ends without further activity."""
+        return min(self.last_active_at + IDLE_TIMEOUT, self.expires_at)
 
 
 def create_session_token(database: Session, settings: Settings, *, user_id: UUID) -> str:
@@ -64,11 +66,11 @@ def decode_session_id(settings: Settings, token: str) -> UUID:
 
 
 def get_session_user(database: Session, *, session_id: UUID) -> SessionUser:
-    now = get_current_time()
-    row = database.execute(SESSION_QUERY, {"session_id": session_id, "now": now}).first()
-    if row is None or now - row.last_active_at >= IDLE_TIMEOUT:
+    row = database.connection().execute(SESSION_QUERY, {"session_id": session_id}).first()
+    user = SessionUser(session_id=session_id, **row._asdict()) if row else None
+    if user is None or user.deadline <= get_current_time():
         raise InvalidSessionError(f"session_id={session_id} is revoked or expired")
-    return SessionUser(row.id, session_id, row.must_change_password, row.last_active_at)
+    return user
 
 
 def extend_session(database: Session, user: SessionUser) -> None:
@@ -86,13 +88,19 @@ def extend_session(database: Session, user: SessionUser) -> None:
 
 def revoke_session(database: Session, user: SessionUser) -> None:
     database.execute(delete(UserSession).filter_by(id=user.session_id))
+    database.execute(delete(DeviceToken).filter_by(session_id=user.session_id))
     publish_event(database, EventTopic.SESSION, user_id=user.id)
 
 
 def revoke_user_sessions(
     database: Session, *, user_id: UUID, except_session_id: UUID | None = None
 ) -> None:
-    """End the user's sessions and outstanding SMS codes."""
+    """End the user's sessions, device tokens and outstanding SMS codes."""
+    database.execute(
+        delete(DeviceToken)
+        .filter_by(user_id=user_id)
+        .where(DeviceToken.session_id != except_session_id)
+    )
     database.execute(delete(Challenge).filter_by(user_id=user_id))
     database.execute(
         delete(UserSession).filter_by(user_id=user_id).where(UserSession.id != except_session_id)

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from sqlalchemy import delete
 
-from cemre.auth.models import Challenge, FailureCounter, UserSession
+from cemre.auth.models import Challenge, DeviceToken, FailureCounter, UserSession
 from cemre.auth.sessions import IDLE_TIMEOUT
 from cemre.core.clock import get_current_time
 from cemre.core.database import open_transaction
@@ -17,6 +17,7 @@ def prune_expired_credentials(runtime: Runtime) -> None:
     now = get_current_time()
     statements = [
         delete(UserSession).where(UserSession.expires_at < now),
+        delete(DeviceToken).where(DeviceToken.expires_at < now),
         delete(Challenge).where(Challenge.created_at < now - IDLE_TIMEOUT),
         delete(FailureCounter).where(FailureCounter.updated_at < now - FAILURE_COUNTER_RETENTION),
         delete(RateLimitWindow).where(RateLimitWindow.ends_at < now),

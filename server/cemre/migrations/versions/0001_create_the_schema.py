@@ -110,6 +110,20 @@ def upgrade() -> None:
     op.create_index(op.f("ix_challenges_created_at"), "challenges", ["created_at"], unique=False)
     op.create_index(op.f("ix_challenges_user_id"), "challenges", ["user_id"], unique=False)
     op.create_table(
+        "device_tokens",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token_digest", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_device_tokens_user_id")),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_device_tokens")),
+        sa.UniqueConstraint("token_digest", name=op.f("uq_device_tokens_token_digest")),
+    )
+    op.create_index(
+        op.f("ix_device_tokens_expires_at"), "device_tokens", ["expires_at"], unique=False
+    )
+    op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
+    op.create_table(
         "fields",
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column(
@@ -222,6 +236,41 @@ def upgrade() -> None:
     op.create_index(op.f("ix_sessions_expires_at"), "sessions", ["expires_at"], unique=False)
     op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
     op.create_table(
+        "alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "storm",
+                "frost",
+                "disease",
+                "spray_window",
+                "loan_status",
+                name="alertkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title_tr", sa.Text(), nullable=False),
+        sa.Column("title_en", sa.Text(), nullable=False),
+        sa.Column("body_tr", sa.Text(), nullable=False),
+        sa.Column("body_en", sa.Text(), nullable=False),
+        sa.Column("field_id", sa.Uuid(), nullable=True),
+        sa.Column("notify_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["field_id"], ["fields.id"], name=op.f("fk_alerts_field_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_alerts_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alerts")),
+    )
+    op.create_index(op.f("ix_alerts_expires_at"), "alerts", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_alerts_field_id"), "alerts", ["field_id"], unique=False)
+    op.create_index(op.f("ix_alerts_user_id"), "alerts", ["user_id"], unique=False)
+    op.create_table(
         "budget_entries",
         sa.Column("product_id", sa.Uuid(), nullable=False),
         sa.Column("field_id", sa.Uuid(), nullable=True),
@@ -303,10 +352,12 @@ def downgrade() -> None:
     op.drop_constraint("fk_users_default_field_id", "users")
     op.drop_table("notes")
     op.drop_table("budget_entries")
+    op.drop_table("alerts")
     op.drop_table("sessions")
     op.drop_table("record_versions")
     op.drop_table("products")
     op.drop_table("fields")
+    op.drop_table("device_tokens")
     op.drop_table("challenges")
     op.drop_table("card_loans")
     op.drop_table("users")
