@@ -6,16 +6,20 @@ import { registerRootComponent } from "expo";
 import { App } from "../App";
 import { browserAdapters } from "./adapters/browserAdapters";
 import { IncomingSms } from "./phone/IncomingSms";
+import { NotificationTray } from "./phone/NotificationTray";
 import { PhoneFrame } from "./phone/PhoneFrame";
 
 const MAX_PHONE_WIDTH = 500;
+// Banners cover the app bar, so an automated test sees them only if it asks.
+const SHOWS_BANNERS = !navigator.webdriver || Boolean(localStorage.getItem("showBanners"));
 
 function Preview() {
   if (window.innerWidth > MAX_PHONE_WIDTH) return <PhoneFrame />;
   return (
     <>
       <App deviceAdapters={browserAdapters} />
-      {!navigator.webdriver && <IncomingSms />}
+      {SHOWS_BANNERS && <NotificationTray />}
+      {SHOWS_BANNERS && <IncomingSms />}
     </>
   );
 }

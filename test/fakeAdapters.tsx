@@ -51,6 +51,15 @@ export function createFakeAdapters(): DeviceAdapters {
       },
       createUploadPart: async ({ uri }) => new Blob([uri]),
     },
+    notifications: {
+      getPermission: jest.fn().mockResolvedValue("granted"),
+      requestPermission: jest.fn().mockResolvedValue("granted"),
+      scheduleNotification: jest.fn().mockResolvedValue(undefined),
+      cancelNotification: jest.fn().mockResolvedValue(undefined),
+      clearNotifications: jest.fn().mockResolvedValue(undefined),
+      subscribeToTaps: jest.fn().mockReturnValue(jest.fn()),
+      setBackgroundPollEnabled: jest.fn().mockResolvedValue(undefined),
+    },
     sharing: {
       shareFile: jest.fn().mockResolvedValue(undefined),
       sharePdf: jest.fn().mockResolvedValue(undefined),

@@ -4,6 +4,7 @@ import { act, cleanup, configure } from "@testing-library/react-native";
 
 import { createFakeAdapters } from "./fakeAdapters";
 import { createFakeApi } from "./fakeApi";
+import { FakeWebSocket } from "./FakeWebSocket";
 import { queryClient } from "../src/domain/cache/queryClient";
 import { signOut } from "../src/domain/session/sessionLifecycle";
 import { useSettingsStore } from "../src/domain/settings/settingsStore";
@@ -11,12 +12,14 @@ import { hideToast } from "../src/shared/components/Toast";
 import { registerDeviceAdapters } from "../src/shared/device/deviceAdapters";
 import { i18n } from "../src/shared/i18n/i18n";
 
+Object.assign(globalThis, { WebSocket: FakeWebSocket });
 configure({ asyncUtilTimeout: 10_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
 
 beforeEach(async () => {
   registerDeviceAdapters(createFakeAdapters());
   createFakeApi();
+  FakeWebSocket.instances = [];
   onlineManager.setOnline(true);
   useSettingsStore.setState({ language: "tr", theme: "light", areBalancesMasked: false });
   await i18n.changeLanguage("tr");

@@ -1,5 +1,6 @@
 import { API_URL } from "./apiUrl";
 import { browserFiles } from "./browserFiles";
+import { browserNotifications } from "./browserNotifications";
 import { PreviewDatePicker } from "./PreviewDatePicker";
 import { PreviewSafeArea } from "./PreviewSafeArea";
 import type { DeviceAdapters } from "../../src/shared/device/deviceAdapters";
@@ -19,6 +20,7 @@ export const browserAdapters: DeviceAdapters = {
   SafeAreaProvider: PreviewSafeArea,
   MapView: PreviewMapView,
   DatePicker: PreviewDatePicker,
+  notifications: browserNotifications,
   files: browserFiles,
   secureStore: {
     getSecret: async (key) => localStorage.getItem(SECRET_PREFIX + key),

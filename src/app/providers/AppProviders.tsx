@@ -5,6 +5,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { ConnectivityProvider } from "./ConnectivityProvider";
 import { IdleTimeoutProvider } from "./IdleTimeoutProvider";
+import { LiveUpdatesProvider } from "./LiveUpdatesProvider";
 import { queryClient } from "../../domain/cache/queryClient";
 import { useSettingsStore } from "../../domain/settings/settingsStore";
 import { ToastHost } from "../../shared/components/Toast";
@@ -23,7 +24,7 @@ export function AppProviders({ children }: PropsWithChildren) {
             <QueryClientProvider client={queryClient}>
               <ConnectivityProvider>
                 <IdleTimeoutProvider>
-                  {children}
+                  <LiveUpdatesProvider>{children}</LiveUpdatesProvider>
                   <ToastHost />
                 </IdleTimeoutProvider>
               </ConnectivityProvider>

@@ -17,6 +17,8 @@ interface SignInState {
   challenge: SmsChallenge | null;
   /** The end of the lockout of `nationalId`, in epoch milliseconds. */
   lockedUntil: number;
+  /** The token of a farmer with a temporary password. It only allows changing that password. */
+  restrictedToken: string;
 }
 
 export type SignInOutcome = "started" | "resumed" | "locked" | "passwordChangeRequired";
@@ -26,6 +28,7 @@ export const useSignInStore = create<SignInState>(() => ({
   nationalId: "",
   challenge: null,
   lockedUntil: 0,
+  restrictedToken: "",
 }));
 
 /** Starts the countdown if `error` is a lockout, and returns whether it is. */
@@ -53,7 +56,10 @@ export async function completeSignIn(challengeId: string, code: string): Promise
   try {
     const session = await submitSignInCode({ challengeId, code });
     useSignInStore.setState({ nationalId: "" });
-    if (session.profile.mustChangePassword) return "passwordChangeRequired";
+    if (session.profile.mustChangePassword) {
+      useSignInStore.setState({ restrictedToken: session.token });
+      return "passwordChangeRequired";
+    }
     const isSameFarmer = useSessionStore.getState().profile?.id === session.profile.id;
     await startSession(session);
     return isSameFarmer ? "resumed" : "started";

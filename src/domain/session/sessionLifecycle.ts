@@ -10,6 +10,7 @@ import {
   writeStoredToken,
 } from "../../services/storage/sessionStorage";
 import { logWarning } from "../../shared/utils/logger";
+import { disableAlerts, enableAlerts } from "../alerts/alertDelivery";
 import { deleteStoredQueries, removePrivateQueries } from "../cache/queryClient";
 import { loadDrafts, unloadDrafts } from "../drafts/draftStore";
 import { closeRecords, openRecords } from "../sync/activeRecords";
@@ -44,6 +45,7 @@ export async function startSession(session: Session): Promise<void> {
   setLastActivityTime(Date.now());
   await writeStoredSession(session).catch(logStorageFailure);
   await activateSession(session);
+  void enableAlerts();
 }
 
 /** Resumes the stored session at start-up, unless it has been idle for too long. */
@@ -86,9 +88,11 @@ export async function signOut(): Promise<void> {
   useSessionStore.setState({ status: "guest", profile: null });
   closeRecords();
   unloadDrafts();
-  await Promise.all([deleteStoredSession(profile.id), deleteStoredQueries(profile.id)]).catch(
-    logStorageFailure,
-  );
+  await Promise.all([
+    deleteStoredSession(profile.id),
+    deleteStoredQueries(profile.id),
+    disableAlerts(profile.id),
+  ]).catch(logStorageFailure);
 }
 
 /** Stores a newer profile of the current farmer. A late response for another one is ignored. */

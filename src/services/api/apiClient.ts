@@ -20,6 +20,7 @@ interface UntypedOptions {
   query?: object;
   body?: unknown;
   signal?: AbortSignal;
+  token?: string;
 }
 
 export const axiosInstance = axios.create({
@@ -36,6 +37,10 @@ subscribeToUserActivity(() => {
 
 export function setApiSession(session: ApiSession | null): void {
   apiSession = session;
+}
+
+export function getSessionToken(): string | undefined {
+  return apiSession?.token;
 }
 
 /** Resolves a path from a response, such as an `imageUrl`, against the API's address. */
@@ -55,10 +60,9 @@ function createApiError(response: AxiosResponse<Partial<Schemas["Problem"]> | nu
 
 async function sendRequest<Data>(
   pathTemplate: string,
-  { path, query, body, signal }: UntypedOptions,
+  { path, query, body, signal, token = apiSession?.token }: UntypedOptions,
   config: AxiosRequestConfig,
 ): Promise<Data> {
-  const session = apiSession;
   const isBackground = Date.now() - lastActivityTime > FOREGROUND_WINDOW_MS;
   try {
     const response = await axiosInstance.request<Data>({
@@ -72,15 +76,15 @@ async function sendRequest<Data>(
       signal,
       headers: {
         "Accept-Language": i18n.language,
-        Authorization: session ? `Bearer ${session.token}` : undefined,
+        Authorization: token ? `Bearer ${token}` : undefined,
         "X-Background-Request": isBackground ? "1" : undefined,
       },
     });
     return response.data;
   } catch (error) {
     if (!isAxiosError(error)) throw error;
-    // A late 401 of an earlier session must not end the current one.
-    if (error.response?.status === 401 && session === apiSession) session?.onUnauthorized();
+    // A 401 for an earlier session or a device token must not end the current session.
+    if (error.response?.status === 401 && token === apiSession?.token) apiSession?.onUnauthorized();
     throw createApiError(error.response);
   }
 }

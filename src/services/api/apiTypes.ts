@@ -27,7 +27,11 @@ type ParameterOptions<Operation> = Operation extends { parameters: infer Paramet
 export type RequestOptions<Method extends HttpMethod, Path extends keyof paths> = ParameterOptions<
   paths[Path][Method]
 > &
-  BodyOption<paths[Path][Method]> & { signal?: AbortSignal };
+  BodyOption<paths[Path][Method]> & {
+    signal?: AbortSignal;
+    /** Replaces the session token. */
+    token?: string;
+  };
 
 export type ResponseBody<
   Method extends HttpMethod,

@@ -3,6 +3,7 @@ import { requestApi } from "../api/apiClient";
 import type { Schemas } from "../api/apiTypes";
 
 export type Credentials = Schemas["Credentials"];
+export type PasswordChange = Schemas["PasswordChange"];
 export type Profile = Schemas["ProfileRead"];
 export type Session = Schemas["SessionRead"];
 
@@ -23,6 +24,10 @@ export async function resendSignInCode(challengeId: string): Promise<SmsChalleng
 
 export function submitSignInCode(body: Schemas["ChallengeAnswer"]): Promise<Session> {
   return requestApi("post", "/auth/verify", { body });
+}
+
+export function submitPasswordChange(body: PasswordChange, token?: string): Promise<Profile> {
+  return requestApi("post", "/auth/password", { body, token });
 }
 
 export function reportActivity(): Promise<void> {

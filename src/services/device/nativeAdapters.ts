@@ -4,6 +4,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { NativeDatePicker } from "./NativeDatePicker";
 import { nativeFiles } from "./nativeFiles";
 import { NativeMapView } from "./NativeMapView";
+import { nativeNotifications } from "./nativeNotifications";
 import { nativeDeviceLock, nativeScreenCapture, nativeSecureStore } from "./nativeSecurity";
 import { nativeSharing } from "./nativeSharing";
 import { resolveApiBaseUrl } from "./resolveApiBaseUrl";
@@ -15,6 +16,7 @@ export const nativeAdapters: DeviceAdapters = {
   MapView: NativeMapView,
   DatePicker: NativeDatePicker,
   secureStore: nativeSecureStore,
+  notifications: nativeNotifications,
   files: nativeFiles,
   sharing: nativeSharing,
   deviceLock: nativeDeviceLock,

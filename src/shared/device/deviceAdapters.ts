@@ -1,6 +1,7 @@
 import type { ComponentType, PropsWithChildren } from "react";
 
 import type { MapViewProps } from "./map";
+import type { NotificationAdapter } from "./notifications";
 import type { CalendarDate } from "../utils/dates";
 
 /** Mounted while the picker is open. */
@@ -55,6 +56,7 @@ export interface DeviceAdapters {
   MapView: ComponentType<MapViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
   secureStore: SecureStoreAdapter;
+  notifications: NotificationAdapter;
   files: FileAdapter;
   sharing: SharingAdapter;
   deviceLock: DeviceLockAdapter;

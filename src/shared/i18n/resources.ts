@@ -18,6 +18,7 @@ import * as merchants from "./resources/merchants";
 import * as more from "./resources/more";
 import * as news from "./resources/news";
 import * as notes from "./resources/notes";
+import * as privacy from "./resources/privacy";
 import * as settings from "./resources/settings";
 import * as sync from "./resources/sync";
 import * as usefulInfo from "./resources/usefulInfo";
@@ -46,6 +47,7 @@ export const resources = {
       more: more.tr,
       news: news.tr,
       notes: notes.tr,
+      privacy: privacy.tr,
       settings: settings.tr,
       sync: sync.tr,
       usefulInfo: usefulInfo.tr,
@@ -74,6 +76,7 @@ export const resources = {
       more: more.en,
       news: news.en,
       notes: notes.en,
+      privacy: privacy.en,
       settings: settings.en,
       sync: sync.en,
       usefulInfo: usefulInfo.en,

@@ -1,3 +1,9 @@
+import { useReplaceTemporaryPassword } from "../../../domain/auth/useChangePassword";
+import { useLeaveSignIn } from "../../../domain/auth/useLeaveSignIn";
+import { PasswordChangeForm } from "../components/PasswordChangeForm";
+
 export function TemporaryPasswordScreen() {
-  return null;
+  const mutation = useReplaceTemporaryPassword();
+  const { goToHome } = useLeaveSignIn();
+  return <PasswordChangeForm variant="temporary" mutation={mutation} onChanged={goToHome} />;
 }

@@ -18,6 +18,32 @@ export const tr = {
   lockedMessage: "5 hatalı deneme yapıldı. {{time}} sonra yeniden deneyebilirsiniz.",
   verificationTitle: "Doğrulama",
   verify: "Doğrula",
+  passwordChange: {
+    permanent: {
+      title: "Şifre değiştir",
+      current: "Mevcut şifre",
+      message: "Şifrenizi değiştirince diğer telefonlardaki oturumlarınız kapanır.",
+    },
+    temporary: {
+      title: "Şifrenizi belirleyin",
+      current: "Geçici şifre",
+      message: "Bankanın verdiği şifre geçicidir. Yalnızca sizin bildiğiniz bir şifre seçin.",
+    },
+    new: "Yeni şifre",
+    confirmation: "Yeni şifre (tekrar)",
+    hint: "En az 8 karakter.",
+    tooShort: "Şifre en az 8 karakter olmalı.",
+    tooLong: "Şifre en çok 128 karakter olabilir.",
+    mismatch: "İki şifre aynı değil.",
+    submit: "Şifreyi kaydet",
+    success: "Şifreniz değiştirildi.",
+  },
+  passwordHelp: {
+    title: "Bizi arayın, yenileyelim",
+    message:
+      "İletişim merkezimiz kimliğinizi doğrular ve size geçici bir şifre verir. İlk girişte kendi şifrenizi belirlersiniz.",
+    warning: "Sizden asla şifrenizi ya da SMS kodunuzu istemeyiz.",
+  },
 };
 
 export const en: typeof tr = {
@@ -40,4 +66,30 @@ export const en: typeof tr = {
   lockedMessage: "There were 5 failed attempts. You can try again in {{time}}.",
   verificationTitle: "Verification",
   verify: "Verify",
+  passwordChange: {
+    permanent: {
+      title: "Change password",
+      current: "Current password",
+      message: "Changing your password signs you out on other phones.",
+    },
+    temporary: {
+      title: "Set your password",
+      current: "Temporary password",
+      message: "The password from the bank is temporary. Choose one that only you know.",
+    },
+    new: "New password",
+    confirmation: "New password (again)",
+    hint: "At least 8 characters.",
+    tooShort: "The password needs at least 8 characters.",
+    tooLong: "The password can have at most 128 characters.",
+    mismatch: "The two passwords differ.",
+    submit: "Save password",
+    success: "Your password has been changed.",
+  },
+  passwordHelp: {
+    title: "Call us to reset it",
+    message:
+      "Our contact centre checks your identity and gives you a temporary password. You choose your own at your first sign-in.",
+    warning: "We never ask for your password or SMS code.",
+  },
 };
