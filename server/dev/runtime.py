@@ -4,6 +4,8 @@ import os
 from dataclasses import replace
 from pathlib import Path
 
+from pydantic import SecretStr
+
 from cemre.providers.imagery import ImagerySettings, StacImageryProvider
 from cemre.providers.mail import MailSettings, SmtpMailProvider
 from cemre.providers.radar import RadarSettings, RainViewerRadarProvider
@@ -16,6 +18,12 @@ from dev.providers.radar import FakeRadarProvider
 from dev.providers.sms import FakeSmsProvider
 from dev.providers.weather import FakeWeatherProvider
 from dev.settings import DevSettings, build_settings
+
+# Fixed, so that logins survive a restart, and too short for production to accept.
+FIXED_SECRETS = {
+    "session_secret": SecretStr("development"),
+    "national_id_keys": {1: SecretStr("development")},
+}
 
 
 def create_fake_providers(data_directory: Path) -> Providers:
@@ -40,4 +48,4 @@ def create_dev_runtime(dev_settings: DevSettings) -> Runtime:
         providers = replace(providers, weather=OpenMeteoWeatherProvider(WeatherSettings()))
     if os.getenv("RADAR_API_URL"):
         providers = replace(providers, radar=RainViewerRadarProvider(RadarSettings()))
-    return create_runtime(build_settings(dev_settings), providers)
+    return create_runtime(build_settings(dev_settings).model_copy(update=FIXED_SECRETS), providers)

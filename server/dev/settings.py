@@ -1,3 +1,4 @@
+import secrets
 from pathlib import Path
 
 from sqlalchemy import make_url
@@ -21,12 +22,13 @@ class DevSettings(EnvironmentSettings):
 
 
 def build_settings(dev_settings: DevSettings) -> Settings:
+    """Return settings with new random secrets."""
     driver_url = build_driver_url(dev_settings.database_url).render_as_string(hide_password=False)
     preview_port = dev_settings.dev_preview_port
     return Settings(
         database_url=dev_settings.database_url,
-        session_secret="development-only-session-signing-secret",
-        national_id_keys={1: "development-only-national-id-hmac-key"},
+        session_secret=secrets.token_hex(32),
+        national_id_keys={1: secrets.token_hex(32)},
         celery_broker_url=f"sqla+{driver_url}",
         storage_url=str(dev_settings.data_directory / "files"),
         contact_center_phone="0850 000 00 00",
