@@ -25,6 +25,9 @@ class CropStage(StrEnum):
     DORMANT = auto()
 
 
+OUT_OF_SEASON_STAGES = frozenset({CropStage.NOT_SOWN, CropStage.SEASON_ENDED, CropStage.DORMANT})
+
+
 @dataclass(frozen=True)
 class CropState:
     stage: CropStage
