@@ -57,8 +57,8 @@ class FieldAnalysis(Base):
     # Fields of one grid cell are analysed together.
     cell_id: Mapped[str]
     status: Mapped[AnalysisStatus]
-    # While lease_id is set, the time at which the lease expires.
-    due_at: Mapped[dt.datetime] = mapped_column(index=True)
+    # While lease_id is set, the time at which the lease expires. None for an unsupported field.
+    due_at: Mapped[dt.datetime | None] = mapped_column(index=True)
     lease_id: Mapped[UUID | None]
     search_start_date: Mapped[dt.date]
     # The finished scenes since search_start_date, cloudy ones included.

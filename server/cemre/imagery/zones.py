@@ -1,0 +1,81 @@
+"""Detection of problem zones: patches whose NDVI is far below the rest of the field."""
+
+from dataclasses import dataclass
+
+import numpy as np
+import shapely
+from rasterio.features import shapes
+from shapely import Polygon
+from shapely.geometry.base import BaseGeometry
+
+from cemre.fields.boundary import SQUARE_METERS_PER_HECTARE
+from cemre.imagery.field_grid import PIXEL_SIZE_METERS, FieldGrid
+from cemre.imagery.geometry import FloatArray, Mask, apply_affine, fit_affine, sum_neighborhoods
+from cemre.imagery.models import Limitation, ProblemZone
+
+MIN_ASSESSED_PIXEL_COUNT = 30
+MIN_MEDIAN_NDVI = 0.3
+# 1.4826 scales a median absolute deviation to a standard deviation.
+DEVIATION_FACTOR = 2.5 * 1.4826
+MIN_NDVI_DEFICIT = 0.1
+MIN_ZONE_PIXEL_COUNT = 5
+MAX_ZONE_COUNT = 20
+# An outline is simplified by this share of its length, which bounds its vertex count.
+OUTLINE_TOLERANCE = 0.02
+COORDINATE_DECIMALS = 6
+
+
+@dataclass(frozen=True)
+class ZoneDetection:
+    # Largest first.
+    zones: list[ProblemZone]
+    limitation: Limitation | None = None
+
+
+def list_coordinates(geometry: BaseGeometry, to_geographic: FloatArray) -> list[dict[str, float]]:
+    points = apply_affine(to_geographic, shapely.get_coordinates(geometry))
+    return [{"lat": lat, "lng": lng} for lng, lat in points.round(COORDINATE_DECIMALS).tolist()]
+
+
+def build_zone(patch: Polygon, to_geographic: FloatArray) -> ProblemZone:
+    outline = Polygon(patch.exterior).simplify(patch.exterior.length * OUTLINE_TOLERANCE)
+    return ProblemZone(
+        polygon=list_coordinates(outline, to_geographic)[:-1],
+        center=list_coordinates(patch.point_on_surface(), to_geographic)[0],
+        area_ha=patch.area * PIXEL_SIZE_METERS**2 / SQUARE_METERS_PER_HECTARE,
+    )
+
+
+def trace_zones(is_weak: Mask, grid: FieldGrid) -> list[ProblemZone]:
+    if np.count_nonzero(is_weak) < MIN_ZONE_PIXEL_COUNT:
+        return []
+    patches = [
+        Polygon(geometry["coordinates"][0], holes=geometry["coordinates"][1:])
+        for geometry, _ in shapes(is_weak.astype(np.uint8), mask=is_weak, connectivity=4)
+    ]
+    largest_patches = sorted(patches, key=lambda patch: patch.area, reverse=True)[:MAX_ZONE_COUNT]
+    to_geographic = fit_affine(grid.pixel_vertices, grid.geographic_vertices)
+    return [
+        build_zone(patch, to_geographic)
+        for patch in largest_patches
+        if patch.area >= MIN_ZONE_PIXEL_COUNT
+    ]
+
+
+def detect_problem_zones(
+    ndvi: FloatArray, grid: FieldGrid, *, is_clear: Mask, is_obscured: Mask
+) -> ZoneDetection:
+    if grid.is_low_confidence or np.count_nonzero(grid.is_interior) < MIN_ASSESSED_PIXEL_COUNT:
+        return ZoneDetection([], Limitation.SMALL_FIELD)
+    # The classification misses the thin rim of a cloud, so two more pixels are left out.
+    is_near_cloud = sum_neighborhoods(sum_neighborhoods(is_obscured)) > 0
+    is_assessed = grid.is_interior & is_clear & ~is_near_cloud
+    assessed_ndvi = ndvi[is_assessed]
+    if assessed_ndvi.size < MIN_ASSESSED_PIXEL_COUNT:
+        return ZoneDetection([], Limitation.CLOUDS)
+    median = float(np.median(assessed_ndvi))
+    if median < MIN_MEDIAN_NDVI:
+        return ZoneDetection([], Limitation.SPARSE_CANOPY)
+    deviation = float(np.median(np.abs(assessed_ndvi - median)))
+    threshold = median - max(DEVIATION_FACTOR * deviation, MIN_NDVI_DEFICIT)
+    return ZoneDetection(trace_zones(is_assessed & (ndvi < threshold), grid))
