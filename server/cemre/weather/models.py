@@ -22,7 +22,7 @@ class WeatherCell(Base):
     # A `Forecast`, serialized by FORECAST_ADAPTER. None until the first refresh succeeds.
     forecast: Mapped[dict[str, object] | None] = mapped_column(JSONB(none_as_null=True))
     refresh_due_at: Mapped[datetime] = mapped_column(index=True)
-    # None once the alert rules have run for the stored forecast and the cell's current fields.
+    # None once the alert rules have run for the stored forecast.
     alerts_due_at: Mapped[datetime | None] = mapped_column(index=True)
 
 

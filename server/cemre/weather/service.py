@@ -44,6 +44,19 @@ def claim_due_cells(
     return cell_ids
 
 
+def complete_alert_claim(
+    database: Session, cell_ids: Collection[int], *, claim_time: datetime
+) -> None:
+    """A cell that received a newer forecast since `claim_time` stays due."""
+    database.execute(
+        update(WeatherCell)
+        .where(
+            WeatherCell.id.in_(cell_ids), WeatherCell.alerts_due_at == claim_time + CLAIM_DURATION
+        )
+        .values(alerts_due_at=None)
+    )
+
+
 def postpone_refreshes(database: Session, *, until: datetime) -> None:
     earlier_cell_ids = (
         select(WeatherCell.id)

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import structlog
 
+from cemre.alerts.weather_tasks import decide_due_alerts
 from cemre.core.clock import get_current_time
 from cemre.core.database import open_transaction
 from cemre.core.errors import ProviderError
@@ -35,6 +36,7 @@ def refresh_due_forecasts(runtime: Runtime) -> None:
     with open_transaction(runtime.engine) as database:
         forecasts_by_cell = dict(zip(cell_ids, forecasts, strict=True))
         service.store_forecasts(database, forecasts_by_cell, get_current_time())
+        runtime.task_queue.enqueue_task(database, decide_due_alerts)
         if len(cell_ids) == CELLS_PER_REQUEST:
             runtime.task_queue.enqueue_task(database, refresh_due_forecasts)
 
@@ -46,5 +48,6 @@ def prune_unused_cells(runtime: Runtime) -> None:
 
 TASKS = [
     TaskDefinition(refresh_due_forecasts, interval=timedelta(minutes=1)),
+    TaskDefinition(decide_due_alerts, interval=timedelta(minutes=1)),
     TaskDefinition(prune_unused_cells, interval=timedelta(hours=1)),
 ]

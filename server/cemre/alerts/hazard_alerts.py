@@ -1,0 +1,128 @@
+"""Decides the storm, frost and disease alerts of one farmer, whose row the caller has locked."""
+
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from cemre.advisory.outlook import FieldOutlook
+from cemre.alerts import field_hazards, weather_texts
+from cemre.alerts.field_hazards import FieldHazard
+from cemre.alerts.models import AlertKind
+from cemre.alerts.service import create_alert
+from cemre.alerts.weather_models import FieldAlertState
+from cemre.fields.models import Field
+from cemre.users.models import User
+
+# Cells are refreshed at different times, so one hazard reaches a farm's fields one after another.
+# Within these limits, a field's hazard is the one that was already announced for another field.
+SAME_HAZARD_MAX_ALERT_AGE = timedelta(hours=6)
+SAME_HAZARD_MAX_START_DIFFERENCE = timedelta(hours=3)
+SAME_HAZARD_MAX_DISTANCE_DEGREES = 0.5
+
+
+@dataclass(frozen=True)
+class HazardRule:
+    kind: AlertKind
+    detect_hazard: Callable[[FieldOutlook, datetime], FieldHazard | None]
+    # Between two alerts that cover the same field.
+    min_interval: timedelta
+    # False: a continuing hazard is announced again only if its severity rises.
+    repeats: bool = False
+
+
+HAZARD_RULES = [
+    HazardRule(AlertKind.STORM, field_hazards.detect_storm, timedelta(hours=6), repeats=True),
+    HazardRule(AlertKind.FROST, field_hazards.detect_frost, timedelta(hours=6)),
+    HazardRule(AlertKind.DISEASE, field_hazards.detect_high_disease_risk, timedelta(hours=72)),
+]
+
+
+def is_alert_due(
+    rule: HazardRule, hazard: FieldHazard, state: FieldAlertState | None, now: datetime
+) -> bool:
+    if state is None:
+        return True
+    is_new = rule.repeats or hazard.severity > state.severity
+    return is_new and now - state.alerted_at >= rule.min_interval
+
+
+def is_same_hazard(
+    hazard: FieldHazard, field: Field, state: FieldAlertState, now: datetime
+) -> bool:
+    """Return whether `state`, the last alert of `field`, already announced `hazard`."""
+    distance_degrees = max(
+        abs(field.centroid_lat - hazard.field.centroid_lat),
+        abs(field.centroid_lng - hazard.field.centroid_lng),
+    )
+    return (
+        now - state.alerted_at < SAME_HAZARD_MAX_ALERT_AGE
+        and abs(hazard.starts_at - state.hazard_starts_at) <= SAME_HAZARD_MAX_START_DIFFERENCE
+        and distance_degrees <= SAME_HAZARD_MAX_DISTANCE_DEGREES
+        and hazard.severity <= state.severity
+        and (state.kind != AlertKind.DISEASE or field.crop == hazard.field.crop)
+    )
+
+
+def record_alert(
+    database: Session, kind: AlertKind, hazard: FieldHazard, *, alerted_at: datetime
+) -> None:
+    database.merge(
+        FieldAlertState(
+            field_id=hazard.field.id,
+            kind=kind,
+            alerted_at=alerted_at,
+            hazard_starts_at=hazard.starts_at,
+            severity=hazard.severity,
+        )
+    )
+
+
+def announce_hazards(
+    database: Session, user: User, kind: AlertKind, hazards: list[FieldHazard], now: datetime
+) -> None:
+    """Create one alert for all `hazards`. It describes the most severe, then the earliest."""
+    hazards = sorted(hazards, key=lambda hazard: (-hazard.severity, hazard.starts_at))
+    alert = create_alert(
+        database,
+        user=user,
+        kind=kind,
+        title=weather_texts.TITLES[kind],
+        body=weather_texts.build_body([hazard.field for hazard in hazards], hazards[0].description),
+        field_id=hazards[0].field.id,
+        notify_at=min(hazard.notify_at for hazard in hazards),
+        expires_at=max(hazard.ends_at for hazard in hazards),
+    )
+    if alert is not None:
+        for hazard in hazards:
+            record_alert(database, kind, hazard, alerted_at=now)
+
+
+def apply_hazard_rule(
+    database: Session, user: User, rule: HazardRule, outlooks: Sequence[FieldOutlook], now: datetime
+) -> None:
+    rows = database.execute(
+        select(Field, FieldAlertState)
+        .join(FieldAlertState)
+        .where(Field.user_id == user.id, FieldAlertState.kind == rule.kind)
+    ).all()
+    states = {field.id: state for field, state in rows}
+    new_hazards = []
+    for outlook in outlooks:
+        hazard = rule.detect_hazard(outlook, now)
+        own_state = states.get(outlook.field.id)
+        if hazard is None and own_state is not None:
+            own_state.severity = 0
+        if hazard is None or not is_alert_due(rule, hazard, own_state, now):
+            continue
+        announcement_times = [
+            state.alerted_at for field, state in rows if is_same_hazard(hazard, field, state, now)
+        ]
+        if announcement_times:
+            record_alert(database, rule.kind, hazard, alerted_at=max(announcement_times))
+        else:
+            new_hazards.append(hazard)
+    if new_hazards:
+        announce_hazards(database, user, rule.kind, new_hazards, now)
