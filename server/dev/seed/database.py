@@ -1,6 +1,7 @@
 from sqlalchemy import select
 
 from cemre.core.database import open_transaction
+from cemre.radar.tasks import refresh_radar_frames
 from cemre.runtime import Runtime
 from cemre.users.models import User
 from dev.seed.farmers import create_farmer
@@ -17,6 +18,7 @@ def seed_empty_database(runtime: Runtime) -> None:
     with open_transaction(runtime.engine) as database:
         if database.scalar(select(User.id).limit(1)) is not None:
             return
+        runtime.task_queue.enqueue_task(database, refresh_radar_frames)
         seed_loan_rates(database)
         seed_merchants(database)
         seed_prices(database)
