@@ -7,7 +7,8 @@ import { radii, shadows, spacing } from "../../styles/tokens";
 import { AppText } from "../AppText";
 
 interface MapLegendProps {
-  ramp: keyof typeof colorRamps;
+  /** A ramp of the theme, or the colours of an external layer. */
+  ramp: keyof typeof colorRamps | readonly [string, string, ...string[]];
   minLabel: string;
   maxLabel: string;
   style?: StyleProp<ViewStyle>;
@@ -21,7 +22,7 @@ export function MapLegend({ ramp, minLabel, maxLabel, style }: MapLegendProps) {
         {minLabel}
       </AppText>
       <LinearGradient
-        colors={colorRamps[ramp]}
+        colors={typeof ramp === "string" ? colorRamps[ramp] : ramp}
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 0 }}
         style={styles.ramp}
