@@ -10,7 +10,7 @@ from cemre.agronomy.diseases import Disease, RiskLevel
 from cemre.agronomy.forecast import WeatherCondition
 from cemre.agronomy.hazards import FrostSeverity
 from cemre.agronomy.spraying import SprayingReason, SprayingStatus
-from cemre.agronomy.tractor import TractorStatus
+from cemre.agronomy.tractor import TractorReason, TractorStatus
 from cemre.core.schemas import ResponseModel
 
 
@@ -37,12 +37,13 @@ class WeatherSnapshot(ResponseModel):
 class SprayingRead(ResponseModel):
     status: SprayingStatus
     reasons: list[SprayingReason]
+    is_rain_expected: bool | None
 
 
 class TractorRead(ResponseModel):
     status: TractorStatus
+    reason: TractorReason
     past_rain_mm: float | None
-    is_rain_expected: bool | None
 
 
 class AdvisoryHour(ResponseModel):

@@ -38,6 +38,7 @@ class SprayingAssessment:
     status: SprayingStatus
     # Every violated limit, the most serious first.
     reasons: list[SprayingReason]
+    is_rain_expected: bool | None
 
 
 @dataclass(frozen=True)
@@ -58,11 +59,14 @@ def assess_spraying(forecast: Forecast, at: datetime) -> SprayingAssessment:
         SprayingReason.LOW_HUMIDITY: humidity is not None and humidity <= HUMIDITY_THRESHOLD,
         SprayingReason.LOW_WIND: wind_ms is not None and wind_ms < MIN_WIND_MS,
     }
-    if reasons := [reason for reason, is_violated in violations.items() if is_violated]:
-        return SprayingAssessment(SprayingStatus.UNSUITABLE, reasons)
-    if None in (wind_ms, temp_c, humidity, is_rain_expected):
-        return SprayingAssessment(SprayingStatus.NO_DATA, [])
-    return SprayingAssessment(SprayingStatus.SUITABLE, [])
+    reasons = [reason for reason, is_violated in violations.items() if is_violated]
+    if reasons:
+        status = SprayingStatus.UNSUITABLE
+    elif None in (wind_ms, temp_c, humidity, is_rain_expected):
+        status = SprayingStatus.NO_DATA
+    else:
+        status = SprayingStatus.SUITABLE
+    return SprayingAssessment(status, reasons, is_rain_expected)
 
 
 def list_spraying_windows(forecast: Forecast, now: datetime) -> list[SprayingWindow]:

@@ -19,27 +19,46 @@ class TractorStatus(StrEnum):
     NO_DATA = auto()
 
 
+class TractorReason(StrEnum):
+    DRY_GROUND = auto()
+    DAMP_GROUND = auto()
+    DAMP_GROUND_AND_RAIN = auto()
+    RAIN_EXPECTED = auto()
+    SATURATED_GROUND = auto()
+    MISSING_DATA = auto()
+
+
+STATUSES_BY_REASON = {
+    TractorReason.DRY_GROUND: TractorStatus.SUITABLE,
+    TractorReason.DAMP_GROUND: TractorStatus.CAUTION,
+    TractorReason.DAMP_GROUND_AND_RAIN: TractorStatus.CAUTION,
+    TractorReason.RAIN_EXPECTED: TractorStatus.UNSUITABLE,
+    TractorReason.SATURATED_GROUND: TractorStatus.UNSUITABLE,
+    TractorReason.MISSING_DATA: TractorStatus.NO_DATA,
+}
+
+
 @dataclass(frozen=True)
 class TractorAssessment:
     status: TractorStatus
+    reason: TractorReason
     past_rain_mm: float | None
-    is_rain_expected: bool | None
 
 
 def assess_tractor(forecast: Forecast, at: datetime) -> TractorAssessment:
     past_hours = forecast.list_hours(at - PAST_HOUR_COUNT * HOUR, PAST_HOUR_COUNT)
     known_rain_mm = sum_known_rain(past_hours)
-    is_past_complete = all(hour.rain_mm is not None for hour in past_hours)
+    past_rain_mm = known_rain_mm if all(hour.rain_mm is not None for hour in past_hours) else None
     is_rain_expected = detect_rain(forecast.list_hours(at, NEXT_HOUR_COUNT))
 
     if known_rain_mm > MAX_CAUTION_RAIN_MM:
-        status = TractorStatus.UNSUITABLE
-    elif not is_past_complete:
-        status = TractorStatus.NO_DATA
-    elif known_rain_mm >= MIN_CAUTION_RAIN_MM:
-        status = TractorStatus.CAUTION
-    elif is_rain_expected is None:
-        status = TractorStatus.NO_DATA
+        reason = TractorReason.SATURATED_GROUND
+    elif past_rain_mm is not None and past_rain_mm >= MIN_CAUTION_RAIN_MM:
+        reason = (
+            TractorReason.DAMP_GROUND_AND_RAIN if is_rain_expected else TractorReason.DAMP_GROUND
+        )
+    elif past_rain_mm is None or is_rain_expected is None:
+        reason = TractorReason.MISSING_DATA
     else:
-        status = TractorStatus.UNSUITABLE if is_rain_expected else TractorStatus.SUITABLE
-    return TractorAssessment(status, known_rain_mm if is_past_complete else None, is_rain_expected)
+        reason = TractorReason.RAIN_EXPECTED if is_rain_expected else TractorReason.DRY_GROUND
+    return TractorAssessment(STATUSES_BY_REASON[reason], reason, past_rain_mm)

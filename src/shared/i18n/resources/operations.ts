@@ -1,20 +1,20 @@
 export const tr = {
+  suitability: {
+    suitable: "Uygun",
+    caution: "Dikkat",
+    unsuitable: "Uygun değil",
+    no_data: "Veri yok",
+  },
   tractor: {
     title: "Traktörle tarlaya giriş",
     tomorrowMorning: "Yarın sabah",
-    statuses: {
-      suitable: "Uygun",
-      caution: "Dikkat",
-      unsuitable: "Uygun değil",
-      no_data: "Veri yok",
-    },
     reasons: {
-      dry: "Zemin kuru",
-      damp: "Zemin ıslak olabilir",
-      postpone: "Yağış geliyor, erteleyin",
-      rainSoon: "6 saat içinde yağış var",
-      saturated: "Zemin çok ıslak",
-      unknown: "Yağış verisi eksik",
+      dry_ground: "Zemin kuru",
+      damp_ground: "Zemin ıslak olabilir",
+      damp_ground_and_rain: "Yağış geliyor, erteleyin",
+      rain_expected: "6 saat içinde yağış var",
+      saturated_ground: "Zemin çok ıslak",
+      missing_data: "Yağış verisi eksik",
     },
     pastRain: "48 saatlik yağış: bugün {{today}}, yarın {{tomorrow}}",
   },
@@ -74,22 +74,22 @@ export const tr = {
 };
 
 export const en: typeof tr = {
+  suitability: {
+    suitable: "Suitable",
+    caution: "Caution",
+    unsuitable: "Unsuitable",
+    no_data: "No data",
+  },
   tractor: {
     title: "Tractor access",
     tomorrowMorning: "Tomorrow 08:00",
-    statuses: {
-      suitable: "Suitable",
-      caution: "Caution",
-      unsuitable: "Unsuitable",
-      no_data: "No data",
-    },
     reasons: {
-      dry: "Ground is dry",
-      damp: "Ground may be wet",
-      postpone: "Rain expected, postpone",
-      rainSoon: "Rain within 6 hours",
-      saturated: "Ground is too wet",
-      unknown: "Rain data is missing",
+      dry_ground: "Ground is dry",
+      damp_ground: "Ground may be wet",
+      damp_ground_and_rain: "Rain expected, postpone",
+      rain_expected: "Rain within 6 hours",
+      saturated_ground: "Ground is too wet",
+      missing_data: "Rain data is missing",
     },
     pastRain: "48-hour rain: today {{today}}, tomorrow {{tomorrow}}",
   },

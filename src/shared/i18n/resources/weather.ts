@@ -60,7 +60,7 @@ export const tr = {
     dailyTitle: "5 günlük tahmin",
     hourlyTitle: "Saatlik tahmin",
     daySummary: "{{day}}: {{condition}}, en düşük {{min}}, en yüksek {{max}}, yağış {{rain}}",
-    hourSummary: "{{time}}: {{condition}}, {{temperature}}, yağış {{rain}}",
+    hourSummary: "{{time}}: {{condition}}, {{temperature}}, rüzgâr {{wind}}, yağış {{rain}}",
   },
   radar: {
     mapLabel: "{{name}} çevresindeki yağışın haritası",
@@ -134,7 +134,7 @@ export const en: typeof tr = {
     dailyTitle: "5-day forecast",
     hourlyTitle: "Hourly forecast",
     daySummary: "{{day}}: {{condition}}, low {{min}}, high {{max}}, precipitation {{rain}}",
-    hourSummary: "{{time}}: {{condition}}, {{temperature}}, precipitation {{rain}}",
+    hourSummary: "{{time}}: {{condition}}, {{temperature}}, wind {{wind}}, precipitation {{rain}}",
   },
   radar: {
     mapLabel: "Map of the rain around {{name}}",

@@ -1,0 +1,62 @@
+import { useTranslation } from "react-i18next";
+
+import { StateView } from "../../../shared/components/StateView";
+import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
+
+export function UnsyncedFieldView({ isRefused }: { isRefused: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  if (isRefused) {
+    return (
+      <StateView
+        icon="alert-circle"
+        tone="danger"
+        title={t("weather.states.refusedTitle")}
+        message={t("weather.states.refusedMessage")}
+        action={{
+          label: t("weather.states.refusedAction"),
+          onPress: () => navigation.navigate("SyncStatus"),
+        }}
+      />
+    );
+  }
+  return (
+    <StateView
+      icon="cloud-upload"
+      tone="info"
+      title={t("weather.states.unsyncedTitle")}
+      message={t("weather.states.unsyncedMessage")}
+    />
+  );
+}
+
+export function PendingWeatherView() {
+  const { t } = useTranslation();
+  return (
+    <StateView
+      icon="partly-sunny"
+      tone="info"
+      title={t("weather.states.pendingTitle")}
+      message={t("weather.states.pendingMessage")}
+    />
+  );
+}
+
+interface ExpiredWeatherViewProps {
+  updateTime: string;
+  isLoading: boolean;
+  onRetry: () => void;
+}
+
+export function ExpiredWeatherView({ updateTime, isLoading, onRetry }: ExpiredWeatherViewProps) {
+  const { t } = useTranslation();
+  return (
+    <StateView
+      icon="mci:weather-cloudy-clock"
+      tone="warning"
+      title={t("weather.states.expiredTitle")}
+      message={t("weather.states.expiredMessage", { time: updateTime })}
+      action={{ label: t("common.retry"), icon: "refresh", isLoading, onPress: onRetry }}
+    />
+  );
+}

@@ -1,0 +1,130 @@
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { RadarTimeline } from "./RadarTimeline";
+import type { Field } from "../../../domain/fields/useFields";
+import { useRadar, type RadarFrame } from "../../../domain/weather/useRadar";
+import { useRadarPlayback } from "../../../domain/weather/useRadarPlayback";
+import { AppText } from "../../../shared/components/AppText";
+import { AppMap } from "../../../shared/components/map/AppMap";
+import { MapLabel } from "../../../shared/components/map/MapLabel";
+import { MapLegend } from "../../../shared/components/map/MapLegend";
+import type { MapTileLayer } from "../../../shared/device/map";
+import { useIsOnline } from "../../../shared/hooks/useIsOnline";
+import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
+import { durations, radii, sizes, spacing } from "../../../shared/styles/tokens";
+import { computeBounds, computeBoundsAround, computeCenter } from "../../../shared/utils/geometry";
+
+const MAP_HEIGHT = 260;
+const VIEW_RADIUS_METERS = 70_000;
+const MARKER_SIZE = 36;
+const MAP_PADDING = { top: 0, bottom: sizes.touchTarget + spacing.sm };
+
+/** Keeps the previous frame under the current one while its tiles load, so rain does not blink. */
+function useTileLayers(frame: RadarFrame | undefined): MapTileLayer[] {
+  const currentUrl = frame?.tileUrl;
+  const [previousUrl, setPreviousUrl] = useState(currentUrl);
+  useEffect(() => {
+    const timer = setTimeout(() => setPreviousUrl(currentUrl), durations.crossfade);
+    return () => clearTimeout(timer);
+  }, [currentUrl]);
+  return [...new Set([previousUrl, currentUrl])]
+    .filter((url) => url !== undefined)
+    .map((url) => ({ id: url, urlTemplate: url }));
+}
+
+export function RadarMap({ field }: { field: Field }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { data: radar, isPending } = useRadar();
+  const frames = radar && isOnline ? radar.frames : [];
+  const playback = useRadarPlayback(frames.length);
+  const tileLayers = useTileLayers(frames[playback.frameIndex]);
+  const center = computeCenter(computeBounds(field.polygon));
+  const [firstColor, secondColor, ...otherColors] = radar?.source.legendColors ?? [];
+  const fieldMarker = {
+    id: field.id,
+    coordinate: center,
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    content: (
+      <View style={styles.markerHalo}>
+        <View style={styles.markerDot} />
+      </View>
+    ),
+  };
+
+  return (
+    <>
+      <AppMap
+        accessibilityLabel={t("weather.radar.mapLabel", { name: field.name })}
+        tileFailureMessage={isOnline ? undefined : t("weather.radar.offline")}
+        mapType="darkStreets"
+        isInteractive={false}
+        initialBounds={computeBoundsAround(center, VIEW_RADIUS_METERS)}
+        maxZoom={radar?.source.maxZoom}
+        padding={MAP_PADDING}
+        markers={[fieldMarker]}
+        tileLayers={tileLayers}
+        style={styles.map}
+      >
+        <View style={styles.overlay}>
+          {frames.length > 0 && firstColor && secondColor && (
+            <MapLegend
+              ramp={[firstColor, secondColor, ...otherColors]}
+              minLabel={t("weather.radar.light")}
+              maxLabel={t("weather.radar.heavy")}
+              style={styles.legend}
+            />
+          )}
+          {frames.length > 0 && <RadarTimeline frames={frames} playback={playback} />}
+          {frames.length === 0 && isOnline && (
+            <View style={styles.notice}>
+              <MapLabel
+                icon="rainy"
+                text={t(isPending ? "common.loading" : "weather.radar.unavailable")}
+              />
+            </View>
+          )}
+        </View>
+      </AppMap>
+      {radar && (
+        <AppText variant="caption" color="textSecondary" align="right" style={styles.source}>
+          {t(`weather.radar.${radar.source.isEstimate ? "estimateSource" : "radarSource"}`, {
+            name: radar.source.name,
+          })}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  map: { height: MAP_HEIGHT },
+  overlay: {
+    flex: 1,
+    justifyContent: "space-between",
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    pointerEvents: "box-none",
+  },
+  legend: { alignSelf: "flex-end", paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  notice: { alignItems: "center" },
+  source: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, marginBottom: -spacing.sm },
+  markerHalo: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    padding: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: `${colors.accent}47`,
+  },
+  markerDot: {
+    flex: 1,
+    borderRadius: radii.full,
+    borderWidth: 3,
+    borderColor: colors.mapLabel,
+    backgroundColor: colors.accent,
+  },
+}));
