@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum, auto
@@ -16,8 +17,9 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from cemre.core.clock import get_current_date
+from cemre.core.clock import ISTANBUL, get_current_date
 from cemre.core.models import Base, OwnerId, PrimaryKey, Timestamp
+from cemre.loans.schedule import Quote, compute_quote
 from cemre.loans.terms import LoanPurpose, RepaymentPlan
 from cemre.users.models import User
 
@@ -31,6 +33,15 @@ class ApplicationStatus(StrEnum):
     APPROVED = auto()
     REJECTED = auto()
     CANCELLED = auto()
+
+
+OPEN_STATUSES = (ApplicationStatus.SUBMITTED, ApplicationStatus.UNDER_REVIEW)
+
+
+@dataclass(frozen=True)
+class StatusChange:
+    status: ApplicationStatus
+    changed_at: datetime
 
 
 class OfferStatus(StrEnum):
@@ -85,6 +96,15 @@ class LoanApplication(Base):
     customer: Mapped[User] = relationship()
     offer: Mapped["LoanOffer | None"] = relationship(lazy="selectin")
 
+    @property
+    def timeline(self) -> list[StatusChange]:
+        changes = [StatusChange(ApplicationStatus.SUBMITTED, self.created_at)]
+        if self.review_started_at is not None:
+            changes.append(StatusChange(ApplicationStatus.UNDER_REVIEW, self.review_started_at))
+        if self.status not in OPEN_STATUSES:
+            changes.append(StatusChange(self.status, self.updated_at))
+        return changes
+
 
 class LoanOffer(Base):
     """An approved loan. Only `remaining_amount` changes after its creation."""
@@ -121,6 +141,16 @@ class LoanOffer(Base):
             return OfferStatus.PARTIALLY_USED
         return OfferStatus.READY
 
+    def quote_drawdown(self, *, amount: Decimal, start_date: date) -> Quote:
+        return compute_quote(
+            amount=amount,
+            rate=self.rate,
+            bsmv_rate=self.bsmv_rate,
+            term_months=self.term_months,
+            repayment_plan=self.repayment_plan,
+            start_date=start_date,
+        )
+
 
 class Drawdown(Base):
     """A completed drawdown. A refused or abandoned request leaves no row."""
@@ -139,13 +169,30 @@ class Drawdown(Base):
     client_request_id: Mapped[UUID]
     offer_id: Mapped[UUID] = mapped_column(ForeignKey("loan_offers.id"), index=True)
     amount: Mapped[Decimal]
-    reference: Mapped[str] = mapped_column(unique=True)
     # Copies, not foreign keys: a snapshot removes a closed account or a repaid liability.
     account_id: Mapped[UUID]
     account_name: Mapped[str]
     account_iban: Mapped[str | None]
     liability_id: Mapped[UUID]
+    account_balance_after: Mapped[Decimal]
+    offer_remaining_after: Mapped[Decimal]
     created_at: Mapped[Timestamp]
 
     customer: Mapped[User] = relationship()
     offer: Mapped[LoanOffer] = relationship(lazy="selectin")
+
+    @property
+    def purpose(self) -> LoanPurpose:
+        return self.offer.purpose
+
+    @property
+    def start_date(self) -> date:
+        return self.created_at.astimezone(ISTANBUL).date()
+
+    @property
+    def reference(self) -> str:
+        return f"CMR-{self.start_date:%y%m%d}-{self.sequence_number:04d}"
+
+    @property
+    def quote(self) -> Quote:
+        return self.offer.quote_drawdown(amount=self.amount, start_date=self.start_date)

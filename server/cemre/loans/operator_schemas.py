@@ -1,0 +1,91 @@
+import re
+from datetime import date
+from decimal import Decimal
+from typing import Annotated
+
+from pydantic import BeforeValidator, Field, StringConstraints, WithJsonSchema
+
+from cemre.core.schemas import RequestModel, ResponseModel
+from cemre.loans.models import ApplicationStatus
+from cemre.loans.schemas import (
+    DrawdownRead,
+    LoanAmount,
+    LoanApplicationRead,
+    LoanRequest,
+    SerializedRate,
+    TermMonths,
+)
+from cemre.loans.terms import LoanPurpose
+
+RATE_PATTERN = r"^0(\.[0-9]{1,6})?$"
+MAX_RATE = Decimal("0.2")
+
+
+def validate_rate_format(value: object) -> object:
+    if not isinstance(value, str) or not re.fullmatch(RATE_PATTERN, value):
+        raise ValueError('expected a fraction as a string with at most 6 decimals: "0.03" for 3%')
+    return value
+
+
+RateInput = Annotated[
+    Decimal,
+    Field(le=MAX_RATE),
+    BeforeValidator(validate_rate_format),
+    WithJsonSchema({"type": "string", "pattern": RATE_PATTERN}),
+]
+
+
+class LoanRateWrite(RequestModel):
+    rate: RateInput
+    bsmv_rate: RateInput
+
+
+class LoanRateRead(ResponseModel):
+    purpose: LoanPurpose
+    rate: SerializedRate
+    bsmv_rate: SerializedRate
+
+
+class OfferConditions(RequestModel):
+    rate: RateInput | None = Field(None, description="Default: the rate of the purpose")
+    expires_at: date | None = Field(None, description="Default: 30 days from today")
+
+
+class ApplicationApproval(OfferConditions):
+    approved_amount: LoanAmount | None = Field(None, description="Default: as applied for")
+    term_months: TermMonths | None = Field(None, description="Default: as applied for")
+
+
+class ApplicationRejection(RequestModel):
+    reason: Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=500)]
+
+
+class OfferCreate(LoanRequest, OfferConditions):
+    customer_no: str
+
+
+class ApplicationFilter(RequestModel):
+    status: ApplicationStatus | None = None
+    customer_no: str | None = None
+    cursor: str | None = None
+
+
+class DrawdownFilter(RequestModel):
+    created_on: date | None = Field(None, description="A calendar date in Europe/Istanbul")
+    customer_no: str | None = None
+    cursor: str | None = None
+
+
+class BorrowerRead(ResponseModel):
+    customer_no: str
+    first_name: str
+    last_name: str
+
+
+class OperatorApplicationRead(LoanApplicationRead):
+    customer: BorrowerRead
+
+
+class OperatorDrawdownRead(DrawdownRead):
+    sequence_number: int
+    customer: BorrowerRead
