@@ -1,0 +1,70 @@
+import { useId } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import Svg, { ClipPath, Defs, G, Image, Polygon } from "react-native-svg";
+
+import { FarmlandBackground } from "./FarmlandBackground";
+import { projectBoundary } from "./projectBoundary";
+import { useTheme } from "../../../shared/styles/ThemeProvider";
+import { radii } from "../../../shared/styles/tokens";
+import type { Bounds, Coordinate } from "../../../shared/utils/geometry";
+
+// Outside the vegetation ramp, so that a field without imagery implies no health value.
+const GROUND_COLOR = "#A9C4A6";
+const SHADOW_COLOR = "#0B141040";
+
+interface FieldThumbnailProps {
+  field: { polygon: Coordinate[] };
+  size: number;
+  /** The default is `size`, for a square. */
+  width?: number;
+  /** The vegetation image to draw inside the boundary. */
+  overlay?: { uri: string; bounds: Bounds } | null;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A decorative picture of a field's boundary. */
+export function FieldThumbnail({ field, size, width = size, overlay, style }: FieldThumbnailProps) {
+  const { colors } = useTheme();
+  const clipId = useId();
+  const { points, rotation, projectCoordinate } = projectBoundary(field.polygon, width, size);
+  const strokeWidth = 1 + size / 120;
+
+  function projectFrame({ north, west, south, east }: Bounds) {
+    const { x, y } = projectCoordinate({ lat: north, lng: west });
+    const bottomRight = projectCoordinate({ lat: south, lng: east });
+    return { x, y, width: bottomRight.x - x, height: bottomRight.y - y };
+  }
+
+  return (
+    <View aria-hidden style={[styles.frame, { width, height: size }, style]}>
+      <Svg width={width} height={size} strokeLinejoin="round">
+        <Defs>
+          <ClipPath id={clipId}>
+            <Polygon points={points} />
+          </ClipPath>
+        </Defs>
+        <FarmlandBackground width={width} height={size} rotation={rotation} />
+        <Polygon
+          points={points}
+          fill={GROUND_COLOR}
+          stroke={SHADOW_COLOR}
+          strokeWidth={strokeWidth * 3}
+        />
+        {overlay && (
+          <G clipPath={`url(#${clipId})`}>
+            <Image
+              href={{ uri: overlay.uri }}
+              preserveAspectRatio="none"
+              {...projectFrame(overlay.bounds)}
+            />
+          </G>
+        )}
+        <Polygon points={points} fill="none" stroke={colors.onHero} strokeWidth={strokeWidth} />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: radii.tile, overflow: "hidden" },
+});
