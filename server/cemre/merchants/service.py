@@ -1,0 +1,101 @@
+from collections.abc import Iterable, Sequence
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Text, any_, func, literal, select, text
+from sqlalchemy.orm import Session
+
+from cemre.core.events import EventTopic, publish_event
+from cemre.core.pagination import RowPage
+from cemre.merchants.models import Merchant
+from cemre.merchants.schemas import MerchantCoverage, MerchantUpsert
+from cemre.operator.value_types import UpsertCounts
+
+MERCHANT_PAGE_SIZE = 1000
+
+
+def list_province_merchants(
+    database: Session, *, province: str, after_id: UUID | None
+) -> RowPage[Merchant]:
+    statement = select(Merchant).filter_by(province=province, active=True).order_by(Merchant.id)
+    if after_id is not None:
+        statement = statement.where(Merchant.id > after_id)
+    rows = list(database.scalars(statement.limit(MERCHANT_PAGE_SIZE + 1)))
+    items = rows[:MERCHANT_PAGE_SIZE]
+    return RowPage(items, str(items[-1].id) if len(rows) > len(items) else None)
+
+
+def compute_coverage(database: Session) -> list[MerchantCoverage]:
+    rows = database.execute(
+        select(
+            Merchant.province,
+            Merchant.category,
+            func.count().label("merchant_count"),
+            func.avg(Merchant.lat).label("lat"),
+            func.avg(Merchant.lng).label("lng"),
+            func.min(Merchant.lat).label("south"),
+            func.min(Merchant.lng).label("west"),
+            func.max(Merchant.lat).label("north"),
+            func.max(Merchant.lng).label("east"),
+        )
+        .where(Merchant.active)
+        .group_by(Merchant.province, Merchant.category)
+        .order_by(Merchant.province, Merchant.category)
+    )
+    return [MerchantCoverage.model_validate(row) for row in rows]
+
+
+def find_stored_merchants(
+    database: Session, records: Sequence[MerchantUpsert]
+) -> Sequence[Merchant]:
+    # An array is one bind parameter, whereas IN would exceed the limit of 65,535.
+    numbers = literal([record.merchant_no for record in records if record.merchant_no], ARRAY(Text))
+    natural_keys = literal([record.natural_key for record in records], ARRAY(Text))
+    return database.scalars(
+        select(Merchant)
+        .where(
+            (Merchant.merchant_no == any_(numbers)) | (Merchant.natural_key == any_(natural_keys))
+        )
+        .order_by(Merchant.id)
+    ).all()
+
+
+def deduplicate_records(merchants: Iterable[MerchantUpsert]) -> list[MerchantUpsert]:
+    """Keep the last record of each key. A numbered record supersedes its unnumbered duplicate."""
+    records = {merchant.key: merchant for merchant in merchants}.values()
+    numbered_keys = {record.natural_key for record in records if record.merchant_no}
+    return [record for record in records if record.key not in numbered_keys]
+
+
+def upsert_merchants(database: Session, merchants: Iterable[MerchantUpsert]) -> UpsertCounts:
+    """Create or update `merchants`; a repeated call changes nothing.
+
+    A record matches a stored merchant by `merchant_no`, or by `natural_key` when either of the
+    two has no number. The counts cover the records that remain after `deduplicate_records`.
+    """
+    records = deduplicate_records(merchants)
+    # Serializes concurrent upserts, which would both insert a new merchant. Reads continue.
+    database.execute(text("LOCK TABLE merchants IN SHARE ROW EXCLUSIVE MODE"))
+    stored = find_stored_merchants(database, records)
+    by_number = {row.merchant_no: row for row in stored if row.merchant_no}
+    by_natural_key = {row.natural_key: row for row in stored}
+    unnumbered = {row.natural_key: row for row in stored if not row.merchant_no}
+
+    counts = UpsertCounts()
+    for record in records:
+        if record.merchant_no is None:
+            merchant = by_natural_key.get(record.natural_key)
+        else:
+            merchant = by_number.get(record.merchant_no) or unnumbered.pop(record.natural_key, None)
+        values = {**record.model_dump(exclude_none=True), "natural_key": record.natural_key}
+        if merchant is None:
+            database.add(Merchant(**values))
+            counts.created_count += 1
+        elif all(getattr(merchant, name) == value for name, value in values.items()):
+            counts.unchanged_count += 1
+        else:
+            for name, value in values.items():
+                setattr(merchant, name, value)
+            counts.updated_count += 1
+    if counts.created_count or counts.updated_count:
+        publish_event(database, EventTopic.MERCHANTS)
+    return counts
