@@ -16,6 +16,7 @@ from cemre.migrations.runner import upgrade_database
 from cemre.runtime import Runtime
 from dev.databases import create_missing_database, create_temporary_database
 from dev.logging import hide_successful_requests
+from dev.operator_key import DEV_OPERATOR_KEY, install_dev_operator_key
 from dev.router import router as dev_router
 from dev.runtime import create_dev_runtime
 from dev.seed.database import seed_empty_database
@@ -46,6 +47,7 @@ def print_addresses(dev_settings: DevSettings) -> None:
     typer.echo(f"Preview  http://localhost:{dev_settings.dev_preview_port}")
     for scenario, login in TEST_LOGINS.items():
         typer.echo(f"Login    {login.national_id} / {login.password} ({scenario} farm)")
+    typer.echo(f"Operator X-Api-Key: {DEV_OPERATOR_KEY}")
 
 
 def run_dev_server(temporary: bool = False, seed: bool = True, loan_officer: bool = True) -> None:
@@ -64,6 +66,7 @@ def run_dev_server(temporary: bool = False, seed: bool = True, loan_officer: boo
         hide_successful_requests()
         create_broker_tables(runtime)
         resources.enter_context(start_worker(dev_settings.database_url, loan_officer=loan_officer))
+        install_dev_operator_key(runtime)
         if seed:
             seed_empty_database(runtime)
             print_addresses(dev_settings)
