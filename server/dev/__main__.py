@@ -15,6 +15,7 @@ from cemre.api import create_api
 from cemre.migrations.runner import upgrade_database
 from cemre.runtime import Runtime
 from dev.databases import create_missing_database, create_temporary_database
+from dev.loan_router import router as dev_loan_router
 from dev.logging import hide_successful_requests
 from dev.operator_key import DEV_OPERATOR_KEY, install_dev_operator_key
 from dev.router import router as dev_router
@@ -72,6 +73,7 @@ def run_dev_server(temporary: bool = False, seed: bool = True, loan_officer: boo
             print_addresses(dev_settings)
         api = create_api(runtime)
         api.include_router(dev_router)
+        api.include_router(dev_loan_router)
         uvicorn.run(
             api,
             host=dev_settings.dev_api_host,
