@@ -27,6 +27,7 @@ interface SmsCodeFormProps {
   submitLabel: string;
   /** Submits on the sixth digit. Leave it off where the code moves money. */
   submitsAutomatically?: boolean;
+  isSubmitDisabled?: boolean;
   /** A rejection of either callback is shown below the code. */
   onSubmit: (code: string) => Promise<unknown>;
   onResend: () => Promise<unknown>;
@@ -36,6 +37,7 @@ export function SmsCodeForm({
   challenge,
   submitLabel,
   submitsAutomatically,
+  isSubmitDisabled,
   onSubmit,
   onResend,
   children,
@@ -109,7 +111,7 @@ export function SmsCodeForm({
       )}
       <Button
         label={submitLabel}
-        isDisabled={code.length < SMS_CODE_LENGTH}
+        isDisabled={isSubmitDisabled || code.length < SMS_CODE_LENGTH}
         isLoading={pendingAction === "submit"}
         onPress={() => runAction("submit", () => onSubmit(code))}
       />
