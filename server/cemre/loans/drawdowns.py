@@ -67,15 +67,15 @@ def find_drawdown_by_request_id(
 
 
 def build_liability(drawdown: Drawdown, language: Language) -> Liability:
-    first_instalment = drawdown.quote.schedule[0]
+    quote = drawdown.quote
     return Liability(
         id=drawdown.liability_id,
         user_id=drawdown.user_id,
         product=PRODUCT_NAMES[drawdown.purpose].get_text(language),
         principal=drawdown.amount,
         outstanding=drawdown.amount,
-        next_due_date=first_instalment.due_date,
-        next_instalment=first_instalment.amount,
+        next_due_date=quote.first_due_date,
+        next_instalment=quote.instalment,
         drawdown_id=drawdown.id,
         purpose=drawdown.purpose,
     )

@@ -36,6 +36,10 @@ class Quote:
         return self.schedule[0].amount
 
     @property
+    def first_due_date(self) -> date:
+        return self.schedule[0].due_date
+
+    @property
     def total_interest(self) -> Decimal:
         return sum((instalment.interest for instalment in self.schedule), Decimal(0))
 

@@ -47,6 +47,7 @@ class QuoteRead(ResponseModel):
     term_months: int
     repayment_plan: RepaymentPlan
     instalment: Money
+    first_due_date: date
     total_interest: Money
     total_bsmv: Money
     total_repayment: Money
