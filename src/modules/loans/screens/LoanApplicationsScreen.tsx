@@ -1,3 +1,60 @@
-export function LoanApplicationsScreen() {
-  return null;
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useIsBankReachable } from "../../../domain/banking/useIsBankReachable";
+import { useApplications, type LoanApplication } from "../../../domain/loans/useApplications";
+import { AppBar } from "../../../shared/components/AppBar";
+import { Screen } from "../../../shared/components/Screen";
+import { StateView } from "../../../shared/components/StateView";
+import type { ScreenProps } from "../../../shared/navigation/routes";
+import { ApplicationCard } from "../components/ApplicationCard";
+import { CancelApplicationDialog } from "../components/CancelApplicationDialog";
+import { OnlineOnlyButton } from "../components/OnlineOnlyButton";
+import { PagedCardList } from "../components/PagedCardList";
+
+export function LoanApplicationsScreen({ navigation }: ScreenProps<"LoanApplications">) {
+  const { t } = useTranslation();
+  const query = useApplications();
+  const isBankReachable = useIsBankReachable(query);
+  const [applicationToCancel, setApplicationToCancel] = useState<LoanApplication | null>(null);
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<AppBar title={t("loans.applications.title")} />}
+      footer={
+        <OnlineOnlyButton
+          isBankReachable={isBankReachable}
+          icon="add"
+          label={t("loans.apply")}
+          onPress={() => navigation.navigate("LoanApplication")}
+        />
+      }
+    >
+      <PagedCardList
+        query={query}
+        empty={
+          <StateView
+            icon="document-text"
+            tone="tertiary"
+            title={t("loans.applications.emptyTitle")}
+            message={t("loans.applications.emptyMessage")}
+          />
+        }
+        renderCard={(application) => (
+          <ApplicationCard
+            application={application}
+            isBankReachable={isBankReachable}
+            onCancel={() => setApplicationToCancel(application)}
+          />
+        )}
+      />
+      {applicationToCancel && (
+        <CancelApplicationDialog
+          application={applicationToCancel}
+          onClose={() => setApplicationToCancel(null)}
+        />
+      )}
+    </Screen>
+  );
 }

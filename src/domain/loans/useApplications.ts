@@ -1,0 +1,36 @@
+import { useInfiniteQuery, useMutation, type UseInfiniteQueryResult } from "@tanstack/react-query";
+
+import {
+  cancelApplication,
+  fetchApplicationPage,
+  type ApplicationStatus,
+  type LoanApplication,
+} from "../../services/loans/applicationApi";
+import { isRefusal } from "../../shared/utils/ApiError";
+import { invalidateTopics } from "../cache/queryClient";
+import { useProfile } from "../session/sessionStore";
+
+export type { ApplicationStatus, LoanApplication };
+
+export function isApplicationOpen({ status }: LoanApplication): boolean {
+  return status === "submitted" || status === "under_review";
+}
+
+export function useApplications(): UseInfiniteQueryResult<LoanApplication[]> {
+  const userId = useProfile().id;
+  return useInfiniteQuery({
+    queryKey: [userId, "banking", "applications"],
+    queryFn: ({ pageParam, signal }) => fetchApplicationPage(pageParam, signal),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+  });
+}
+
+export function useCancelApplication() {
+  return useMutation({
+    mutationFn: cancelApplication,
+    // A refusal means that the status on screen is stale.
+    onSettled: (_, error) => (!error || isRefusal(error)) && invalidateTopics(["banking"]),
+  });
+}

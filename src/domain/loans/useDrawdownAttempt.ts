@@ -1,0 +1,43 @@
+import { useMutation, useQuery, type UseQueryResult } from "@tanstack/react-query";
+
+import {
+  dismissAttempt,
+  getAttemptQueryKey,
+  resolveAttempt,
+  submitAttempt,
+  type DrawdownAttempt,
+} from "./drawdownAttempt";
+import type { DrawdownRequest } from "../../services/loans/drawdownApi";
+import { queryClient } from "../cache/queryClient";
+import { useProfile } from "../session/sessionStore";
+
+export type { DrawdownAttempt };
+
+const RESOLUTION_INTERVAL_MS = 5000;
+
+/** Returns the farmer's undismissed attempt, and keeps resolving it while it is pending. */
+export function useDrawdownAttempt(): UseQueryResult<DrawdownAttempt | null> {
+  const userId = useProfile().id;
+  return useQuery({
+    queryKey: getAttemptQueryKey(userId),
+    queryFn: () => resolveAttempt(userId),
+    refetchInterval: ({ state }) => state.data?.status === "pending" && RESOLUTION_INTERVAL_MS,
+    meta: { isMemoryOnly: true },
+  });
+}
+
+export function useSubmitDrawdown(): (request: DrawdownRequest, code: string) => Promise<void> {
+  const userId = useProfile().id;
+  return async (request, code) => {
+    const attempt = await submitAttempt(userId, request, code);
+    queryClient.setQueryData(getAttemptQueryKey(userId), attempt);
+  };
+}
+
+export function useDismissAttempt(): () => void {
+  const userId = useProfile().id;
+  return useMutation({
+    mutationFn: () => dismissAttempt(userId),
+    onSuccess: () => queryClient.setQueryData(getAttemptQueryKey(userId), null),
+  }).mutate;
+}

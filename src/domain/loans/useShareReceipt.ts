@@ -1,0 +1,23 @@
+import { useMutation } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+
+import { buildReceiptHtml } from "./buildReceiptHtml";
+import type { Drawdown } from "./useDrawdowns";
+import { showToast } from "../../shared/components/Toast";
+import { getDeviceAdapters } from "../../shared/device/deviceAdapters";
+import { useFormatters } from "../../shared/i18n/useFormatters";
+import { useProfile } from "../session/sessionStore";
+
+export function useShareReceipt() {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const profile = useProfile();
+  return useMutation({
+    mutationFn: (drawdown: Drawdown) =>
+      getDeviceAdapters().sharing.sharePdf({
+        name: `${drawdown.reference}.pdf`,
+        html: buildReceiptHtml(drawdown, profile, t, formatters),
+      }),
+    onError: () => showToast("error", t("banking.shareFailed")),
+  });
+}

@@ -1,0 +1,96 @@
+import { Controller } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { DrawdownStepBar } from "./DrawdownStepBar";
+import { OfferCard } from "./OfferCard";
+import { OnlineOnlyButton } from "./OnlineOnlyButton";
+import { abbreviateIban } from "../../../domain/banking/accounts";
+import type { Account, Offer } from "../../../domain/banking/useBankOverview";
+import { useDrawdownForm } from "../../../domain/loans/useDrawdownForm";
+import type { DrawdownDetails } from "../../../domain/loans/useDrawdowns";
+import { Button } from "../../../shared/components/Button";
+import { AmountField } from "../../../shared/components/form/AmountField";
+import { DiscardDraftGuard } from "../../../shared/components/form/DiscardDraftGuard";
+import { SelectField } from "../../../shared/components/form/SelectField";
+import { Icon } from "../../../shared/components/Icon";
+import { Screen } from "../../../shared/components/Screen";
+import { useIsOnline } from "../../../shared/hooks/useIsOnline";
+import { useFormatters } from "../../../shared/i18n/useFormatters";
+import { formatAmountInput } from "../../../shared/utils/amountInput";
+import { playHaptic } from "../../../shared/utils/haptics";
+
+interface DrawdownAmountStepProps {
+  offer: Offer;
+  accounts: Account[];
+  onContinue: (details: DrawdownDetails) => void;
+}
+
+export function DrawdownAmountStep({ offer, accounts, onContinue }: DrawdownAmountStepProps) {
+  const { t } = useTranslation();
+  const { language } = useFormatters();
+  const isOnline = useIsOnline();
+  const { form, hasDraft, discardDraft } = useDrawdownForm(offer, accounts);
+
+  function enterRemainingAmount() {
+    form.setValue("amount", formatAmountInput(offer.remainingAmount, language), {
+      shouldValidate: true,
+    });
+  }
+
+  return (
+    <Screen
+      header={<DrawdownStepBar stepNumber={1} />}
+      footer={
+        <OnlineOnlyButton
+          isBankReachable={isOnline}
+          label={t("common.continue")}
+          onPress={form.handleSubmit(
+            (values) => onContinue({ offerId: offer.id, ...values }),
+            () => playHaptic("error"),
+          )}
+        />
+      }
+    >
+      <OfferCard offer={offer} isAvailable={isOnline} />
+      <Controller
+        control={form.control}
+        name="amount"
+        render={({ field, fieldState }) => (
+          <AmountField
+            ref={field.ref}
+            label={t("loans.draw.amount")}
+            hint={t("loans.draw.amountHint")}
+            error={fieldState.error?.message}
+            value={field.value}
+            onChangeText={field.onChange}
+          />
+        )}
+      />
+      <Button
+        isCompact
+        variant="secondary"
+        label={t("loans.draw.drawAll")}
+        onPress={enterRemainingAmount}
+      />
+      <Controller
+        control={form.control}
+        name="accountId"
+        render={({ field, fieldState }) => (
+          <SelectField
+            label={t("loans.draw.account")}
+            error={fieldState.error?.message}
+            value={field.value}
+            onChange={field.onChange}
+            options={accounts.map((account) => ({
+              value: account.id,
+              label: account.name,
+              description: account.iban ? abbreviateIban(account.iban) : undefined,
+              leading: <Icon name="wallet" color="primary" />,
+            }))}
+          />
+        )}
+      />
+      <DiscardDraftGuard hasDraft={hasDraft} onDiscard={discardDraft} />
+    </Screen>
+  );
+}

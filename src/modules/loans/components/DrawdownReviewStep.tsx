@@ -1,0 +1,65 @@
+import type { PropsWithChildren } from "react";
+import { useTranslation } from "react-i18next";
+
+import { DrawdownStepBar } from "./DrawdownStepBar";
+import { HeroAmountSkeleton } from "./HeroAmountCard";
+import { OnlineOnlyButton } from "./OnlineOnlyButton";
+import { QuoteCard } from "./QuoteCard";
+import { RepaymentSchedule } from "./RepaymentSchedule";
+import { useIsBankReachable } from "../../../domain/banking/useIsBankReachable";
+import { useRequestDrawdownCode, type DrawdownDetails } from "../../../domain/loans/useDrawdowns";
+import { useDrawdownQuote } from "../../../domain/loans/useQuotes";
+import { ErrorBanner } from "../../../shared/components/ErrorBanner";
+import type { SmsChallenge } from "../../../shared/components/form/SmsCodeForm";
+import { QueryView } from "../../../shared/components/QueryView";
+import { Screen } from "../../../shared/components/Screen";
+import { useFormatters } from "../../../shared/i18n/useFormatters";
+
+interface DrawdownReviewStepProps {
+  details: DrawdownDetails;
+  onCodeSent: (challenge: SmsChallenge) => void;
+  onBack: () => void;
+}
+
+export function DrawdownReviewStep({
+  details,
+  onCodeSent,
+  onBack,
+  children,
+}: PropsWithChildren<DrawdownReviewStepProps>) {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const query = useDrawdownQuote(details.offerId, details.amount);
+  const isBankReachable = useIsBankReachable(query);
+  const codeRequest = useRequestDrawdownCode(details);
+
+  return (
+    <Screen
+      header={<DrawdownStepBar stepNumber={2} onBack={onBack} />}
+      footer={
+        <>
+          <ErrorBanner error={codeRequest.error} />
+          <OnlineOnlyButton
+            isBankReachable={isBankReachable}
+            label={t("loans.draw.sendCode")}
+            isDisabled={!query.isSuccess}
+            isLoading={codeRequest.isPending}
+            onPress={() =>
+              codeRequest.mutate(undefined, { onSuccess: (challenge) => onCodeSent(challenge) })
+            }
+          />
+        </>
+      }
+    >
+      {children}
+      <QueryView query={query} skeleton={<HeroAmountSkeleton />}>
+        {(quote) => (
+          <>
+            <QuoteCard label={t(`loans.plans.${quote.repaymentPlan}`)} quote={quote} />
+            <RepaymentSchedule schedule={quote.schedule} formatAmount={formatAmount} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
