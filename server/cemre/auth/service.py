@@ -1,5 +1,7 @@
 """The sign-in steps and the password change."""
 
+from uuid import UUID
+
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
@@ -53,13 +55,15 @@ def start_sign_in(
     # Unknown IDs are counted and timed like known ones, so no response reveals a customer.
     counter = lockout.begin_attempt(database, key=id_hashes[0])
     user = database.scalar(select(User).where(User.national_id_hash.in_(id_hashes)))
+    if user is not None:
+        # Also after a wrong password, so that the stored hash is always the lockout key.
+        user.national_id_hash = id_hashes[0]
     is_valid = verify_password(credentials.password, user.password_hash if user else None)
     if user is None or not is_valid:
         database.add(AuditEvent(action="sign_in.failed", user_id=user.id if user else None))
         lockout.reject_attempt(counter, InvalidCredentialsError("credentials do not match"))
     if user.is_blocked:
         raise CustomerBlockedError(f"user_id={user.id} is blocked")
-    user.national_id_hash = id_hashes[0]
     return send_sign_in_code(database, runtime, user=user, language=language)
 
 
@@ -102,10 +106,19 @@ def complete_sign_in(
     return SessionRead(token=token, profile=ProfileRead.model_validate(user))
 
 
+def get_password_change_lockout_key(user_id: UUID) -> str:
+    return f"password_change:{user_id}"
+
+
+def clear_password_lockouts(database: Session, user: User) -> None:
+    lockout.reset_failures(database, key=user.national_id_hash)
+    lockout.reset_failures(database, key=get_password_change_lockout_key(user.id))
+
+
 def change_password(
     database: Session, *, session_user: sessions.SessionUser, change: PasswordChange
 ) -> User:
-    counter = lockout.begin_attempt(database, key=f"password_change:{session_user.id}")
+    counter = lockout.begin_attempt(database, key=get_password_change_lockout_key(session_user.id))
     user = database.get_one(User, session_user.id)
     if not verify_password(change.current_password, user.password_hash):
         lockout.reject_attempt(counter, WrongPasswordError("current_password does not match"))
