@@ -3,15 +3,21 @@ from uuid import UUID
 
 from pydantic import Field, model_validator
 
-from cemre.core.schemas import RequestModel, ResponseModel
+from cemre.core.schemas import ResponseModel
 from cemre.core.text_folding import fold_text
 from cemre.merchants.models import MerchantCategory
-from cemre.operator.value_types import BankNumber, DisplayName, Province, reject_duplicates
+from cemre.operator.value_types import (
+    BankNumber,
+    DisplayName,
+    OperatorRequest,
+    Province,
+    reject_duplicates,
+)
 
 MAX_BATCH_SIZE = 1000
 
 
-class MerchantUpsert(RequestModel):
+class MerchantUpsert(OperatorRequest):
     merchant_no: BankNumber | None = None
     name: DisplayName
     category: MerchantCategory
@@ -32,7 +38,7 @@ class MerchantUpsert(RequestModel):
         return self.merchant_no or self.natural_key
 
 
-class MerchantBatch(RequestModel):
+class MerchantBatch(OperatorRequest):
     merchants: list[MerchantUpsert] = Field(max_length=MAX_BATCH_SIZE)
 
     @model_validator(mode="after")

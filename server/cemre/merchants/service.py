@@ -8,6 +8,7 @@ from cemre.core.events import EventTopic, publish_event
 from cemre.core.pagination import RowPage
 from cemre.merchants.models import Merchant
 from cemre.merchants.schemas import MerchantCoverage, MerchantUpsert
+from cemre.operator.rows import update_row
 from cemre.operator.value_types import UpsertCounts
 
 MERCHANT_PAGE_SIZE = 1000
@@ -90,12 +91,10 @@ def upsert_merchants(database: Session, merchants: Iterable[MerchantUpsert]) -> 
         if merchant is None:
             database.add(Merchant(**values))
             counts.created_count += 1
-        elif all(getattr(merchant, name) == value for name, value in values.items()):
-            counts.unchanged_count += 1
-        else:
-            for name, value in values.items():
-                setattr(merchant, name, value)
+        elif update_row(merchant, values):
             counts.updated_count += 1
+        else:
+            counts.unchanged_count += 1
     if counts.created_count or counts.updated_count:
         publish_event(database, EventTopic.MERCHANTS)
     return counts

@@ -1,4 +1,6 @@
+from collections.abc import Iterator
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Request, Security, params
 from fastapi.security import APIKeyHeader
@@ -19,17 +21,26 @@ def require_scope(scope: OperatorScope) -> params.Depends:
         request: Request,
         database: Database,
         api_key: Annotated[str | None, Security(api_key_header)],
-    ) -> None:
+    ) -> Iterator[None]:
         operator_key = find_active_key(database, api_key=api_key) if api_key else None
         if operator_key is None:
             raise InvalidOperatorKeyError("X-Api-Key matches no active key")
         if scope not in operator_key.scopes:
             raise MissingScopeError(f"operator_key_id={operator_key.id} lacks scope={scope}")
         if request.method != "GET":
-            action = f"operator.{request.scope['route'].name}"
-            subject = request.scope["raw_path"].decode("latin-1")
-            database.add(
-                AuditEvent(action=action, operator_key_id=operator_key.id, subject=subject)
+            request.state.audit_event = AuditEvent(
+                action=f"operator.{request.scope['route'].name}",
+                operator_key_id=operator_key.id,
+                subject=request.scope["raw_path"].decode("latin-1"),
             )
+        yield
+        # Added last: the table is append-only, and the route can still set `user_id`.
+        if request.method != "GET":
+            database.add(request.state.audit_event)
 
-    return params.Depends(authorize_operator)
+    return params.Depends(authorize_operator, scope="function")
+
+
+def set_audited_customer(request: Request, *, user_id: UUID) -> None:
+    """Name the affected customer in the audit event of the current write."""
+    request.state.audit_event.user_id = user_id

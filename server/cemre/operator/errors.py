@@ -18,3 +18,12 @@ class MissingScopeError(ApiError):
         tr="API anahtarının bu işlem için yetkisi yok.",
         en="The API key does not have the scope for this operation.",
     )
+
+
+class CustomerExistsError(ApiError):
+    status = 409
+    code = "customer_exists"
+    detail = LocalizedText(
+        tr="Bu müşteri numarası ya da T.C. kimlik numarası zaten kayıtlı.",
+        en="This customer number or national ID is already enrolled.",
+    )

@@ -1,12 +1,15 @@
 """Operator API keys. Only the SHA-256 digest of a key is stored."""
 
 import secrets
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from hashlib import sha256
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from cemre.core.clock import get_current_time
+from cemre.core.errors import NotFoundError
 from cemre.operator.models import OperatorKey, OperatorScope
 
 
@@ -24,3 +27,15 @@ def create_operator_key(database: Session, *, name: str, scopes: Iterable[Operat
 def find_active_key(database: Session, *, api_key: str) -> OperatorKey | None:
     digest = compute_key_digest(api_key)
     return database.scalar(select(OperatorKey).filter_by(key_digest=digest, revoked_at=None))
+
+
+def list_operator_keys(database: Session) -> Sequence[OperatorKey]:
+    return database.scalars(select(OperatorKey).order_by(OperatorKey.created_at)).all()
+
+
+def revoke_operator_key(database: Session, *, key_id: UUID) -> OperatorKey:
+    operator_key = database.get(OperatorKey, key_id)
+    if operator_key is None:
+        raise NotFoundError(f"key_id={key_id} not found")
+    operator_key.revoked_at = operator_key.revoked_at or get_current_time()
+    return operator_key

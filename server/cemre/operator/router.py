@@ -1,8 +1,10 @@
 from fastapi import APIRouter
 
-from cemre.operator.dependencies import require_scope
-from cemre.operator.models import OperatorScope
+from cemre.audit.router import router as audit_router
+from cemre.operator.customers.router import router as customers_router
+from cemre.operator.snapshots.router import router as snapshots_router
 
-router = APIRouter(
-    prefix="/operator", tags=["operator"], dependencies=[require_scope(OperatorScope.CUSTOMERS)]
-)
+router = APIRouter(prefix="/operator", tags=["operator"])
+router.include_router(customers_router)
+router.include_router(snapshots_router)
+router.include_router(audit_router)

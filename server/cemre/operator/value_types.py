@@ -2,11 +2,12 @@
 
 from collections import Counter
 from collections.abc import Iterable
+from datetime import date
 from typing import Annotated
 
-from pydantic import AfterValidator, Field, StringConstraints
+from pydantic import AfterValidator, ConfigDict, Field, StringConstraints
 
-from cemre.core.schemas import ResponseModel
+from cemre.core.schemas import Amount, RequestModel, ResponseModel
 from cemre.core.text_folding import fold_text
 from cemre.users.provinces import PROVINCE_CENTERS
 
@@ -31,6 +32,15 @@ Province = Annotated[str, Field(max_length=40, examples=["Konya"]), AfterValidat
 # An identifier assigned by the bank's own systems.
 BankNumber = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=40)]
 DisplayName = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=160)]
+CustomerNo = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9-]{1,32}$")]
+NonNegativeAmount = Annotated[Amount, Field(ge=0)]
+ContractDate = Annotated[date, Field(ge=date(1950, 1, 1), le=date(2200, 1, 1))]
+
+
+class OperatorRequest(RequestModel):
+    """Refuses unknown members, so that a misspelt optional member is not silently ignored."""
+
+    model_config = ConfigDict(extra="forbid")
 
 
 class UpsertCounts(ResponseModel):
