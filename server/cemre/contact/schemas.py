@@ -1,0 +1,5 @@
+from cemre.core.schemas import ResponseModel
+
+
+class ContactInfoRead(ResponseModel):
+    phone: str
