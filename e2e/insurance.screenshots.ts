@@ -1,0 +1,44 @@
+import { defineScreenshots } from "./support/screenshots";
+import { buildPolicy } from "../test/builders/policy";
+
+const LARGE_POLICY = buildPolicy({
+  product: "Devlet Destekli Köy Bazlı Kuraklık Verim Sigortası ve Ek Teminatları",
+  policyNo: "2026/0042-7730516200918",
+  status: "cancelled",
+  endDate: "2026-03-01",
+  premium: "123456789.00",
+  insuredAmount: "987654321.00",
+});
+
+defineScreenshots("insurance", async ({ app, t, captureScreen }) => {
+  await app.interceptApi(/^\/policies/, "noResponse");
+  await app.signInNewFarmer("populated");
+  await app.openModule("insurance");
+  await captureScreen("insurance-loading");
+  await app.goBack();
+
+  await app.interceptApi(/^\/policies/, "serverError");
+  await app.openModule("insurance");
+  await captureScreen("insurance-error");
+
+  await app.interceptApi(/^\/policies/, { json: [] });
+  await app.getButton(t("common.retry")).click();
+  await captureScreen("insurance-empty");
+
+  await app.interceptApi(/^\/policies/, { json: [LARGE_POLICY] });
+  await app.getButton(t("common.refresh")).click();
+  await app.getButton(/^Devlet Destekli/).click();
+  await captureScreen("insurance-detail-large");
+  await app.goBack();
+
+  await app.restoreApi();
+  await app.getButton(t("common.refresh")).click();
+  await app.getText("Traktör Kaskosu").waitFor();
+  await captureScreen("insurance-full");
+  await app.getButton(/^Traktör Kaskosu/).click();
+  await captureScreen("insurance-detail");
+  await app.goBack();
+
+  await app.setOffline(true);
+  await captureScreen("insurance-offline");
+});
