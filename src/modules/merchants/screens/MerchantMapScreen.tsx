@@ -1,3 +1,118 @@
-export function MerchantMapScreen() {
-  return null;
+import { useMemo, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { MerchantIndex } from "../../../domain/merchants/MerchantIndex";
+import { useMerchants, type MerchantCategory } from "../../../domain/merchants/useMerchants";
+import { useOrigin } from "../../../domain/merchants/useOrigin";
+import { FocusedStatusBar } from "../../../shared/components/FocusedStatusBar";
+import { SearchField } from "../../../shared/components/form/SearchField";
+import type { MapHandle } from "../../../shared/device/map";
+import type { ScreenProps } from "../../../shared/navigation/routes";
+import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
+import { spacing } from "../../../shared/styles/tokens";
+import { CategoryChips } from "../components/CategoryChips";
+import { MerchantList } from "../components/MerchantList";
+import { MerchantMap } from "../components/MerchantMap";
+import type { MerchantSelection } from "../components/MerchantSheet";
+import { MerchantTitleBar } from "../components/MerchantTitleBar";
+import { useMapCamera } from "../useMapCamera";
+import { useMerchantSearch } from "../useMerchantSearch";
+
+// The title bar and the chips, which keep this height at every text size.
+const HEADER_HEIGHT = 124;
+
+export function MerchantMapScreen({ route }: ScreenProps<"MerchantMap">) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const mapRef = useRef<MapHandle>(null);
+  const [showsMap, setShowsMap] = useState(true);
+  const [category, setCategory] = useState<MerchantCategory>();
+  const [search, setSearch] = useState("");
+  const [linkedMerchantId, setLinkedMerchantId] = useState(route.params?.merchantId);
+  const [selection, setSelection] = useState<MerchantSelection | null>(null);
+
+  const origin = useOrigin();
+  const hasSelection = Boolean(selection ?? linkedMerchantId);
+  const camera = useMapCamera({ mapRef, origin, hasSelection });
+  const query = useMerchants({ origin, category, search, viewport: camera.viewport });
+  const { data, remoteCoverage } = query;
+  const index = useMemo(
+    () => new MerchantIndex(data ?? [], remoteCoverage),
+    [data, remoteCoverage],
+  );
+  const clusters = useMemo(() => index.listClusters(camera.viewport), [index, camera.viewport]);
+  const matches = useMerchantSearch(showsMap ? undefined : data, origin.coordinate, search);
+  const linkedMerchant = data?.find(({ id }) => id === linkedMerchantId);
+  const visibleCount = clusters.reduce((total, cluster) => total + cluster.merchantCount, 0);
+
+  function changeSelection(nextSelection: MerchantSelection | null) {
+    setLinkedMerchantId(undefined);
+    setSelection(nextSelection);
+    if (nextSelection) setShowsMap(true);
+  }
+
+  function changeCategory(nextCategory: MerchantCategory | undefined) {
+    changeSelection(null);
+    setCategory(nextCategory);
+  }
+
+  function clearFilters() {
+    setSearch("");
+    setCategory(undefined);
+  }
+
+  return (
+    <View style={styles.screen}>
+      <FocusedStatusBar />
+      <View style={[styles.header, { paddingTop: insets.top }]}>
+        <MerchantTitleBar
+          merchantCount={data && (showsMap ? visibleCount : matches.length)}
+          isOverMap={showsMap}
+          onToggleView={() => setShowsMap(!showsMap)}
+        />
+        <CategoryChips value={category} isFloating={showsMap} onChange={changeCategory} />
+      </View>
+      {showsMap ? (
+        <MerchantMap
+          mapRef={mapRef}
+          camera={camera}
+          query={query}
+          clusters={clusters}
+          origin={origin}
+          headerHeight={insets.top + HEADER_HEIGHT}
+          selection={linkedMerchant ? { merchant: linkedMerchant } : selection}
+          onSelect={changeSelection}
+        />
+      ) : (
+        <>
+          <View style={styles.search}>
+            <SearchField
+              placeholder={t("merchants.searchPlaceholder")}
+              value={search}
+              onChangeText={setSearch}
+            />
+          </View>
+          <MerchantList
+            // A new filter starts at the nearest match instead of the previous scroll offset.
+            key={`${category}/${search}`}
+            query={query}
+            merchants={matches}
+            origin={origin}
+            isFiltered={Boolean(category || search)}
+            onClearFilters={clearFilters}
+            onSelect={(merchant) => changeSelection({ merchant })}
+          />
+        </>
+      )}
+    </View>
+  );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: { zIndex: 1 },
+  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+}));

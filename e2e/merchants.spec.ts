@@ -1,0 +1,78 @@
+import { expect, test } from "./support/fixtures";
+import {
+  allowLocation,
+  denyLocation,
+  measureDistanceFromMapCenter,
+  openMerchantMap,
+} from "./support/merchants";
+
+const KONYA_CENTER = { lat: 37.8727, lng: 32.4924 };
+const KARAMAN_POSITION = { lat: 37.1759, lng: 33.2287 };
+const BEREKET_TARIM_POSITION = { lat: 37.879, lng: 32.504 };
+const TOLERANCE_METERS = 200;
+
+test("acceptance 3: with location denied, the map centres on Konya and its merchants", async ({
+  app,
+  page,
+  t,
+}) => {
+  await denyLocation(page);
+  await app.signInNewFarmer("minimal");
+
+  await openMerchantMap(app, t);
+
+  await expect(app.getText("Konum izni kapalı.")).toBeVisible();
+  await expect(app.getButton("Bereket Tarım, Gübre")).toBeInViewport();
+  expect(await measureDistanceFromMapCenter(page, KONYA_CENTER)).toBeLessThan(TOLERANCE_METERS);
+});
+
+test("the map centres on a farmer who is outside their province", async ({ app, page, t }) => {
+  await allowLocation(page, KARAMAN_POSITION);
+  await app.signInNewFarmer("minimal");
+
+  await openMerchantMap(app, t);
+
+  await expect(page.getByRole("heading", { name: "Üye İş Yerleri · 5" })).toBeVisible();
+  expect(await measureDistanceFromMapCenter(page, KARAMAN_POSITION)).toBeLessThan(TOLERANCE_METERS);
+});
+
+test("a tap on a cluster reveals its merchants", async ({ app, page, t }) => {
+  await denyLocation(page);
+  await app.signInNewFarmer("minimal");
+  await openMerchantMap(app, t);
+
+  await app.getButton("4 iş yeri").click();
+  await app.getButton("Işık Ziraat, Zirai ilaç").click();
+
+  await expect(page.getByRole("heading", { name: "Işık Ziraat" })).toBeInViewport();
+});
+
+test("a nearby merchant on Card Loan opens on the map", async ({ app, page }) => {
+  await allowLocation(page, KONYA_CENTER);
+  await app.signInNewFarmer("minimal");
+  await app.openModule("card_loan");
+
+  await app.getButton(/^Bereket Tarım/).click();
+
+  await expect(app.getButton("Yol tarifi al")).toBeInViewport();
+  await expect
+    .poll(() => measureDistanceFromMapCenter(page, BEREKET_TARIM_POSITION))
+    .toBeLessThan(TOLERANCE_METERS);
+});
+
+test("the list is searchable after a restart without the server", async ({ app, page, t }) => {
+  await denyLocation(page);
+  await app.signInNewFarmer("minimal");
+  await app.openModule("card_loan");
+  await app.getText("Bereket Tarım").waitFor();
+  await app.goBack();
+  await app.interceptApi(/./, "networkError");
+  await page.reload();
+  await openMerchantMap(app, t);
+
+  await app.getButton("Listeyi göster").click();
+  await page.getByRole("searchbox").fill("ISIK");
+
+  await expect(app.getText("Işık Ziraat")).toBeVisible();
+  await expect(app.getText("Bereket Tarım")).toBeHidden();
+});

@@ -1,0 +1,113 @@
+import { useQueries, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useMemo } from "react";
+
+import {
+  selectNearbyProvinces,
+  selectSearchedProvinces,
+  selectVisibleProvinces,
+} from "./selectProvinces";
+import type { Origin } from "./useOrigin";
+import {
+  fetchMerchantCoverage,
+  fetchProvinceMerchants,
+  type Merchant,
+  type MerchantCategory,
+  type MerchantCoverage,
+} from "../../services/merchants/merchantsApi";
+import type { QueryState } from "../../shared/components/StaleDataBanner";
+import type { Bounds } from "../../shared/utils/geometry";
+import { invalidateTopics } from "../cache/queryClient";
+import { useProfile } from "../session/sessionStore";
+
+export type { Merchant, MerchantCategory };
+
+// Panning back to a province within this time does not download it again.
+const STALE_TIME_MS = 30 * 60_000;
+
+interface MerchantFilter {
+  origin: Origin;
+  category?: MerchantCategory;
+  viewport?: Bounds;
+  search?: string;
+}
+
+export interface MerchantsQuery extends QueryState<Merchant[]> {
+  /** False while a selected province is missing from `data`. */
+  isComplete: boolean;
+  /** Summaries of the provinces that `data` does not hold. */
+  remoteCoverage: MerchantCoverage[];
+}
+
+function filterByCategory<Item extends { category: MerchantCategory }>(
+  items: Item[],
+  category: MerchantCategory | undefined,
+): Item[] {
+  return category ? items.filter((item) => item.category === category) : items;
+}
+
+function combineProvinceQueries(queries: UseQueryResult<Merchant[]>[]) {
+  const loadedQueries = queries.filter((query) => query.data);
+  return {
+    merchants: queries.flatMap((query) => query.data ?? []),
+    isComplete: loadedQueries.length === queries.length,
+    dataUpdatedAt: Math.min(...loadedQueries.map((query) => query.dataUpdatedAt)),
+    error: queries.find((query) => query.error)?.error,
+  };
+}
+
+/** Loads the farmer's province and those near `origin`, in `viewport` or named in `search`. */
+export function useMerchants({
+  origin,
+  category,
+  viewport,
+  search = "",
+}: MerchantFilter): MerchantsQuery {
+  const userId = useProfile().id;
+  const coverageQuery = useQuery({
+    queryKey: [userId, "merchants", "coverage"],
+    queryFn: ({ signal }) => fetchMerchantCoverage(signal),
+    staleTime: STALE_TIME_MS,
+  });
+  const coverage = useMemo(
+    () => filterByCategory(coverageQuery.data ?? [], category),
+    [coverageQuery.data, category],
+  );
+  const nearbyProvinces = useMemo(
+    () => selectNearbyProvinces(coverage, origin.coordinate),
+    [coverage, origin.coordinate],
+  );
+  const provinces = new Set([
+    origin.province,
+    ...nearbyProvinces,
+    ...(viewport ? selectVisibleProvinces(coverage, viewport) : []),
+    ...selectSearchedProvinces(coverage, search),
+  ]);
+
+  const loaded = useQueries({
+    // Sorted by name: the request order must not reveal which province is nearest.
+    queries: [...provinces].sort().map((province) => ({
+      queryKey: [userId, "merchants", "province", province] as const,
+      queryFn: ({ signal }: { signal: AbortSignal }) => fetchProvinceMerchants(province, signal),
+      staleTime: STALE_TIME_MS,
+    })),
+    combine: combineProvinceQueries,
+  });
+  const merchants = useMemo(
+    () => filterByCategory(loaded.merchants, category),
+    [loaded.merchants, category],
+  );
+  const remoteCoverage = useMemo(() => {
+    const loadedProvinces = new Set(loaded.merchants.map(({ province }) => province));
+    return coverage.filter(({ province }) => !loadedProvinces.has(province));
+  }, [coverage, loaded.merchants]);
+
+  const isComplete = loaded.isComplete && coverageQuery.data !== undefined;
+  return {
+    data: merchants.length > 0 || isComplete ? merchants : undefined,
+    dataUpdatedAt: loaded.dataUpdatedAt,
+    error: loaded.error ?? coverageQuery.error,
+    refetch: () => invalidateTopics(["merchants"]),
+    isComplete,
+    remoteCoverage,
+  };
+}

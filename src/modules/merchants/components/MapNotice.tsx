@@ -1,0 +1,50 @@
+import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
+
+import { MerchantsErrorBanner } from "./MerchantsErrorBanner";
+import type { MerchantsQuery } from "../../../domain/merchants/useMerchants";
+import { Banner } from "../../../shared/components/Banner";
+import { StaleDataBanner } from "../../../shared/components/StaleDataBanner";
+import { useIsOnline } from "../../../shared/hooks/useIsOnline";
+
+interface MapNoticeProps {
+  query: MerchantsQuery;
+  isViewportEmpty: boolean;
+  isLocationDenied: boolean;
+  onShowNearest: () => void;
+}
+
+/** The most important reason why the map shows less than expected, if there is one. */
+export function MapNotice({
+  query,
+  isViewportEmpty,
+  isLocationDenied,
+  onShowNearest,
+}: MapNoticeProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+
+  if (!query.data && query.error) return <MerchantsErrorBanner onRetry={query.refetch} />;
+  if (!query.data) return <Banner tone="info" icon="hourglass" message={t("merchants.loading")} />;
+  if (query.error || !isOnline) return <StaleDataBanner query={query} />;
+  if (isViewportEmpty) {
+    const action = { label: t("merchants.showNearest"), onPress: onShowNearest };
+    return (
+      <Banner
+        tone="info"
+        icon="storefront"
+        message={t("merchants.noneInView")}
+        action={query.data.length > 0 ? action : undefined}
+      />
+    );
+  }
+  if (!isLocationDenied) return null;
+  return (
+    <Banner
+      tone="info"
+      icon="location"
+      message={t("merchants.locationDenied")}
+      action={{ label: t("common.openSettings"), onPress: () => Linking.openSettings() }}
+    />
+  );
+}
