@@ -1,0 +1,150 @@
+"""Writes to price items and quotes, for the operator routes and the importer."""
+
+from collections.abc import Sequence
+from datetime import date
+from decimal import Decimal
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import delete, func, select, tuple_
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from cemre.core.clock import get_current_time
+from cemre.core.errors import NotFoundError
+from cemre.core.events import EventTopic, publish_event
+from cemre.core.text_keys import build_text_key
+from cemre.markets.errors import DuplicatePriceItemError, PriceItemLimitError
+from cemre.markets.models import MarketCategory, PriceItem, PriceQuote
+from cemre.markets.schemas import PriceItemWrite
+
+# A category is one response and one cache entry on the phone.
+MAX_ITEMS_PER_CATEGORY = 1000
+
+
+class Quote(NamedTuple):
+    quoted_on: date
+    price: Decimal
+    min_price: Decimal | None = None
+    max_price: Decimal | None = None
+
+
+class ListedPrice(NamedTuple):
+    name: str
+    unit: str
+    quote: Quote
+
+
+def build_item_key(*, name: str, unit: str, source: str) -> str:
+    return " ".join(build_text_key(text) for text in (name, unit, source))
+
+
+def lock_items(database: Session) -> None:
+    """Serialize item writes until commit, so that the duplicate and limit checks hold."""
+    database.execute(select(func.pg_advisory_xact_lock(func.hashtext(PriceItem.__tablename__))))
+
+
+def enforce_item_limit(database: Session, *, category: MarketCategory, added_count: int) -> None:
+    item_count = (
+        added_count
+        + database.execute(
+            select(func.count())
+            .select_from(PriceItem)
+            .filter_by(category=category, is_withdrawn=False)
+        ).scalar_one()
+    )
+    if item_count > MAX_ITEMS_PER_CATEGORY:
+        raise PriceItemLimitError(
+            f"category {category} would have {item_count} items; "
+            f"the limit is {MAX_ITEMS_PER_CATEGORY}"
+        )
+
+
+def list_items(database: Session, *, category: MarketCategory) -> Sequence[PriceItem]:
+    statement = select(PriceItem).filter_by(category=category)
+    return database.scalars(statement.order_by(PriceItem.order, PriceItem.key)).all()
+
+
+def get_item(database: Session, *, item_id: UUID) -> PriceItem:
+    item = database.get(PriceItem, item_id)
+    if item is None:
+        raise NotFoundError(f"item_id={item_id} not found")
+    return item
+
+
+def save_item(database: Session, item: PriceItem, *, body: PriceItemWrite) -> PriceItem:
+    """Write `body` to a new or stored `item`."""
+    lock_items(database)
+    key = build_item_key(name=body.name, unit=body.unit, source=body.source)
+    stored_id = database.scalar(select(PriceItem.id).filter_by(category=body.category, key=key))
+    if stored_id not in (None, item.id):
+        raise DuplicatePriceItemError(f"item_id={stored_id} has the same key")
+    if item.category != body.category:
+        enforce_item_limit(database, category=body.category, added_count=1)
+    for name, value in body:
+        setattr(item, name, value)
+    item.key = key
+    database.add(item)
+    database.flush()
+    publish_event(database, EventTopic.MARKETS)
+    return item
+
+
+def withdraw_item(database: Session, *, item_id: UUID) -> None:
+    get_item(database, item_id=item_id).is_withdrawn = True
+    publish_event(database, EventTopic.MARKETS)
+
+
+def restore_item(database: Session, *, item_id: UUID) -> None:
+    lock_items(database)
+    item = get_item(database, item_id=item_id)
+    if item.is_withdrawn:
+        enforce_item_limit(database, category=item.category, added_count=1)
+        item.is_withdrawn = False
+        publish_event(database, EventTopic.MARKETS)
+
+
+def upsert_quotes(database: Session, quotes: Sequence[tuple[UUID, Quote]]) -> int:
+    """Store (item id, quote) pairs and return how many were new or different."""
+    now = get_current_time()
+    statement = insert(PriceQuote)
+    new = statement.excluded
+    changed_rows = database.execute(
+        statement.on_conflict_do_update(
+            index_elements=[PriceQuote.item_id, PriceQuote.quoted_on],
+            set_={name: new[name] for name in ("price", "min_price", "max_price", "updated_at")},
+            where=tuple_(
+                PriceQuote.price, PriceQuote.min_price, PriceQuote.max_price
+            ).is_distinct_from(tuple_(new.price, new.min_price, new.max_price)),
+        ).returning(PriceQuote.quoted_on),
+        [{"item_id": item_id, "updated_at": now, **quote._asdict()} for item_id, quote in quotes],
+    ).all()
+    if changed_rows:
+        publish_event(database, EventTopic.MARKETS)
+    return len(changed_rows)
+
+
+def delete_quote(database: Session, *, item_id: UUID, quoted_on: date) -> None:
+    item = get_item(database, item_id=item_id)
+    database.execute(delete(PriceQuote).filter_by(item_id=item.id, quoted_on=quoted_on))
+    publish_event(database, EventTopic.MARKETS)
+
+
+def upsert_listed_prices(
+    database: Session, prices: Sequence[ListedPrice], *, category: MarketCategory, source: str
+) -> int:
+    """Store a price list with its missing items, and return how many quotes changed."""
+    lock_items(database)
+    labels = dict.fromkeys((price.name, price.unit) for price in prices)
+    keys = {
+        (name, unit): build_item_key(name=name, unit=unit, source=source) for name, unit in labels
+    }
+    items = {item.key: item for item in list_items(database, category=category)}
+    enforce_item_limit(database, category=category, added_count=len({*keys.values()} - {*items}))
+    for (name, unit), key in keys.items():
+        if key not in items:
+            items[key] = PriceItem(category=category, key=key, name=name, unit=unit, source=source)
+            database.add(items[key])
+    database.flush()
+    item_ids = {label: items[key].id for label, key in keys.items()}
+    return upsert_quotes(database, [(item_ids[name, unit], quote) for name, unit, quote in prices])

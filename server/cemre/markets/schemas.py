@@ -1,0 +1,123 @@
+import re
+from datetime import date, datetime
+from decimal import Decimal
+from typing import Annotated, Self
+from uuid import UUID
+
+from pydantic import (
+    AfterValidator,
+    BeforeValidator,
+    Field,
+    PlainSerializer,
+    StringConstraints,
+    WithJsonSchema,
+    model_validator,
+)
+
+from cemre.core.clock import get_current_date
+from cemre.core.schemas import RequestModel, ResponseModel
+from cemre.markets.models import DEFAULT_ITEM_ORDER, MarketCategory
+from cemre.markets.units import normalize_unit
+
+PRICE_PATTERN = r"^[0-9]{1,9}(\.[0-9]{1,4})?$"
+MIN_QUOTE_DATE = date(2000, 1, 1)
+MAX_LABEL_LENGTH = 80
+MAX_UNIT_LENGTH = 20
+
+
+def validate_price_format(value: object) -> object:
+    if not isinstance(value, str) or not re.fullmatch(PRICE_PATTERN, value):
+        raise ValueError("expected a decimal string with at most 9 digits and 4 decimals")
+    return value
+
+
+def validate_quote_date(quoted_on: date) -> date:
+    if not MIN_QUOTE_DATE <= quoted_on <= get_current_date():
+        raise ValueError(f"expected a date from {MIN_QUOTE_DATE} to today")
+    return quoted_on
+
+
+def validate_price_range(
+    price: Decimal, min_price: Decimal | None, max_price: Decimal | None
+) -> None:
+    if min_price and max_price and min_price > max_price:
+        raise ValueError(f"minimum {min_price} is above maximum {max_price}")
+    if min_price and price < min_price:
+        raise ValueError(f"price {price} is below minimum {min_price}")
+    if max_price and price > max_price:
+        raise ValueError(f"price {price} is above maximum {max_price}")
+
+
+Price = Annotated[Decimal, PlainSerializer(lambda price: f"{price:.4f}", return_type=str)]
+PriceInput = Annotated[
+    Decimal,
+    Field(gt=0),
+    BeforeValidator(validate_price_format),
+    WithJsonSchema({"type": "string", "pattern": PRICE_PATTERN}),
+]
+QuoteDate = Annotated[date, AfterValidator(validate_quote_date)]
+Label = Annotated[
+    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_LABEL_LENGTH)
+]
+Unit = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_UNIT_LENGTH),
+    AfterValidator(normalize_unit),
+]
+
+
+class PricePoint(ResponseModel):
+    date: date
+    price: Price
+
+
+class PriceSummary(ResponseModel):
+    id: UUID
+    category: MarketCategory
+    name: str
+    unit: str
+    source: str
+    price: Price
+    change_pct: float | None = Field(description="Against the previous quoted day, if any.")
+    quoted_on: date = Field(description="The day that the price is for.")
+    updated_at: datetime = Field(description="When the price was published or corrected.")
+
+
+class PriceItemRead(PriceSummary):
+    min_price: Price | None
+    max_price: Price | None
+    previous: PricePoint | None
+    history: list[PricePoint] = Field(description="The 30 days up to `quotedOn`, oldest first.")
+
+
+class PriceItemWrite(RequestModel):
+    category: MarketCategory
+    name: Label
+    name_en: Label | None = None
+    unit: Unit
+    source: Label
+    source_en: Label | None = None
+    order: int = Field(default=DEFAULT_ITEM_ORDER, ge=0, le=1_000_000)
+
+
+class OperatorPriceItemRead(ResponseModel):
+    id: UUID
+    category: MarketCategory
+    name: str
+    name_en: str | None
+    unit: str
+    source: str
+    source_en: str | None
+    order: int
+    is_withdrawn: bool
+
+
+class PriceQuoteWrite(RequestModel):
+    price: PriceInput
+    min_price: PriceInput | None = None
+    max_price: PriceInput | None = None
+
+    @model_validator(mode="after")
+    def validate_range(self) -> Self:
+        validate_price_range(self.price, self.min_price, self.max_price)
+        return self
