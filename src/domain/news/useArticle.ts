@@ -1,0 +1,58 @@
+import { queryOptions, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import { resolveApiUrl } from "../../services/api/apiClient";
+import {
+  fetchArticle,
+  type Article,
+  type NewsKind,
+  type NewsPage,
+  type NewsSummary,
+} from "../../services/news/newsApi";
+import { hasErrorCode } from "../../shared/utils/ApiError";
+import { PUBLIC_SCOPE, queryClient } from "../cache/queryClient";
+
+export type { Article, NewsKind, NewsSummary };
+export { resolveApiUrl as resolveImageUrl };
+
+function buildArticleQuery(newsId: string) {
+  return queryOptions({
+    queryKey: [PUBLIC_SCOPE, "news", "article", newsId],
+    // Null replaces the cached text, so a withdrawn article does not return when offline.
+    queryFn: ({ signal }) =>
+      fetchArticle(newsId, signal).catch((error: unknown) => {
+        if (hasErrorCode(error, "not_found")) return null;
+        throw error;
+      }),
+  });
+}
+
+function findListedArticle(newsId: string) {
+  const queries = queryClient.getQueryCache().findAll({ queryKey: [PUBLIC_SCOPE, "news", "list"] });
+  return queries
+    .map(({ state }) => {
+      const data = state.data as NewsPage | { pages: NewsPage[] } | undefined;
+      const pages = data && "pages" in data ? data.pages : [data];
+      const article = pages.flatMap((page) => page?.items ?? []).find(({ id }) => id === newsId);
+      return { article, updatedAt: state.dataUpdatedAt };
+    })
+    .sort((first, second) => second.updatedAt - first.updatedAt)
+    .find(({ article }) => article);
+}
+
+/** Reads an article, starting from its copy in a loaded list. The data is null once withdrawn. */
+export function useArticle(newsId: string): UseQueryResult<Article | null> {
+  return useQuery({
+    ...buildArticleQuery(newsId),
+    initialData: () => findListedArticle(newsId)?.article,
+    initialDataUpdatedAt: () => findListedArticle(newsId)?.updatedAt,
+  });
+}
+
+/** Caches the article of a summary that came without its body, for reading offline. */
+export function usePrefetchArticle(item: NewsSummary | Article): void {
+  const hasBody = "body" in item;
+  useEffect(() => {
+    if (!hasBody) void queryClient.prefetchQuery(buildArticleQuery(item.id));
+  }, [item.id, hasBody]);
+}
