@@ -6,20 +6,23 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, tuple_
+from sqlalchemy import Boolean, delete, func, literal_column, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from cemre.core.clock import get_current_time
 from cemre.core.errors import NotFoundError
 from cemre.core.events import EventTopic, publish_event
-from cemre.core.text_keys import build_text_key
+from cemre.core.text_folding import fold_text
 from cemre.markets.errors import DuplicatePriceItemError, PriceItemLimitError
 from cemre.markets.models import MarketCategory, PriceItem, PriceQuote
 from cemre.markets.schemas import PriceItemWrite
+from cemre.operator.value_types import UpsertCounts
 
 # A category is one response and one cache entry on the phone.
 MAX_ITEMS_PER_CATEGORY = 1000
+# In the RETURNING clause of an upsert, the system column xmax is 0 only for an inserted row.
+IS_INSERTED_ROW = literal_column("xmax = 0", Boolean)
 
 
 class Quote(NamedTuple):
@@ -36,7 +39,8 @@ class ListedPrice(NamedTuple):
 
 
 def build_item_key(*, name: str, unit: str, source: str) -> str:
-    return " ".join(build_text_key(text) for text in (name, unit, source))
+    """Ignore case, Turkish letters and spaces: `ÇİLEK ( DÖKME )` is `Cilek (dokme)`."""
+    return " ".join(fold_text(text).replace(" ", "") for text in (name, unit, source))
 
 
 def lock_items(database: Session) -> None:
@@ -104,24 +108,28 @@ def restore_item(database: Session, *, item_id: UUID) -> None:
         publish_event(database, EventTopic.MARKETS)
 
 
-def upsert_quotes(database: Session, quotes: Sequence[tuple[UUID, Quote]]) -> int:
-    """Store (item id, quote) pairs and return how many were new or different."""
+def upsert_quotes(database: Session, quotes: Sequence[tuple[UUID, Quote]]) -> UpsertCounts:
+    """Store (item id, quote) pairs. An unchanged quote keeps its `updated_at`."""
     now = get_current_time()
     statement = insert(PriceQuote)
     new = statement.excluded
-    changed_rows = database.execute(
+    creation_flags = database.scalars(
         statement.on_conflict_do_update(
             index_elements=[PriceQuote.item_id, PriceQuote.quoted_on],
             set_={name: new[name] for name in ("price", "min_price", "max_price", "updated_at")},
             where=tuple_(
                 PriceQuote.price, PriceQuote.min_price, PriceQuote.max_price
             ).is_distinct_from(tuple_(new.price, new.min_price, new.max_price)),
-        ).returning(PriceQuote.quoted_on),
+        ).returning(IS_INSERTED_ROW),
         [{"item_id": item_id, "updated_at": now, **quote._asdict()} for item_id, quote in quotes],
     ).all()
-    if changed_rows:
+    if creation_flags:
         publish_event(database, EventTopic.MARKETS)
-    return len(changed_rows)
+    return UpsertCounts(
+        created_count=creation_flags.count(True),
+        updated_count=creation_flags.count(False),
+        unchanged_count=len(quotes) - len(creation_flags),
+    )
 
 
 def delete_quote(database: Session, *, item_id: UUID, quoted_on: date) -> None:
@@ -132,8 +140,8 @@ def delete_quote(database: Session, *, item_id: UUID, quoted_on: date) -> None:
 
 def upsert_listed_prices(
     database: Session, prices: Sequence[ListedPrice], *, category: MarketCategory, source: str
-) -> int:
-    """Store a price list with its missing items, and return how many quotes changed."""
+) -> UpsertCounts:
+    """Store the quotes of a price list, creating the items that do not exist."""
     lock_items(database)
     labels = dict.fromkeys((price.name, price.unit) for price in prices)
     keys = {

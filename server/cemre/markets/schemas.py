@@ -17,12 +17,11 @@ from pydantic import (
 from cemre.core.clock import get_current_date
 from cemre.core.schemas import RequestModel, ResponseModel
 from cemre.markets.models import DEFAULT_ITEM_ORDER, MarketCategory
-from cemre.markets.units import normalize_unit
+from cemre.markets.units import MAX_UNIT_LENGTH, normalize_unit
 
 PRICE_PATTERN = r"^[0-9]{1,9}(\.[0-9]{1,4})?$"
 MIN_QUOTE_DATE = date(2000, 1, 1)
 MAX_LABEL_LENGTH = 80
-MAX_UNIT_LENGTH = 20
 
 
 def validate_price_format(value: object) -> object:
@@ -41,11 +40,13 @@ def validate_price_range(
     price: Decimal, min_price: Decimal | None, max_price: Decimal | None
 ) -> None:
     if min_price and max_price and min_price > max_price:
-        raise ValueError(f"minimum {min_price} is above maximum {max_price}")
+        raise ValueError(
+            f"minimum {min_price.normalize():f} is above maximum {max_price.normalize():f}"
+        )
     if min_price and price < min_price:
-        raise ValueError(f"price {price} is below minimum {min_price}")
+        raise ValueError(f"price {price.normalize():f} is below minimum {min_price.normalize():f}")
     if max_price and price > max_price:
-        raise ValueError(f"price {price} is above maximum {max_price}")
+        raise ValueError(f"price {price.normalize():f} is above maximum {max_price.normalize():f}")
 
 
 Price = Annotated[Decimal, PlainSerializer(lambda price: f"{price:.4f}", return_type=str)]

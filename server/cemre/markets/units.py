@@ -1,8 +1,9 @@
 """The spellings and English names of common units. Any other unit is kept as it is written."""
 
 from cemre.core.language import Language
-from cemre.core.text_keys import build_text_key
+from cemre.core.text_folding import fold_text
 
+MAX_UNIT_LENGTH = 20
 # The Turkish name, then the English name followed by other spellings.
 UNIT_SPELLINGS = {
     "kg": ("kg", "kilo", "kilogram"),
@@ -18,16 +19,18 @@ UNIT_SPELLINGS = {
     "doz": ("dose",),
 }
 UNITS_BY_KEY = {
-    build_text_key(spelling): unit
+    fold_text(spelling): unit
     for unit, spellings in UNIT_SPELLINGS.items()
     for spelling in (unit, *spellings)
 }
 
 
 def normalize_unit(unit: str) -> str:
-    if not any(character.isalpha() for character in unit):
-        raise ValueError("expected the name of a unit, such as kg")
-    key = build_text_key(unit).removeprefix("tl/").removeprefix("₺/").removesuffix(".")
+    if len(unit) > MAX_UNIT_LENGTH or not any(character.isalpha() for character in unit):
+        raise ValueError(
+            f"expected a unit name such as kg, of at most {MAX_UNIT_LENGTH} characters"
+        )
+    key = fold_text(unit).removeprefix("tl/").removeprefix("₺/").removesuffix(".")
     return UNITS_BY_KEY.get(key, unit)
 
 
