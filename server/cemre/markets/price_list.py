@@ -4,12 +4,12 @@ import re
 from dataclasses import dataclass
 from datetime import date
 from decimal import ROUND_HALF_UP, Decimal
-from functools import cache
+from functools import cache, lru_cache
 from pathlib import Path
 
 from cemre.core.text_folding import fold_text
 from cemre.markets import price_columns as columns
-from cemre.markets.publishing import ListedPrice, Quote, build_item_key
+from cemre.markets.publishing import MAX_ITEMS_PER_CATEGORY, ListedPrice, Quote, build_item_key
 from cemre.markets.schemas import MAX_LABEL_LENGTH, validate_price_range, validate_quote_date
 from cemre.markets.units import normalize_unit
 from cemre.spreadsheets.cells import Cell, parse_text
@@ -42,6 +42,7 @@ def parse_label(cell: Cell) -> str:
     return text
 
 
+@lru_cache(MAX_ITEMS_PER_CATEGORY)
 def parse_item_name(cell: Cell) -> str:
     name = parse_label(cell)
     if SUMMARY_ROW_NAME.fullmatch(fold_text(name)):
@@ -49,6 +50,7 @@ def parse_item_name(cell: Cell) -> str:
     return name
 
 
+@lru_cache
 def parse_unit(cell: Cell) -> str:
     return normalize_unit(parse_text(cell))
 

@@ -6,7 +6,7 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Boolean, delete, func, literal_column, select, tuple_
+from sqlalchemy import ARRAY, Boolean, delete, func, literal, literal_column, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -110,18 +110,24 @@ def restore_item(database: Session, *, item_id: UUID) -> None:
 
 def upsert_quotes(database: Session, quotes: Sequence[tuple[UUID, Quote]]) -> UpsertCounts:
     """Store (item id, quote) pairs. An unchanged quote keeps its `updated_at`."""
-    now = get_current_time()
-    statement = insert(PriceQuote)
+    names = ["item_id", *Quote._fields]
+    column_values = zip(*((item_id, *quote) for item_id, quote in quotes), strict=True)
+    # One array parameter a column is several times faster than one parameter a value.
+    columns = [
+        func.unnest(literal(list(values), ARRAY(PriceQuote.__table__.c[name].type)))
+        for name, values in zip(names, column_values, strict=True)
+    ]
+    statement = insert(PriceQuote).from_select(
+        [*names, "updated_at"], select(*columns, literal(get_current_time()))
+    )
     new = statement.excluded
+    stored_prices = tuple_(PriceQuote.price, PriceQuote.min_price, PriceQuote.max_price)
     creation_flags = database.scalars(
         statement.on_conflict_do_update(
             index_elements=[PriceQuote.item_id, PriceQuote.quoted_on],
             set_={name: new[name] for name in ("price", "min_price", "max_price", "updated_at")},
-            where=tuple_(
-                PriceQuote.price, PriceQuote.min_price, PriceQuote.max_price
-            ).is_distinct_from(tuple_(new.price, new.min_price, new.max_price)),
-        ).returning(IS_INSERTED_ROW),
-        [{"item_id": item_id, "updated_at": now, **quote._asdict()} for item_id, quote in quotes],
+            where=stored_prices.is_distinct_from(tuple_(new.price, new.min_price, new.max_price)),
+        ).returning(IS_INSERTED_ROW)
     ).all()
     if creation_flags:
         publish_event(database, EventTopic.MARKETS)

@@ -12,6 +12,7 @@ from cemre.merchants.schemas import MerchantUpsert
 from cemre.operator.value_types import parse_province
 from cemre.spreadsheets.cells import Cell, parse_text
 from cemre.spreadsheets.headers import Column
+from cemre.spreadsheets.numbers import interpret_number
 from cemre.spreadsheets.records import ParseResult, parse_records
 from cemre.spreadsheets.table import Row, read_table
 
@@ -44,10 +45,12 @@ INACTIVE_TEXTS = {"hayir", "pasif", "yanlis", "h", "no", "inactive", "false", "n
 
 
 def parse_merchant_number(cell: Cell) -> str:
+    """Undo a numeric cell format, under which a stored merchant would look like a new one."""
     number = parse_text(cell)
     if re.fullmatch(r"\d([.,]\d+)?E\+\d+", number, re.IGNORECASE):
-        raise ValueError("scientific notation has lost digits; format the column as text")
-    return number
+        raise ValueError("scientific notation drops digits; format the column as text")
+    match = re.fullmatch(r"(\d+|[1-9]\d{0,2}(?:[., ]\d{3})+)(?:[.,]00?)?", number)
+    return re.sub(r"\D", "", match[1]) if match else number
 
 
 def parse_category(cell: Cell) -> MerchantCategory:
@@ -59,11 +62,11 @@ def parse_category(cell: Cell) -> MerchantCategory:
 
 
 def parse_degrees(cell: Cell, *, hemisphere_letters: str) -> float:
-    # Degrees never have a thousands separator, so `37.871` and `37,871` are both decimals.
-    match = re.fullmatch(rf"\+?(\d+)(?:[.,](\d+))? ?°? ?[{hemisphere_letters}]?", str(cell).upper())
-    if match is None:
+    interpretations = interpret_number(str(cell).upper().rstrip(f" °{hemisphere_letters}"))
+    if not interpretations:
         raise ValueError("expected decimal degrees in Türkiye, such as 37,8714")
-    return float(".".join(match.groups(default="0")))
+    # Degrees never reach the thousands, so of 37.871 and 37871 only the smaller can be meant.
+    return float(min(interpretations.values()))
 
 
 def parse_active_flag(cell: Cell) -> bool:

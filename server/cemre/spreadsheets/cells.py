@@ -16,6 +16,14 @@ def is_missing_value(cell: Cell) -> bool:
     return isinstance(cell, str) and MISSING_VALUE.fullmatch(cell) is not None
 
 
+def trim_row(cells: list[Cell]) -> list[Cell]:
+    """Return `cells` without its trailing empty cells."""
+    width = len(cells)
+    while width > 0 and cells[width - 1] == "":
+        width -= 1
+    return cells[:width]
+
+
 def normalize_text(text: str) -> str:
     return " ".join(unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", text)).split())
 

@@ -7,10 +7,9 @@ from typing import Annotated, NoReturn
 import typer
 from sqlalchemy.orm import Session
 
-from cemre.core.database import create_database_engine, open_transaction
 from cemre.core.errors import ApiError
+from cemre.operator.cli import open_database
 from cemre.operator.value_types import UpsertCounts
-from cemre.settings import DatabaseSettings
 from cemre.spreadsheets.errors import SpreadsheetError
 from cemre.spreadsheets.records import ParseResult, RecordT, progress_console
 
@@ -42,8 +41,7 @@ def run_import(
             typer.echo(f"row {row_number}: {reason}", err=True)
         if not result.records:
             refuse_import(f"every row was rejected ({len(result.rejections)})")
-        engine = create_database_engine(DatabaseSettings())
-        with progress_console.status("Storing"), open_transaction(engine) as database:
+        with progress_console.status("Storing"), open_database() as database:
             counts = store_records(database, result.records)
             if is_dry_run:
                 database.rollback()

@@ -13,7 +13,7 @@ from charset_normalizer import from_bytes
 from openpyxl import load_workbook
 from openpyxl.worksheet._read_only import ReadOnlyWorksheet
 
-from cemre.spreadsheets.cells import Cell, normalize_text
+from cemre.spreadsheets.cells import Cell, normalize_text, trim_row
 from cemre.spreadsheets.errors import SpreadsheetError
 
 MEGABYTE = 1024 * 1024
@@ -85,7 +85,7 @@ def read_worksheet(worksheet: ReadOnlyWorksheet) -> Sheet:
     # Some programs store dimensions that are too small, which would drop rows.
     worksheet.reset_dimensions()
     return collect_rows(
-        [convert_workbook_value(value) for value in row[:MAX_COLUMN_COUNT]]
+        trim_row([convert_workbook_value(value) for value in row[:MAX_COLUMN_COUNT]])
         for row in worksheet.values
     )
 

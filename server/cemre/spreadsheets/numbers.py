@@ -14,10 +14,15 @@ class DecimalSeparator(StrEnum):
     POINT = auto()
 
 
+def compile_number_pattern(*, decimal_sign: str, thousands_signs: str) -> re.Pattern[str]:
+    integer = rf"\d+|[1-9]\d{{0,2}}(?:[{thousands_signs}]\d{{3}})+(?![eE])"
+    return re.compile(rf"([-+]?)({integer})(?:[{decimal_sign}](\d+))?([eE][-+]?\d{{1,2}})?")
+
+
 CURRENCY_AFFIX = re.compile(r"^(₺|TL|TRY) ?| ?(₺|TL\.?|TRY)$", re.IGNORECASE)
 NUMBER_PATTERNS = {
-    DecimalSeparator.COMMA: re.compile(r"([-+]?)(\d+|[1-9]\d{0,2}(?:[. '’]\d{3})+)(?:,(\d+))?"),
-    DecimalSeparator.POINT: re.compile(r"([-+]?)(\d+|[1-9]\d{0,2}(?:[, '’]\d{3})+)(?:\.(\d+))?"),
+    DecimalSeparator.COMMA: compile_number_pattern(decimal_sign=",", thousands_signs=". '’"),
+    DecimalSeparator.POINT: compile_number_pattern(decimal_sign=".", thousands_signs=", '’"),
 }
 
 
@@ -29,9 +34,9 @@ def interpret_number(cell: Cell) -> dict[DecimalSeparator, Decimal]:
     interpretations = {}
     for separator, pattern in NUMBER_PATTERNS.items():
         if match := pattern.fullmatch(text):
-            sign, grouped_digits, fraction = match.groups(default="")
+            sign, grouped_digits, fraction, exponent = match.groups(default="")
             digits = "".join(filter(str.isdigit, grouped_digits))
-            interpretations[separator] = Decimal(f"{sign}{digits}.{fraction}")
+            interpretations[separator] = Decimal(f"{sign}{digits}.{fraction}{exponent}")
     return interpretations
 
 

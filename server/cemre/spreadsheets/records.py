@@ -8,7 +8,6 @@ from typing import Generic, TypeVar
 from rich.console import Console
 from rich.progress import track
 
-from cemre.spreadsheets.errors import SpreadsheetError
 from cemre.spreadsheets.table import Rejection, Row, Table
 
 RecordT = TypeVar("RecordT")
@@ -31,8 +30,6 @@ def parse_records(
     get_values: Callable[[RecordT], object],
 ) -> ParseResult[RecordT]:
     """Parse each row. Rows with one key count once if their values agree, else all are rejected."""
-    if not table.rows and not table.rejections:
-        raise SpreadsheetError("there are no rows below the header")
     rejections = list(table.rejections)
     groups: dict[Hashable, dict[int, RecordT]] = defaultdict(dict)
     for row in track(

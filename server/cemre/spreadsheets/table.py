@@ -3,12 +3,13 @@
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from pathlib import Path
+from statistics import multimode
 from typing import NamedTuple, TypeVar
 
-from cemre.spreadsheets.cells import Cell, is_missing_value
+from cemre.spreadsheets.cells import Cell, is_missing_value, trim_row
 from cemre.spreadsheets.errors import SpreadsheetError
 from cemre.spreadsheets.files import Sheet, read_sheets
-from cemre.spreadsheets.headers import Column, find_header
+from cemre.spreadsheets.headers import Column, Header, find_header
 
 MIN_HEADER_COLUMN_COUNT = 2
 MAX_QUOTED_VALUE_LENGTH = 60
@@ -87,26 +88,34 @@ def read_sheet(path: Path, columns: Sequence[Column], sheet_name: str | None) ->
     return max(sheets.values(), key=count_columns, default=[])
 
 
-def read_table(path: Path, columns: Sequence[Column], *, sheet_name: str | None) -> Table:
-    sheet = read_sheet(path, columns, sheet_name)
-    header = find_header(sheet, columns)
-    if not header.cells:
-        raise SpreadsheetError("the file is empty")
-    column_indexes = {}
+def resolve_column_indexes(header: Header) -> dict[Column, int]:
     for column, indexes in header.column_indexes.items():
         if len(indexes) > 1:
             names = [header.cells[index] for index in indexes]
             raise SpreadsheetError(f"the headers {names} all name the {column.name}; keep one")
-        column_indexes[column] = indexes[0]
+    return {column: indexes[0] for column, indexes in header.column_indexes.items()}
 
+
+def read_table(path: Path, columns: Sequence[Column], *, sheet_name: str | None) -> Table:
+    sheet = read_sheet(path, columns, sheet_name)
+    header = find_header(sheet, columns)
+    column_indexes = resolve_column_indexes(header)
+    data_rows = {
+        number: cells
+        for number, cells in enumerate(sheet[header.row_index + 1 :], start=header.row_index + 2)
+        if cells != header.cells and trim_row(cells)
+    }
+    if not data_rows:
+        raise SpreadsheetError("expected a header with rows below it")
+
+    # An unquoted separator in a value, as in `Arpa,kg,12,5`, shifts the cells after it.
+    header_width = len(trim_row(header.cells))
+    max_cell_count = max(len(header.cells), min(multimode(map(len, data_rows.values()))))
     rows, rejections = [], []
-    header_width = max(index for index, cell in enumerate(header.cells) if cell) + 1
-    for number, cells in enumerate(sheet[header.row_index + 1 :], start=header.row_index + 2):
-        if cells == header.cells or all(cell == "" for cell in cells):
-            continue
-        if any(cell != "" for cell in cells[header_width:]):
-            reason = "a value is beyond the last header; quote values that contain the separator"
-            rejections.append(Rejection(number, f"{reason}, or name the column"))
+    for number, cells in data_rows.items():
+        if len(cells) > max_cell_count or len(trim_row(cells)) > header_width:
+            reason = "more cells than headers; name each column and quote values with a separator"
+            rejections.append(Rejection(number, reason))
             continue
         padded_cells = cells + [""] * (header_width - len(cells))
         values = {column: padded_cells[index] for column, index in column_indexes.items()}
