@@ -1,3 +1,61 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  MARKET_CATEGORIES,
+  usePrefetchPrices,
+  usePrices,
+  type MarketCategory,
+} from "../../../domain/markets/usePrices";
+import { IconButton } from "../../../shared/components/IconButton";
+import { Screen } from "../../../shared/components/Screen";
+import { ScrollableTabs } from "../../../shared/components/ScrollableTabs";
+import { TabHeader } from "../../../shared/components/TabHeader";
+import { useAndroidBack } from "../../../shared/hooks/useAndroidBack";
+import { CategoryPrices } from "../components/CategoryPrices";
+import { PriceSearch } from "../components/PriceSearch";
+
 export function MarketsScreen() {
-  return null;
+  const { t } = useTranslation();
+  const [category, setCategory] = useState<MarketCategory>("exchange");
+  const [isSearching, setIsSearching] = useState(false);
+  const query = usePrices(category);
+  usePrefetchPrices();
+  useAndroidBack(isSearching ? () => setIsSearching(false) : undefined);
+
+  const header = (
+    <>
+      <TabHeader title={t("common.modules.markets")}>
+        {!isSearching && (
+          <IconButton
+            icon="refresh"
+            label={t("common.refresh")}
+            isLoading={query.isRefetching}
+            onPress={query.refetch}
+          />
+        )}
+        <IconButton
+          icon={isSearching ? "close" : "search"}
+          label={t(isSearching ? "markets.search.close" : "markets.search.open")}
+          onPress={() => setIsSearching(!isSearching)}
+        />
+      </TabHeader>
+      {!isSearching && (
+        <ScrollableTabs
+          tabs={MARKET_CATEGORIES.map((value) => ({
+            value,
+            label: t(`markets.categories.${value}`),
+          }))}
+          value={category}
+          onChange={setCategory}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen header={header} isScrollable={false}>
+      {isSearching ? <PriceSearch /> : <CategoryPrices key={category} query={query} />}
+    </Screen>
+  );
 }

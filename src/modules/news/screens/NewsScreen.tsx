@@ -1,3 +1,35 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { NewsFilter } from "../../../domain/news/useNewsFeed";
+import { AppBar } from "../../../shared/components/AppBar";
+import { Screen } from "../../../shared/components/Screen";
+import { SegmentedControl } from "../../../shared/components/SegmentedControl";
+import { spacing } from "../../../shared/styles/tokens";
+import { NewsFeed } from "../components/NewsFeed";
+
+const FILTERS: NewsFilter[] = ["all", "news", "announcement"];
+
 export function NewsScreen() {
-  return null;
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState<NewsFilter>("all");
+
+  return (
+    <Screen header={<AppBar title={t("common.modules.news")} />} isScrollable={false}>
+      <View style={styles.filter}>
+        <SegmentedControl
+          accessibilityLabel={t("news.filterLabel")}
+          options={FILTERS.map((value) => ({ value, label: t(`news.filters.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      </View>
+      <NewsFeed key={filter} filter={filter} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  filter: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -12,7 +12,7 @@ export const tr = {
   },
   itemColumn: "Ürün",
   priceColumn: "30 günlük seyir · son değişim",
-  shortPriceColumn: "Fiyat · son değişim",
+  source: "Kaynak: {{source}}",
   emptyTitle: "Henüz fiyat yok",
   emptyMessage: "Bu kategorideki fiyatlar yayımlanınca burada görünür.",
   search: {
@@ -68,7 +68,7 @@ export const en: typeof tr = {
   },
   itemColumn: "Item",
   priceColumn: "30-day trend · last change",
-  shortPriceColumn: "Price · last change",
+  source: "Source: {{source}}",
   emptyTitle: "No prices yet",
   emptyMessage: "Prices in this category appear here once they are published.",
   search: {

@@ -1,0 +1,72 @@
+import { StyleSheet, View } from "react-native";
+
+import { PriceChange } from "./PriceChange";
+import { Sparkline } from "./Sparkline";
+import { StalePriceMark } from "./StalePriceMark";
+import { UnitPrice } from "./UnitPrice";
+import type { PriceItem } from "../../../domain/markets/usePrices";
+import { AppText } from "../../../shared/components/AppText";
+import { BalanceCard } from "../../../shared/components/BalanceCard";
+import { Icon } from "../../../shared/components/Icon";
+import { Touchable } from "../../../shared/components/Touchable";
+import { useLayoutWidth } from "../../../shared/hooks/useLayoutWidth";
+import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
+import { spacing } from "../../../shared/styles/tokens";
+import { usePriceLabels } from "../usePriceLabels";
+
+const SPARKLINE_HEIGHT = 68;
+
+export function FeaturedPriceCard({ item, isFavorite }: { item: PriceItem; isFavorite: boolean }) {
+  const navigation = useAppNavigation();
+  const { width, onLayout } = useLayoutWidth();
+  const { accessibilityLabel, isStale, shortUpdateTime } = usePriceLabels(item, isFavorite);
+
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={() =>
+        navigation.navigate("PriceDetail", { category: item.category, itemId: item.id })
+      }
+    >
+      <BalanceCard variant="hero">
+        <View style={styles.heading}>
+          <AppText weight="semibold" color="onHero" style={styles.name}>
+            {item.name} {isFavorite && <Icon name="star" size={14} color="accent" />}
+          </AppText>
+          <AppText variant="label" color="onHeroSecondary" style={styles.shrinking}>
+            {item.source} · {shortUpdateTime}
+          </AppText>
+        </View>
+        <View style={styles.body}>
+          <View style={styles.shrinking}>
+            <UnitPrice item={item} isOnHero />
+            {isStale ? (
+              <StalePriceMark color="accent" />
+            ) : (
+              <PriceChange changePct={item.changePct} color="accent" />
+            )}
+          </View>
+          <View onLayout={onLayout} style={styles.sparkline}>
+            {width > 0 && (
+              <Sparkline
+                dailyPrices={item.dailyPrices}
+                width={width}
+                height={SPARKLINE_HEIGHT}
+                color={isStale ? "onHeroSecondary" : "accent"}
+                strokeWidth={2}
+              />
+            )}
+          </View>
+        </View>
+      </BalanceCard>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  name: { flexGrow: 1, flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
+  body: { flexDirection: "row", alignItems: "center", gap: spacing.md, marginTop: spacing.xs },
+  sparkline: { flex: 1, height: SPARKLINE_HEIGHT },
+});

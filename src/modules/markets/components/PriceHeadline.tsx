@@ -1,0 +1,62 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { PriceChange } from "./PriceChange";
+import { UnitPrice } from "./UnitPrice";
+import { getAgeDays } from "../../../domain/markets/priceHistory";
+import { useFormatPrice } from "../../../domain/markets/useFormatPrice";
+import type { PriceItem } from "../../../domain/markets/usePrices";
+import { AppText } from "../../../shared/components/AppText";
+import { useCurrentTime } from "../../../shared/hooks/useCurrentTime";
+import { useFormatters } from "../../../shared/i18n/useFormatters";
+import { useTheme } from "../../../shared/styles/ThemeProvider";
+import { radii, spacing } from "../../../shared/styles/tokens";
+import { getTrend } from "../getTrend";
+
+export function PriceHeadline({ item }: { item: PriceItem }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatDate } = useFormatters();
+  const formatPrice = useFormatPrice();
+  const now = useCurrentTime();
+  const { previous, price, changePct } = item;
+
+  return (
+    <View accessible style={styles.headline}>
+      <UnitPrice item={item} />
+      <View style={styles.change}>
+        <View
+          style={[styles.badge, { backgroundColor: colors[`${getTrend(changePct).tone}Tint`] }]}
+        >
+          <PriceChange changePct={changePct} />
+        </View>
+        {previous && (
+          <AppText color="textSecondary" style={styles.difference}>
+            {t(
+              getAgeDays(previous.date, now) === 1
+                ? "markets.change.sinceYesterday"
+                : "markets.change.sinceDate",
+              {
+                amount: formatPrice(price - previous.price, { isSigned: true }),
+                date: formatDate(previous.date, "dayMonth"),
+              },
+            )}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
+  change: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  badge: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: radii.full },
+  difference: { flexShrink: 1 },
+});

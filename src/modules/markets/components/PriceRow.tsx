@@ -1,0 +1,85 @@
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { PriceChange } from "./PriceChange";
+import { Sparkline } from "./Sparkline";
+import { StalePriceMark } from "./StalePriceMark";
+import { useFormatPrice } from "../../../domain/markets/useFormatPrice";
+import type { PriceItem } from "../../../domain/markets/usePrices";
+import { AppText } from "../../../shared/components/AppText";
+import { Icon } from "../../../shared/components/Icon";
+import { Touchable } from "../../../shared/components/Touchable";
+import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
+import { sizes, spacing } from "../../../shared/styles/tokens";
+import { getTrend } from "../getTrend";
+import { usePriceLabels } from "../usePriceLabels";
+
+const MIN_NAME_WIDTH = 96;
+const NARROW_WINDOW_WIDTH = 360;
+
+interface PriceRowProps {
+  item: PriceItem;
+  isFavorite: boolean;
+  /** A third line, for the source or category where the list mixes several. */
+  caption?: string;
+}
+
+export function PriceRow({ item, isFavorite, caption }: PriceRowProps) {
+  const navigation = useAppNavigation();
+  const formatPrice = useFormatPrice();
+  const { width, fontScale } = useWindowDimensions();
+  const { accessibilityLabel, isStale, shortUpdateTime } = usePriceLabels(item, isFavorite);
+
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={() =>
+        navigation.navigate("PriceDetail", { category: item.category, itemId: item.id })
+      }
+      style={styles.row}
+    >
+      <View style={styles.columns}>
+        <View style={[styles.texts, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
+          <AppText weight="semibold">
+            {item.name} {isFavorite && <Icon name="star" size={14} color="warning" />}
+          </AppText>
+          <AppText variant="label" color="textSecondary">
+            {item.unit} · {shortUpdateTime}
+          </AppText>
+        </View>
+        <View style={styles.figures}>
+          <Sparkline
+            dailyPrices={item.dailyPrices}
+            width={width < NARROW_WINDOW_WIDTH ? 40 : 62}
+            height={32}
+            color={isStale ? "borderStrong" : getTrend(item.changePct).tone}
+          />
+          <View style={styles.price}>
+            <AppText weight="bold" color={isStale ? "textSecondary" : "text"} isTabular>
+              {formatPrice(item.price)}
+            </AppText>
+            {isStale ? <StalePriceMark /> : <PriceChange changePct={item.changePct} />}
+          </View>
+        </View>
+      </View>
+      {caption ? (
+        <AppText variant="label" color="textSecondary">
+          {caption}
+        </AppText>
+      ) : null}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.listItem, justifyContent: "center", paddingVertical: spacing.md },
+  columns: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: spacing.sm,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  figures: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  price: { minWidth: 82, alignItems: "flex-end" },
+});
