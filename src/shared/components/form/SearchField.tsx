@@ -7,10 +7,11 @@ import { TextControl } from "./TextField";
 interface SearchFieldProps {
   placeholder: string;
   value: string;
+  autoFocus?: boolean;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ placeholder, value, onChangeText }: SearchFieldProps) {
+export function SearchField({ placeholder, value, autoFocus, onChangeText }: SearchFieldProps) {
   const { t } = useTranslation();
   return (
     <TextControl
@@ -19,6 +20,7 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
       placeholder={placeholder}
       value={value}
       onChangeText={onChangeText}
+      autoFocus={autoFocus}
       autoCorrect={false}
       enterKeyHint="search"
       leading={<Icon name="search" color="textSecondary" />}
