@@ -8,7 +8,7 @@ const LABEL_CHARACTER_WIDTH = 8;
 const LABEL_PADDING = 20;
 
 interface ChartReadoutProps {
-  label: string;
+  label?: string;
   x: number;
   /** The y coordinate of each series that has a value on the selected date. */
   valueYs: number[];
@@ -16,18 +16,36 @@ interface ChartReadoutProps {
   chartWidth: number;
 }
 
+function ReadoutLabel({ text, x, chartWidth }: { text: string; x: number; chartWidth: number }) {
+  const { colors } = useTheme();
+  const labelWidth = text.length * LABEL_CHARACTER_WIDTH + LABEL_PADDING;
+  const labelX = Math.max(0, Math.min(x - labelWidth / 2, chartWidth - labelWidth));
+  return (
+    <>
+      <Rect x={labelX} width={labelWidth} height={LABEL_HEIGHT} rx={12} fill={colors.text} />
+      <Text
+        x={labelX + labelWidth / 2}
+        y={20}
+        textAnchor="middle"
+        fontFamily={fontFamilies.semibold}
+        fontSize={typography.label.fontSize}
+        fill={colors.background}
+      >
+        {text}
+      </Text>
+    </>
+  );
+}
+
 /** The cursor and label of the selected date. */
 export function ChartReadout({ label, x, valueYs, bottom, chartWidth }: ChartReadoutProps) {
   const { colors } = useTheme();
-  const labelWidth = label.length * LABEL_CHARACTER_WIDTH + LABEL_PADDING;
-  const labelX = Math.max(0, Math.min(x - labelWidth / 2, chartWidth - labelWidth));
-
   return (
     <>
       <Line
         x1={x}
         x2={x}
-        y1={LABEL_HEIGHT}
+        y1={label ? LABEL_HEIGHT : Math.min(...valueYs)}
         y2={bottom}
         stroke={colors.primary}
         strokeDasharray="3 4"
@@ -43,17 +61,7 @@ export function ChartReadout({ label, x, valueYs, bottom, chartWidth }: ChartRea
           strokeWidth={2.5}
         />
       ))}
-      <Rect x={labelX} width={labelWidth} height={LABEL_HEIGHT} rx={12} fill={colors.text} />
-      <Text
-        x={labelX + labelWidth / 2}
-        y={20}
-        textAnchor="middle"
-        fontFamily={fontFamilies.semibold}
-        fontSize={typography.label.fontSize}
-        fill={colors.background}
-      >
-        {label}
-      </Text>
+      {label ? <ReadoutLabel text={label} x={x} chartWidth={chartWidth} /> : null}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 import Svg from "react-native-svg";
 
@@ -11,12 +12,13 @@ import type { CalendarDate } from "../../utils/dates";
 import { playHaptic } from "../../utils/haptics";
 
 const MAX_MARKERS_PER_SERIES = 12;
+const MIN_DRAG_DISTANCE = 10;
 
 interface LineChartProps extends Omit<ChartLayoutInput, "width"> {
   /** What the chart shows, in words, for screen readers. */
   summary: string;
-  /** Formats the value in the readout. */
-  formatValue: (value: number) => string;
+  /** Formats the label above the cursor. Omit it where the screen shows the selected value. */
+  formatValue?: (value: number) => string;
   selectedDate: CalendarDate | null;
   onSelectDate: (date: CalendarDate) => void;
 }
@@ -28,8 +30,9 @@ function Plot({
   ...layoutInput
 }: Omit<LineChartProps, "summary"> & { width: number }) {
   const { formatDate } = useFormatters();
+  const touchRef = useRef({ startX: 0, isDragging: false });
   const { series, width, height } = layoutInput;
-  const layout = computeChartLayout(layoutInput);
+  const layout = computeChartLayout(layoutInput, formatValue !== undefined);
   const isSingleSeries = series.length === 1;
   const selectedValues = series
     .flatMap((line) => line.points)
@@ -41,6 +44,17 @@ function Plot({
     if (date === selectedDate) return;
     playHaptic("selection");
     onSelectDate(date);
+  }
+
+  function startTouch(event: GestureResponderEvent) {
+    touchRef.current = { startX: event.nativeEvent.pageX, isDragging: false };
+  }
+
+  // A touch that becomes a vertical scroll must leave the selection as it is.
+  function moveTouch(event: GestureResponderEvent) {
+    const distance = Math.abs(event.nativeEvent.pageX - touchRef.current.startX);
+    if (distance > MIN_DRAG_DISTANCE) touchRef.current.isDragging = true;
+    if (touchRef.current.isDragging) selectNearestDate(event);
   }
 
   return (
@@ -69,10 +83,13 @@ function Plot({
         })}
         {selectedDate !== null && selectedValues.length > 0 && (
           <ChartReadout
-            label={[
-              formatDate(selectedDate, "short"),
-              ...(isSingleSeries ? selectedValues.map((value) => formatValue(value)) : []),
-            ].join(" · ")}
+            label={
+              formatValue &&
+              [
+                formatDate(selectedDate, "short"),
+                ...(isSingleSeries ? selectedValues.map((value) => formatValue(value)) : []),
+              ].join(" · ")
+            }
             x={layout.getX(selectedDate)}
             valueYs={selectedValues.map(layout.getY)}
             bottom={layout.plot.bottom}
@@ -82,8 +99,10 @@ function Plot({
       </Svg>
       <View
         onStartShouldSetResponder={() => true}
-        onResponderGrant={selectNearestDate}
-        onResponderMove={selectNearestDate}
+        onResponderGrant={startTouch}
+        onResponderMove={moveTouch}
+        onResponderRelease={selectNearestDate}
+        onResponderTerminationRequest={() => !touchRef.current.isDragging}
         style={StyleSheet.absoluteFill}
       />
     </>

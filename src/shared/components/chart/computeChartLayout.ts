@@ -3,7 +3,7 @@ import { scaleLinear } from "d3-scale";
 import { getAxisTime, type ChartSeries } from "./chartSeries";
 import { parseCalendarDate, serializeCalendarDate, type CalendarDate } from "../../utils/dates";
 
-const MARGIN = { top: 44, bottom: 28, left: 8 };
+const MARGIN = { top: 10, topWithLabel: 44, bottom: 28, left: 8 };
 const AXIS_CHARACTER_WIDTH = 7.5;
 const AXIS_GAP = 14;
 const DATE_LABEL_SPACING = 80;
@@ -36,21 +36,19 @@ function listDateTicks(firstDate: CalendarDate, lastDate: CalendarDate, interval
 }
 
 /** Computes the scales and ticks of a chart whose `series` hold at least one point. */
-export function computeChartLayout({
-  series,
-  width,
-  height,
-  valueDomain,
-  formatAxisValue,
-}: ChartLayoutInput) {
+export function computeChartLayout(
+  { series, width, height, valueDomain, formatAxisValue }: ChartLayoutInput,
+  hasReadoutLabel = true,
+) {
   const points = series.flatMap((line) => line.points);
   const dates = [...new Set(points.map((point) => point.date))].sort();
   const [firstDate = "", lastDate = firstDate] = [dates[0], dates.at(-1)];
+  const top = hasReadoutLabel ? MARGIN.topWithLabel : MARGIN.top;
   const bottom = height - MARGIN.bottom;
 
-  const tickCount = Math.max(2, Math.round((bottom - MARGIN.top) / VALUE_LABEL_SPACING));
+  const tickCount = Math.max(2, Math.round((bottom - top) / VALUE_LABEL_SPACING));
   const domain = valueDomain ?? computeValueDomain(points.map((point) => point.value));
-  const valueScale = scaleLinear(domain, [bottom, MARGIN.top]).nice(tickCount);
+  const valueScale = scaleLinear(domain, [bottom, top]).nice(tickCount);
   const valueTicks = valueScale
     .ticks(tickCount)
     .map((value) => ({ value, label: formatAxisValue(value) }));
@@ -61,7 +59,7 @@ export function computeChartLayout({
   const getX = (date: CalendarDate) => timeScale(getAxisTime(date));
 
   return {
-    plot: { left: MARGIN.left, right, top: MARGIN.top, bottom },
+    plot: { left: MARGIN.left, right, top, bottom },
     valueTicks,
     dateTicks: listDateTicks(
       firstDate,
