@@ -1,4 +1,4 @@
-import { skipToken, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 
 import {
   getAnalysisStatus,
@@ -6,12 +6,11 @@ import {
   isAnalysisOfBoundary,
   type AnalysisStatus,
 } from "./analysisStatus";
+import { useOverlay } from "./useOverlay";
 import {
   fetchFieldHealth,
-  fetchOverlayUri,
   type FieldAnalysis,
   type HealthReading,
-  type OverlayLayer,
   type OverlayReference,
 } from "../../services/imagery/imageryApi";
 import type { MapImageOverlay } from "../../shared/device/map";
@@ -49,17 +48,7 @@ export function useFieldHealth(field: Field): FieldHealth {
   return { status: getAnalysisStatus(field, health), latest: health?.latest ?? null };
 }
 
-/** Returns the image of `overlay` as a data URI with its bounds, or null until it is loaded. */
-export function useOverlayImage(
-  overlay: OverlayReference | undefined,
-  layer: OverlayLayer = "health",
-): MapImageOverlay | null {
-  const userId = useProfile().id;
-  const { data: uri } = useQuery({
-    queryKey: [userId, "imagery", "overlay", overlay?.id, layer],
-    queryFn: overlay ? () => fetchOverlayUri(overlay, layer) : skipToken,
-    // The image of an overlay id never changes, so imagery events do not refetch it.
-    staleTime: ({ state }) => (state.data ? "static" : 0),
-  });
-  return overlay && uri ? { id: `${overlay.id}-${layer}`, uri, bounds: overlay.bounds } : null;
+/** Returns the health map of `overlay` as a data URI with its bounds, or null until it is loaded. */
+export function useOverlayImage(overlay: OverlayReference | undefined): MapImageOverlay | null {
+  return useOverlay(overlay, "health").image;
 }

@@ -1,5 +1,66 @@
-import type { Field } from "../../../domain/fields/useFields";
+import { useTranslation } from "react-i18next";
 
-export function HealthTab(_props: { field: Field }) {
-  return null;
+import type { Field } from "../../../domain/fields/useFields";
+import { listHealthPoints } from "../../../domain/imagery/observations";
+import type { MapMarker } from "../../../shared/device/map";
+import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
+import { ExplanationCard } from "../components/ExplanationCard";
+import { HealthBadge } from "../components/HealthBadge";
+import { ImageryTab, type ObservationProps } from "../components/ImageryTab";
+import { IndexCard } from "../components/IndexCard";
+import { OverlayMap } from "../components/OverlayMap";
+import { useFormatIndex } from "../components/useFormatIndex";
+import { ZONE_CALLOUT_SIZE, ZoneCallout } from "../components/ZoneCallout";
+
+function HealthMap({ field, observation }: ObservationProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const text = t("imagery.health.weakGrowth");
+  const markers = observation.problemZones.slice(0, 1).map((largestZone): MapMarker => ({
+    ...ZONE_CALLOUT_SIZE,
+    id: "largestZone",
+    coordinate: largestZone.center,
+    anchor: "bottom",
+    content: <ZoneCallout text={text} />,
+    contentKey: text,
+    accessibilityLabel: text,
+    onPress: () => navigation.navigate("FieldDetail", { fieldId: field.id, tab: "problems" }),
+  }));
+  return (
+    <OverlayMap field={field} overlay={observation.overlay} layer="health" markers={markers} />
+  );
+}
+
+function HealthDetails({ observation, observations, onSelectDate }: ObservationProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <IndexCard
+        title={t("imagery.health.index")}
+        badge={<HealthBadge reading={observation} />}
+        points={listHealthPoints(observations)}
+        isHigherBetter
+        selectedDate={observation.date}
+        onSelectDate={onSelectDate}
+      />
+      <ExplanationCard
+        icon="leaf"
+        tone="primary"
+        title={t("imagery.meaning")}
+        message={t(`imagery.health.explanations.${observation.cropStage}`)}
+      />
+    </>
+  );
+}
+
+export function HealthTab({ field }: { field: Field }) {
+  const formatIndex = useFormatIndex();
+  return (
+    <ImageryTab
+      field={field}
+      MapComponent={HealthMap}
+      DetailsComponent={HealthDetails}
+      formatStripValue={({ healthIndex }) => formatIndex(healthIndex)}
+    />
+  );
 }

@@ -1,0 +1,56 @@
+import { useTranslation } from "react-i18next";
+
+import { useMapHeight } from "./OverlayMap";
+import { refreshImagery, type ImageryState } from "../../../domain/imagery/useFieldImagery";
+import { QueryView } from "../../../shared/components/QueryView";
+import { ScrollContent } from "../../../shared/components/ScrollContent";
+import { Skeleton } from "../../../shared/components/Skeleton";
+import { StateView } from "../../../shared/components/StateView";
+import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
+import { radii, sizes } from "../../../shared/styles/tokens";
+
+const STATUS_STYLES = {
+  not_synced: { icon: "cloud-upload", tone: "warning" },
+  analysing: { icon: "mci:satellite-variant", tone: "primary" },
+  up_to_date: { icon: "cloudy", tone: "info" },
+  delayed: { icon: "time", tone: "warning" },
+  unsupported: { icon: "mci:vector-polygon", tone: "warning" },
+} as const;
+
+/** What an imagery tab shows while the field has no observation. */
+export function ImageryPlaceholder({ imagery }: { imagery: ImageryState }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const mapHeight = useMapHeight();
+  const { query, status } = imagery;
+  const syncAction = {
+    label: t("imagery.openSyncStatus"),
+    onPress: () => navigation.navigate("SyncStatus"),
+  };
+  const statusView = status && (
+    <StateView
+      {...STATUS_STYLES[status]}
+      title={t(`imagery.empty.${status}.title`)}
+      message={t(`imagery.empty.${status}.message`)}
+      action={status === "not_synced" ? syncAction : undefined}
+    />
+  );
+  const skeleton = (
+    <>
+      <Skeleton height={sizes.control} radius={radii.control} />
+      <Skeleton height={230} radius={radii.card} />
+    </>
+  );
+
+  if (status === "not_synced") return <ScrollContent>{statusView}</ScrollContent>;
+  return (
+    <ScrollContent
+      hero={query.isPending && <Skeleton height={mapHeight} radius={0} />}
+      onRefresh={refreshImagery}
+    >
+      <QueryView query={query} skeleton={skeleton}>
+        {() => statusView}
+      </QueryView>
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,97 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { IndexChart } from "./IndexChart";
+import { useFormatIndex } from "./useFormatIndex";
+import { AppText } from "../../../shared/components/AppText";
+import { Card } from "../../../shared/components/Card";
+import type { ChartPoint } from "../../../shared/components/chart/chartSeries";
+import { Icon } from "../../../shared/components/Icon";
+import { useFormatters } from "../../../shared/i18n/useFormatters";
+import { spacing } from "../../../shared/styles/tokens";
+import type { CalendarDate } from "../../../shared/utils/dates";
+
+const CHART_HEIGHT = 136;
+
+interface IndexChangeProps {
+  point: ChartPoint;
+  previousPoint: ChartPoint;
+  isHigherBetter: boolean;
+}
+
+interface IndexCardProps {
+  title: string;
+  badge: ReactNode;
+  points: ChartPoint[];
+  isHigherBetter: boolean;
+  selectedDate: CalendarDate;
+  onSelectDate: (date: CalendarDate) => void;
+}
+
+function IndexChange({ point, previousPoint, isHigherBetter }: IndexChangeProps) {
+  const { t } = useTranslation();
+  const { formatDate, formatNumber } = useFormatters();
+  // The difference of the displayed values, so that it adds up for the reader.
+  const change = (Math.round(point.value * 100) - Math.round(previousPoint.value * 100)) / 100;
+  const isRise = change > 0;
+  const changeColor = isRise === isHigherBetter ? "primary" : "warning";
+
+  return (
+    <View accessible style={styles.change}>
+      <View style={styles.changeValue}>
+        {change !== 0 && (
+          <Icon name={isRise ? "caret-up" : "caret-down"} size={16} color={changeColor} />
+        )}
+        <AppText weight="semibold" color={change === 0 ? "textSecondary" : changeColor} isTabular>
+          {formatNumber(change, { fractionDigits: 2, isSigned: true })}
+        </AppText>
+      </View>
+      <AppText variant="label" color="textSecondary">
+        {t("imagery.previousImage", { date: formatDate(previousPoint.date, "short") })}
+      </AppText>
+    </View>
+  );
+}
+
+/** The selected value of an index, its change and its chart. */
+export function IndexCard({ title, badge, points, isHigherBetter, ...selection }: IndexCardProps) {
+  const formatIndex = useFormatIndex();
+  const selectedIndex = points.findIndex(({ date }) => date === selection.selectedDate);
+  const [previousPoint, point] = [points[selectedIndex - 1], points[selectedIndex]];
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <View style={styles.reading}>
+          <AppText role="heading" variant="label" color="textSecondary">
+            {title}
+          </AppText>
+          <AppText variant="display" isTabular>
+            {formatIndex(point?.value)}
+          </AppText>
+        </View>
+        <View style={styles.assessment}>
+          {badge}
+          {point && previousPoint && (
+            <IndexChange
+              point={point}
+              previousPoint={previousPoint}
+              isHigherBetter={isHigherBetter}
+            />
+          )}
+        </View>
+      </View>
+      <IndexChart series={[{ label: title, points }]} height={CHART_HEIGHT} {...selection} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  reading: { flexGrow: 1, flexBasis: 100 },
+  assessment: { flexShrink: 1, alignItems: "flex-end", gap: spacing.sm },
+  change: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
+  changeValue: { flexDirection: "row", alignItems: "center", gap: 2 },
+});
