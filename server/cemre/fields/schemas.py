@@ -11,11 +11,17 @@ from cemre.fields.boundary import MAX_POINT_COUNT, MIN_POINT_COUNT
 from cemre.fields.models import Irrigation
 from cemre.sync.record_schemas import RecordRead, RecordTimestamp, RecordWrite
 
+MAX_NAME_LENGTH = 60
+
+SowingDate = Annotated[date, Field(ge=date(1900, 1, 1), le=date(2100, 1, 1))]
+
 
 class FieldWrite(RecordWrite):
-    name: Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=60)]
+    name: Annotated[
+        str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_NAME_LENGTH)
+    ]
     crop: Crop
-    sowing_date: date | None = None
+    sowing_date: SowingDate | None = None
     irrigation: Irrigation
     polygon: list[Coordinate] = Field(min_length=MIN_POINT_COUNT, max_length=MAX_POINT_COUNT)
 
