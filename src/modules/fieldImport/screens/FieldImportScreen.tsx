@@ -1,3 +1,99 @@
-export function FieldImportScreen() {
-  return null;
+import { FormProvider, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import type { ImportCandidate } from "../../../domain/fieldImport/importCandidates";
+import { useImportForm } from "../../../domain/fieldImport/useImportForm";
+import { useReadBoundaryFile } from "../../../domain/fieldImport/useReadBoundaryFile";
+import { useSaveFields } from "../../../domain/fields/useFieldActions";
+import { useRemainingFieldCount } from "../../../domain/fields/useFields";
+import { DiscardDraftGuard } from "../../../shared/components/form/DiscardDraftGuard";
+import { showToast } from "../../../shared/components/Toast";
+import type { ScreenProps } from "../../../shared/navigation/routes";
+import { FieldLimitView } from "../../fields/components/FieldLimitView";
+import { showFirstError } from "../../fields/components/showFirstError";
+import { CultivationStep } from "../components/CultivationStep";
+import { FileStep } from "../components/FileStep";
+import { SelectionStep } from "../components/SelectionStep";
+
+export function FieldImportScreen({ navigation }: ScreenProps<"FieldImport">) {
+  const { t } = useTranslation();
+  const { form, hasDraft, discardDraft } = useImportForm();
+  const [step, candidates, selectedIds] = useWatch({
+    control: form.control,
+    name: ["step", "candidates", "selectedIds"],
+  });
+  const reading = useReadBoundaryFile();
+  const saving = useSaveFields();
+  const remainingFieldCount = useRemainingFieldCount();
+  const selectedCandidates = candidates.filter(({ id }) => selectedIds.includes(id));
+  // Once saved, the candidates count against the limit themselves.
+  const isSavingOrSaved = saving.isPending || saving.isSuccess;
+  const isWithinLimit = isSavingOrSaved || selectedCandidates.length <= remainingFieldCount;
+
+  function replaceCandidates(newCandidates: ImportCandidate[]) {
+    const defaultSelection = newCandidates.filter(
+      ({ error, duplicateOf }) => !error && !duplicateOf,
+    );
+    form.setValue("candidates", newCandidates);
+    form.setValue(
+      "selectedIds",
+      defaultSelection.map(({ id }) => id),
+    );
+  }
+
+  function handleSaved() {
+    showToast("success", t("fieldImport.saved", { count: selectedCandidates.length }));
+    discardDraft();
+    navigation.goBack();
+  }
+
+  const submitForm = form.handleSubmit(({ crop, sowingDate, irrigation }) => {
+    const fields = selectedCandidates.map(({ id, createdAt, name, polygon }) => ({
+      id,
+      createdAt,
+      name,
+      polygon,
+      crop,
+      sowingDate,
+      irrigation,
+    }));
+    saving.mutate(fields, { onSuccess: handleSaved });
+  }, showFirstError);
+
+  if (remainingFieldCount === 0 && !isSavingOrSaved) {
+    return <FieldLimitView title={t("fields.importFile")} />;
+  }
+  if (candidates.length === 0) {
+    return (
+      <FileStep
+        isReading={reading.isPending}
+        error={reading.error}
+        onChooseFile={() =>
+          reading.mutate(undefined, { onSuccess: (result) => replaceCandidates(result ?? []) })
+        }
+      />
+    );
+  }
+  return (
+    <FormProvider {...form}>
+      {step === "details" && isWithinLimit ? (
+        <CultivationStep
+          candidates={selectedCandidates}
+          isSaving={saving.isPending}
+          saveError={saving.error}
+          onBack={() => form.setValue("step", "selection")}
+          onSave={submitForm}
+        />
+      ) : (
+        <SelectionStep
+          candidates={candidates}
+          selectedCandidates={selectedCandidates}
+          onSelectionChange={(ids) => form.setValue("selectedIds", ids)}
+          onDiscardFile={() => replaceCandidates([])}
+          onContinue={() => form.setValue("step", "details")}
+        />
+      )}
+      <DiscardDraftGuard hasDraft={hasDraft} onDiscard={discardDraft} />
+    </FormProvider>
+  );
 }

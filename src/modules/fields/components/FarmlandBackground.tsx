@@ -27,18 +27,12 @@ function buildParcelPaths(): string[] {
 
 const PARCEL_PATHS = buildParcelPaths();
 
-interface FarmlandBackgroundProps {
-  width: number;
-  height: number;
-  rotation: number;
-}
-
-/** A decorative patchwork of parcels that fills an `Svg`. */
-export function FarmlandBackground({ width, height, rotation }: FarmlandBackgroundProps) {
+/** A decorative patchwork of parcels around the origin, for a picture 100 units high. */
+export function FarmlandBackground({ transform }: { transform: string }) {
   const { isDark } = useTheme();
   return (
     <G
-      transform={`translate(${width / 2} ${height / 2}) rotate(${rotation}) scale(${height / 100})`}
+      transform={transform}
       stroke="#E6D9B4"
       strokeOpacity={isDark ? 0.08 : 0.22}
       strokeWidth={0.7}

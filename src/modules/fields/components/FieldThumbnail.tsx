@@ -1,6 +1,6 @@
 import { useId } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import Svg, { ClipPath, Defs, G, Image, Polygon } from "react-native-svg";
+import Svg, { ClipPath, Defs, G, Image, Path, Polygon } from "react-native-svg";
 
 import { FarmlandBackground } from "./FarmlandBackground";
 import { projectBoundary } from "./projectBoundary";
@@ -8,8 +8,12 @@ import { useTheme } from "../../../shared/styles/ThemeProvider";
 import { radii } from "../../../shared/styles/tokens";
 import type { Bounds, Coordinate } from "../../../shared/utils/geometry";
 
-// Outside the vegetation ramp, so that a field without imagery implies no health value.
-const GROUND_COLOR = "#A9C4A6";
+// Furrows on a colour outside the vegetation ramp: without imagery, no health value is implied.
+const GROUND_COLOR = "#86B08A";
+const FURROW_COLOR = "#9DC29E";
+const FURROW_PATH = Array.from({ length: 31 }, (_, index) => `M-120 ${(index - 15) * 7}h240`).join(
+  "",
+);
 const SHADOW_COLOR = "#0B141040";
 
 interface FieldThumbnailProps {
@@ -28,6 +32,7 @@ export function FieldThumbnail({ field, size, width = size, overlay, style }: Fi
   const clipId = useId();
   const { points, rotation, projectCoordinate } = projectBoundary(field.polygon, width, size);
   const strokeWidth = 1 + size / 120;
+  const patternTransform = `translate(${width / 2} ${size / 2}) rotate(${rotation}) scale(${size / 100})`;
 
   function projectFrame({ north, west, south, east }: Bounds) {
     const { x, y } = projectCoordinate({ lat: north, lng: west });
@@ -43,22 +48,25 @@ export function FieldThumbnail({ field, size, width = size, overlay, style }: Fi
             <Polygon points={points} />
           </ClipPath>
         </Defs>
-        <FarmlandBackground width={width} height={size} rotation={rotation} />
-        <Polygon
-          points={points}
-          fill={GROUND_COLOR}
-          stroke={SHADOW_COLOR}
-          strokeWidth={strokeWidth * 3}
-        />
-        {overlay && (
-          <G clipPath={`url(#${clipId})`}>
+        <FarmlandBackground transform={patternTransform} />
+        <Polygon points={points} fill="none" stroke={SHADOW_COLOR} strokeWidth={strokeWidth * 3} />
+        <Polygon points={points} fill={GROUND_COLOR} />
+        <G clipPath={`url(#${clipId})`}>
+          {overlay ? (
             <Image
               href={{ uri: overlay.uri }}
               preserveAspectRatio="none"
               {...projectFrame(overlay.bounds)}
             />
-          </G>
-        )}
+          ) : (
+            <Path
+              d={FURROW_PATH}
+              transform={patternTransform}
+              stroke={FURROW_COLOR}
+              strokeWidth={2.5}
+            />
+          )}
+        </G>
         <Polygon points={points} fill="none" stroke={colors.onHero} strokeWidth={strokeWidth} />
       </Svg>
     </View>

@@ -1,0 +1,101 @@
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { BoundaryMap } from "./BoundaryMap";
+import { BoundarySummary, getBoundaryStatus } from "./BoundarySummary";
+import { findBoundaryProblem } from "../../../domain/fields/boundaryRules";
+import { useBoundaryEditor } from "../../../domain/fields/useBoundaryEditor";
+import type { FieldFormValues } from "../../../domain/fields/useFieldForm";
+import { useFields, type Field } from "../../../domain/fields/useFields";
+import { AppBar } from "../../../shared/components/AppBar";
+import { Button } from "../../../shared/components/Button";
+import { FocusedStatusBar } from "../../../shared/components/FocusedStatusBar";
+import { showToast } from "../../../shared/components/Toast";
+import { useAndroidBack } from "../../../shared/hooks/useAndroidBack";
+import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
+import { radii, shadows, spacing } from "../../../shared/styles/tokens";
+import { playHaptic } from "../../../shared/utils/haptics";
+
+interface BoundaryStepProps {
+  /** Undefined for a new field. */
+  field: Field | undefined;
+  onShowDetails: () => void;
+}
+
+export function BoundaryStep({ field, onShowDetails }: BoundaryStepProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const otherFields = useFields().filter(({ id }) => id !== field?.id);
+  const { value: polygon, onChange } = useController<FieldFormValues, "polygon">({
+    name: "polygon",
+  }).field;
+  const problem = findBoundaryProblem(polygon);
+  const editor = useBoundaryEditor({
+    polygon,
+    savedPolygon: field?.polygon ?? [],
+    onChange(nextPolygon) {
+      playHaptic("impact");
+      onChange(nextPolygon);
+    },
+    onPointLimit: () => showToast("error", t("fields.boundaryProblems.too_many_points")),
+  });
+
+  useAndroidBack(field && onShowDetails);
+
+  return (
+    <View style={styles.screen}>
+      <FocusedStatusBar isOnDarkBackground />
+      <View style={[styles.header, { paddingTop: insets.top }]}>
+        {field ? (
+          <AppBar
+            variant="hero"
+            title={t("fields.boundary.editTitle")}
+            onNavigate={onShowDetails}
+          />
+        ) : (
+          <AppBar
+            variant="hero"
+            navigationIcon="close"
+            title={t("fields.boundary.drawTitle")}
+            subtitle={t("fields.step", { step: 1 })}
+          />
+        )}
+      </View>
+      <BoundaryMap
+        editor={editor}
+        otherFields={otherFields}
+        isInvalid={getBoundaryStatus(problem) === "invalid"}
+      />
+      <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.sm }]}>
+        <BoundarySummary polygon={polygon} problem={problem} />
+        <Button
+          label={t("common.continue")}
+          isDisabled={problem !== null}
+          onPress={onShowDetails}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: {
+    zIndex: 1,
+    paddingBottom: spacing.xs,
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
+    backgroundColor: colors.heroStart,
+  },
+  sheet: {
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.sheet,
+  },
+}));

@@ -1,0 +1,80 @@
+import { Controller } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { BoundaryCard } from "./BoundaryCard";
+import { DeleteFieldButton } from "./DeleteFieldButton";
+import { MAX_NAME_LENGTH, type FieldFormValues } from "../../../domain/fields/useFieldForm";
+import type { Field } from "../../../domain/fields/useFields";
+import { AppBar } from "../../../shared/components/AppBar";
+import { Button } from "../../../shared/components/Button";
+import { ErrorBanner } from "../../../shared/components/ErrorBanner";
+import { TextField } from "../../../shared/components/form/TextField";
+import { Screen } from "../../../shared/components/Screen";
+import { useAndroidBack } from "../../../shared/hooks/useAndroidBack";
+import { CultivationInputs } from "../components/CultivationInputs";
+
+interface DetailsStepProps {
+  /** Undefined for a new field. */
+  field: Field | undefined;
+  isSaving: boolean;
+  saveError: unknown;
+  onShowBoundary: () => void;
+  onSave: () => void;
+  onDeleted: () => void;
+}
+
+export function DetailsStep({
+  field,
+  isSaving,
+  saveError,
+  onShowBoundary,
+  onSave,
+  onDeleted,
+}: DetailsStepProps) {
+  const { t } = useTranslation();
+
+  useAndroidBack(field ? undefined : onShowBoundary);
+
+  return (
+    <Screen
+      header={
+        field ? (
+          <AppBar navigationIcon="close" title={t("fieldDetail.editField")} />
+        ) : (
+          <AppBar
+            title={t("fields.details.title")}
+            subtitle={t("fields.step", { step: 2 })}
+            onNavigate={onShowBoundary}
+          />
+        )
+      }
+      footer={
+        <>
+          <ErrorBanner error={saveError} />
+          <Button label={t("fields.details.save")} isLoading={isSaving} onPress={onSave} />
+        </>
+      }
+    >
+      <BoundaryCard onPress={onShowBoundary} />
+      <Controller<FieldFormValues, "name">
+        name="name"
+        render={({ field: input, fieldState }) => (
+          <TextField
+            ref={input.ref}
+            label={t("fields.details.name")}
+            placeholder={t("fields.details.namePlaceholder")}
+            error={fieldState.error?.message}
+            value={input.value}
+            onChangeText={input.onChange}
+            maxLength={MAX_NAME_LENGTH}
+            autoCapitalize="words"
+            autoCorrect={false}
+            enterKeyHint="done"
+          />
+        )}
+      />
+      <CultivationInputs />
+      {field && <DeleteFieldButton field={field} onDeleted={onDeleted} />}
+    </Screen>
+  );
+}
