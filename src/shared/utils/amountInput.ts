@@ -61,43 +61,62 @@ export function formatAmountInput(minorUnits: number, language: Language): strin
   return joinAmount({ wholeDigits, decimalSeparator, fractionDigits }, language);
 }
 
-/** Removes from `nextText` the group separators that it inherits from `previousText`. */
-function removeInheritedGrouping(previousText: string, nextText: string, parts: AmountParts) {
+/** Returns the index at which `shorter` lacks one contiguous range of `longer`, or null. */
+function findGapIndex(longer: string, shorter: string): number | null {
+  if (longer.length <= shorter.length) return null;
+  let index = 0;
+  while (longer[index] === shorter[index]) index += 1;
+  return longer.endsWith(shorter.slice(index)) ? index : null;
+}
+
+/**
+ * Repeats a deletion or a keystroke on `previousText` without its group separators. Returns null
+ * for any other edit, such as a paste.
+ */
+function replayEdit(previousText: string, nextText: string, language: Language) {
+  const parts = splitAmount(previousText, language);
+  if (!parts) return null;
   const wholeLength =
     previousText.length - parts.decimalSeparator.length - parts.fractionDigits.length;
   const characters = [...previousText].map((character, index) =>
     index < wholeLength ? character.replace(/\D/, "") : character,
   );
-  let editIndex = 0;
-  while (previousText[editIndex] === nextText[editIndex]) editIndex += 1;
-  if (nextText.length > previousText.length) {
-    characters.splice(editIndex, 0, nextText.charAt(editIndex));
+  const lengthChange = nextText.length - previousText.length;
+  const deletionIndex = findGapIndex(previousText, nextText);
+  const insertionIndex = lengthChange === 1 ? findGapIndex(nextText, previousText) : null;
+
+  if (deletionIndex !== null) {
+    characters.splice(deletionIndex, -lengthChange);
+  } else if (insertionIndex !== null) {
+    characters.splice(insertionIndex, 0, nextText.charAt(insertionIndex));
   } else {
-    characters.splice(editIndex, 1);
+    return null;
   }
-  return characters.join("");
+  return splitAmount(characters.join(""), language);
 }
 
-function isOneCharacterLonger(longer: string, shorter: string): boolean {
-  return [...longer].some(
-    (_, index) => longer.slice(0, index) + longer.slice(index + 1) === shorter,
-  );
+/** Reads `1.25000` after `12.500`: a slow phone appends a key before it shows the regrouped text. */
+function splitStaleGrouping(previousText: string, nextText: string, language: Language) {
+  const { group } = SEPARATORS[language];
+  const parts = splitAmount(previousText, language);
+  const ungroupedText = nextText.split(group).join("");
+  const isAppendedKey =
+    parts !== null &&
+    ungroupedText.slice(0, -1) ===
+      parts.wholeDigits + parts.decimalSeparator + parts.fractionDigits;
+  return isAppendedKey ? splitAmount(ungroupedText, language) : null;
 }
 
 /**
- * Regroups the text after an edit. One keystroke never turns a group separator into a decimal
+ * Regroups the text after an edit. A deletion never turns a group separator into a decimal
  * separator: deleting the last digit of `275.000` gives `27.500`. Unreadable text is kept as typed.
  */
 export function applyAmountEdit(previousText: string, input: string, language: Language): string {
   const nextText = removeCurrency(input);
-  const previousParts = splitAmount(previousText, language);
-  const isKeystroke =
-    isOneCharacterLonger(nextText, previousText) || isOneCharacterLonger(previousText, nextText);
-  const editedParts =
-    previousParts && isKeystroke
-      ? splitAmount(removeInheritedGrouping(previousText, nextText, previousParts), language)
-      : null;
-  const parts = editedParts ?? splitAmount(nextText, language);
+  const parts =
+    replayEdit(previousText, nextText, language) ??
+    splitAmount(nextText, language) ??
+    splitStaleGrouping(previousText, nextText, language);
   return parts ? joinAmount(parts, language) : nextText;
 }
 

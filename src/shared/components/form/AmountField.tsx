@@ -1,12 +1,10 @@
 import { useWindowDimensions } from "react-native";
 
-import { useFormatters } from "../../i18n/useFormatters";
 import { typography } from "../../styles/tokens";
-import { applyAmountEdit, formatAmountInput, parseAmountInput } from "../../utils/amountInput";
 import { AppText } from "../AppText";
 import { TextField, type TextFieldProps } from "./TextField";
+import { useAmountInput } from "./useAmountInput";
 
-const MAX_TEXT_LENGTH = 24;
 // The screen width that one character of the display style needs, margins included.
 const DISPLAY_CHARACTER_WIDTH = 34;
 
@@ -17,26 +15,16 @@ type AmountFieldProps = Pick<
 
 /** The app's one amount input. `value` is the typed text; `createAmountSchema` reads it. */
 export function AmountField({ value, onChangeText, ...fieldProps }: AmountFieldProps) {
-  const { language } = useFormatters();
+  const inputProps = useAmountInput(value, onChangeText);
   const { width } = useWindowDimensions();
-  const variant = value.length * DISPLAY_CHARACTER_WIDTH > width ? "title2" : "display";
+  const variant = inputProps.value.length * DISPLAY_CHARACTER_WIDTH > width ? "title2" : "display";
   const { fontFamily, fontSize, letterSpacing } = typography[variant];
-
-  function showParsedAmount() {
-    const { minorUnits } = parseAmountInput(value, language);
-    const parsedText = minorUnits === undefined ? value : formatAmountInput(minorUnits, language);
-    if (parsedText !== value) onChangeText(parsedText);
-  }
 
   return (
     <TextField
       {...fieldProps}
-      value={value}
-      onChangeText={(text) => onChangeText(applyAmountEdit(value, text, language))}
-      onBlur={showParsedAmount}
-      inputMode="decimal"
+      {...inputProps}
       placeholder="0"
-      maxLength={MAX_TEXT_LENGTH}
       allowFontScaling={false}
       leading={
         <AppText aria-hidden variant={variant} allowFontScaling={false}>
