@@ -7,10 +7,13 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase();
 }
 
+/** Returns a test of whether every word of `query` occurs in an already normalized text. */
+export function createSearchMatcher(query: string): (normalizedText: string) => boolean {
+  const words = normalizeSearchText(query).split(/\s+/);
+  return (normalizedText) => words.every((word) => normalizedText.includes(word));
+}
+
 /** True when every word of `query` occurs in one of `texts`. */
 export function matchesSearch(query: string, texts: string[]): boolean {
-  const searchedText = normalizeSearchText(texts.join(" "));
-  return normalizeSearchText(query)
-    .split(/\s+/)
-    .every((word) => searchedText.includes(word));
+  return createSearchMatcher(query)(normalizeSearchText(texts.join(" ")));
 }
