@@ -27,7 +27,7 @@ class BudgetEntryWrite(RecordWrite):
     type: EntryType
     category: Label
     amount: PositiveAmount
-    date: datetime.date
+    date: datetime.date = Field(ge=datetime.date(2000, 1, 1), le=datetime.date(2099, 12, 31))
     quantity: float | None = Field(default=None, gt=0, lt=1e12)
     unit: Label | None = None
     note: str | None = Field(default=None, max_length=500)
