@@ -1,0 +1,51 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ChipRow } from "./ChipRow";
+import { ProductSheet } from "./ProductSheet";
+import type { Product } from "../../../domain/budget/budgetRecords";
+import { Chip } from "../../../shared/components/Chip";
+import { FormField, type FormFieldProps } from "../../../shared/components/form/FormField";
+import { PRODUCT_TILES } from "../budgetIcons";
+
+interface ProductPickerProps extends FormFieldProps {
+  products: Product[];
+  value: string;
+  onChange: (productId: string) => void;
+}
+
+export function ProductPicker({ products, value, onChange, ...fieldProps }: ProductPickerProps) {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // The initial or newly added product comes first, where it is visible without scrolling.
+  const [firstProductId, setFirstProductId] = useState(value);
+  const sortedProducts = [
+    ...products.filter(({ id }) => id === firstProductId),
+    ...products.filter(({ id }) => id !== firstProductId),
+  ];
+
+  function selectNewProduct(productId: string) {
+    setFirstProductId(productId);
+    onChange(productId);
+  }
+
+  return (
+    <FormField {...fieldProps}>
+      <ChipRow>
+        <Chip icon="add" label={t("budget.products.new")} onPress={() => setIsSheetOpen(true)} />
+        {sortedProducts.map(({ id, name, kind }) => (
+          <Chip
+            key={id}
+            icon={PRODUCT_TILES[kind].icon}
+            label={name}
+            isSelected={id === value}
+            onPress={() => onChange(id)}
+          />
+        ))}
+      </ChipRow>
+      {isSheetOpen && (
+        <ProductSheet onSaved={selectNewProduct} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </FormField>
+  );
+}

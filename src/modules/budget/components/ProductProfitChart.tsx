@@ -1,0 +1,62 @@
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { ProfitBar } from "./ProfitBar";
+import { SignedAmount } from "./SignedAmount";
+import { SplitRow } from "./SplitRow";
+import { useBudgetLabels } from "../../../domain/budget/budgetLabels";
+import type { ProductTotals } from "../../../domain/budget/totals";
+import { AppText } from "../../../shared/components/AppText";
+import { useFormatters } from "../../../shared/i18n/useFormatters";
+import { spacing } from "../../../shared/styles/tokens";
+
+// The mean advance of a character of body text.
+const CHARACTER_WIDTH = 10.5;
+// The screen's gutters, the card's padding and the shortest readable plot.
+const RESERVED_WIDTH = 170;
+
+/** Shows each product on one line, or its bar below its text when the line has no room. */
+export function ProductProfitChart({ productTotals }: { productTotals: ProductTotals[] }) {
+  const { formatAmount } = useFormatters();
+  const { getProductName } = useBudgetLabels();
+  const { width, fontScale } = useWindowDimensions();
+
+  function estimateWidth(texts: string[]): number {
+    return Math.max(...texts.map((text) => text.length)) * CHARACTER_WIDTH * fontScale;
+  }
+
+  const profits = productTotals.map(({ profit }) => profit);
+  const nameWidth = estimateWidth(productTotals.map(({ productId }) => getProductName(productId)));
+  const amountWidth = estimateWidth(
+    profits.map((profit) => formatAmount(profit, { isSigned: true })),
+  );
+  const fitsOneLine = nameWidth + amountWidth + RESERVED_WIDTH <= width;
+
+  return (
+    <View style={!fitsOneLine && styles.stackedRows}>
+      {productTotals.map(({ productId, profit }) => {
+        const bar = <ProfitBar orientation="horizontal" profit={profit} profits={profits} />;
+        return fitsOneLine ? (
+          <View key={productId} accessible style={styles.row}>
+            <AppText style={{ minWidth: nameWidth }}>{getProductName(productId)}</AppText>
+            {bar}
+            <SignedAmount amount={profit} align="right" style={{ minWidth: amountWidth }} />
+          </View>
+        ) : (
+          <View key={productId} accessible>
+            <SplitRow>
+              <AppText>{getProductName(productId)}</AppText>
+              <SignedAmount amount={profit} />
+            </SplitRow>
+            <View style={styles.stackedPlot}>{bar}</View>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 46, flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  stackedRows: { gap: spacing.sm },
+  stackedPlot: { height: 30 },
+});

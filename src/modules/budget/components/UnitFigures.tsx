@@ -1,0 +1,47 @@
+import { StyleSheet, View } from "react-native";
+
+import { SplitRow } from "./SplitRow";
+import { AmountText } from "../../../shared/components/AmountText";
+import { AppText } from "../../../shared/components/AppText";
+import { Divider } from "../../../shared/components/Divider";
+import type { ColorName } from "../../../shared/styles/colors";
+import { spacing } from "../../../shared/styles/tokens";
+
+interface UnitFiguresProps {
+  name: string;
+  detail: string;
+  figures: { label: string; value: string; color?: ColorName }[];
+}
+
+/** A row of a report card: a field or a product with its per-unit amounts side by side. */
+export function UnitFigures({ name, detail, figures }: UnitFiguresProps) {
+  return (
+    <>
+      <Divider />
+      <View accessible style={styles.row}>
+        <SplitRow>
+          <AppText weight="semibold">{name}</AppText>
+          <AppText variant="label" color="textSecondary">
+            {detail}
+          </AppText>
+        </SplitRow>
+        <View style={styles.figures}>
+          {figures.map(({ label, value, color }) => (
+            <View key={label} style={styles.figure}>
+              <AppText variant="label" color="textSecondary">
+                {label}
+              </AppText>
+              <AmountText variant="title3" text={value} color={color} />
+            </View>
+          ))}
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.xs },
+  figures: { flexDirection: "row", gap: spacing.md },
+  figure: { flex: 1, justifyContent: "space-between" },
+});
