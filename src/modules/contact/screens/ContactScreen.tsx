@@ -1,3 +1,28 @@
-export function ContactScreen() {
-  return null;
+import { useTranslation } from "react-i18next";
+
+import { useHasAccess } from "../../../domain/session/sessionStore";
+import { AppBar } from "../../../shared/components/AppBar";
+import { Screen } from "../../../shared/components/Screen";
+import { StateView } from "../../../shared/components/StateView";
+import type { ScreenProps } from "../../../shared/navigation/routes";
+import { CallCenterCard } from "../components/CallCenterCard";
+import { TicketComposer } from "../components/TicketComposer";
+
+export function ContactScreen({ navigation }: ScreenProps<"Contact">) {
+  const { t } = useTranslation();
+  const isSignedIn = useHasAccess("signedIn");
+  if (isSignedIn) return <TicketComposer />;
+
+  return (
+    <Screen header={<AppBar title={t("common.modules.contact")} />}>
+      <CallCenterCard />
+      <StateView
+        icon="chatbubble-ellipses"
+        tone="tertiary"
+        title={t("contact.guest.title")}
+        message={t("contact.guest.message")}
+        action={{ label: t("common.signIn"), onPress: () => navigation.navigate("SignIn") }}
+      />
+    </Screen>
+  );
 }

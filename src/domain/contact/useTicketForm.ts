@@ -1,0 +1,78 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useMutation } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import type { TFunction } from "i18next";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import { createTicket } from "../../services/contact/ticketApi";
+import { MODULE_IDS } from "../../shared/navigation/appModules";
+import { invalidateTopics } from "../cache/queryClient";
+import { useDraftForm } from "../drafts/useDraftForm";
+
+const MIN_MESSAGE_LENGTH = 10;
+export const MAX_MESSAGE_LENGTH = 2000;
+
+type TicketSchema = ReturnType<typeof createTicketSchema>;
+
+const EMPTY_VALUES: z.input<TicketSchema> = {
+  type: "request",
+  module: null,
+  message: "",
+  lastAttempt: null,
+};
+
+/** Counts code points without the surrounding whitespace, as the server does. */
+export function countMessageCharacters(message: string): number {
+  return [...message.trim()].length;
+}
+
+function createTicketSchema(t: TFunction) {
+  return z.object({
+    type: z.enum(["request", "suggestion"]),
+    module: z
+      .string()
+      .nullable()
+      .pipe(z.enum(MODULE_IDS, t("contact.form.moduleRequired"))),
+    message: z
+      .string()
+      .trim()
+      .refine(
+        (message) => countMessageCharacters(message) >= MIN_MESSAGE_LENGTH,
+        t("contact.form.messageTooShort", { length: MIN_MESSAGE_LENGTH }),
+      )
+      .refine(
+        (message) => countMessageCharacters(message) <= MAX_MESSAGE_LENGTH,
+        t("contact.form.messageTooLong", { length: MAX_MESSAGE_LENGTH }),
+      ),
+    // Part of the draft, so that resending the same content after a restart reuses its id.
+    lastAttempt: z.object({ clientRequestId: z.string(), fingerprint: z.string() }).nullable(),
+  });
+}
+
+export function useTicketForm() {
+  const { t } = useTranslation();
+  const draftForm = useDraftForm({
+    draftKey: "ticket",
+    defaultValues: EMPTY_VALUES,
+    resolver: zodResolver(createTicketSchema(t)),
+  });
+  const { form, discardDraft } = draftForm;
+
+  const sendMutation = useMutation({
+    mutationFn({ lastAttempt, ...content }: z.output<TicketSchema>) {
+      const fingerprint = JSON.stringify(content);
+      const isRetry = lastAttempt?.fingerprint === fingerprint;
+      const clientRequestId = isRetry ? lastAttempt.clientRequestId : randomUUID();
+      form.setValue("lastAttempt", { clientRequestId, fingerprint });
+      return createTicket({ clientRequestId, ...content });
+    },
+    onSuccess() {
+      form.reset(EMPTY_VALUES);
+      discardDraft();
+      void invalidateTopics(["contact"]);
+    },
+  });
+
+  return { ...draftForm, sendMutation };
+}

@@ -1,0 +1,132 @@
+import { Controller } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+
+import { CallCenterCard } from "./CallCenterCard";
+import {
+  countMessageCharacters,
+  MAX_MESSAGE_LENGTH,
+  useTicketForm,
+} from "../../../domain/contact/useTicketForm";
+import { AppBar } from "../../../shared/components/AppBar";
+import { Button } from "../../../shared/components/Button";
+import { ErrorBanner } from "../../../shared/components/ErrorBanner";
+import { Footnote } from "../../../shared/components/Footnote";
+import { DiscardDraftGuard } from "../../../shared/components/form/DiscardDraftGuard";
+import { SelectField } from "../../../shared/components/form/SelectField";
+import { TextField } from "../../../shared/components/form/TextField";
+import { Icon } from "../../../shared/components/Icon";
+import { IconTile } from "../../../shared/components/IconTile";
+import { ListGroup } from "../../../shared/components/ListGroup";
+import { ListItem } from "../../../shared/components/ListItem";
+import { Screen } from "../../../shared/components/Screen";
+import { SectionHeader } from "../../../shared/components/SectionHeader";
+import { SegmentedControl } from "../../../shared/components/SegmentedControl";
+import { showToast } from "../../../shared/components/Toast";
+import { useIsOnline } from "../../../shared/hooks/useIsOnline";
+import { useFormatters } from "../../../shared/i18n/useFormatters";
+import { APP_MODULES, MODULE_IDS } from "../../../shared/navigation/appModules";
+import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
+import { playHaptic } from "../../../shared/utils/haptics";
+
+/** The Contact screen of a signed-in farmer. */
+export function TicketComposer() {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const { form, hasDraft, discardDraft, sendMutation } = useTicketForm();
+
+  const submitForm = form.handleSubmit((values) => {
+    Keyboard.dismiss();
+    sendMutation.mutate(values, {
+      onSuccess() {
+        showToast("success", t("contact.form.sent"));
+        navigation.navigate("Tickets");
+      },
+      onError: () => playHaptic("error"),
+    });
+  });
+
+  return (
+    <Screen
+      header={<AppBar title={t("common.modules.contact")} />}
+      footer={
+        <>
+          <ErrorBanner error={sendMutation.error} />
+          {!isOnline && (
+            <Footnote icon="information-circle-outline">{t("contact.form.offline")}</Footnote>
+          )}
+          <Button
+            icon={isOnline ? "send" : "cloud-offline-outline"}
+            label={t("contact.form.send")}
+            isDisabled={!isOnline}
+            isLoading={sendMutation.isPending}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <CallCenterCard />
+      <ListGroup>
+        <ListItem
+          leading={<IconTile icon="chatbubbles" tone="info" />}
+          title={t("contact.tickets.title")}
+          subtitle={t("contact.tickets.subtitle")}
+          onPress={() => navigation.navigate("Tickets")}
+        />
+      </ListGroup>
+      <SectionHeader title={t("contact.form.title")} />
+      <Controller
+        control={form.control}
+        name="type"
+        render={({ field }) => (
+          <SegmentedControl
+            accessibilityLabel={t("contact.form.type")}
+            options={[
+              { value: "request", label: t("contact.types.request"), icon: "hand-right-outline" },
+              { value: "suggestion", label: t("contact.types.suggestion"), icon: "bulb-outline" },
+            ]}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={form.control}
+        name="module"
+        render={({ field, fieldState }) => (
+          <SelectField
+            label={t("contact.form.module")}
+            error={fieldState.error?.message}
+            options={MODULE_IDS.map((id) => ({
+              value: id,
+              label: t(`common.modules.${id}`),
+              leading: <Icon name={APP_MODULES[id].icon} color={APP_MODULES[id].tone} />,
+            }))}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={form.control}
+        name="message"
+        render={({ field, fieldState }) => (
+          <TextField
+            multiline
+            ref={field.ref}
+            label={t("contact.form.message")}
+            placeholder={t("contact.form.messagePlaceholder")}
+            hint={`${formatNumber(countMessageCharacters(field.value))} / ${formatNumber(MAX_MESSAGE_LENGTH)}`}
+            error={fieldState.error?.message}
+            readOnly={sendMutation.isPending}
+            value={field.value}
+            onChangeText={field.onChange}
+          />
+        )}
+      />
+      <DiscardDraftGuard hasDraft={hasDraft} onDiscard={discardDraft} />
+    </Screen>
+  );
+}
