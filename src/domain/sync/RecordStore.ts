@@ -7,7 +7,7 @@ import {
   type SyncEntry,
 } from "./syncEntry";
 import type { KeyValueStorage } from "../../services/storage/storage";
-import type { RecordData, RecordKind } from "../../services/sync/records";
+import type { ChangePage, RecordData, RecordKind } from "../../services/sync/records";
 import { createSerialQueue } from "../../shared/utils/createSerialQueue";
 
 const ENTRY_KEY_PREFIX = "record/";
@@ -15,7 +15,8 @@ const CHECKPOINT_KEY = "syncCheckpoint";
 
 export interface SyncCheckpoint {
   cursor: string;
-  clock: ClockReading;
+  /** Null before the first pull. */
+  clock: ClockReading | null;
 }
 
 export type RecordKey = Pick<SyncEntry, "kind" | "id">;
@@ -30,8 +31,12 @@ interface RecordStoreOptions {
   onChange: (kinds: Set<RecordKind>) => void;
 }
 
+function createEmptyEntry({ kind, id }: RecordKey): SyncEntry {
+  return { kind, id, serverVersion: null, pendingWrite: null, supersededWrite: null };
+}
+
 function isEmptyEntry(entry: SyncEntry): boolean {
-  return !entry.serverVersion && !entry.pendingWrite && !entry.supersededWrite;
+  return !entry.serverVersion?.data && !entry.pendingWrite && !entry.supersededWrite;
 }
 
 /**
@@ -39,15 +44,13 @@ function isEmptyEntry(entry: SyncEntry): boolean {
  * and nothing is written until everything has been read.
  */
 export class RecordStore {
-  checkpoint: SyncCheckpoint = { cursor: "", clock: { serverTime: 0, offsetMs: 0 } };
-  readonly getDeviceTime: () => number;
+  checkpoint: SyncCheckpoint = { cursor: "", clock: null };
   private readonly entries = new Map<string, SyncEntry>();
+  private readonly unreadableKeys = new Set<string>();
   private readonly runExclusively = createSerialQueue();
   private isLoaded = false;
 
-  constructor(private readonly options: RecordStoreOptions) {
-    this.getDeviceTime = options.getDeviceTime;
-  }
+  constructor(private readonly options: RecordStoreOptions) {}
 
   loadEntries(): Promise<void> {
     return this.runExclusively(() => this.readStorageOnce());
@@ -59,6 +62,10 @@ export class RecordStore {
 
   listEntries(): SyncEntry[] {
     return [...this.entries.values()];
+  }
+
+  countUnreadableEntries(): number {
+    return this.unreadableKeys.size;
   }
 
   saveRecords<Kind extends RecordKind>(kind: Kind, records: RecordData[Kind][]): Promise<void> {
@@ -77,34 +84,64 @@ export class RecordStore {
     return this.updateEntries(keys.map(({ kind, id }) => ({ kind, id, getChanges })));
   }
 
-  updateEntries(updates: EntryUpdate[]): Promise<void> {
-    const { storage, onChange } = this.options;
+  /** Deletes the unreadable entries and resets the cursor, so that the server's copies return. */
+  discardUnreadableEntries(): Promise<void> {
     return this.runExclusively(async () => {
-      await this.readStorageOnce();
-      const entries = updates.map(({ kind, id, getChanges }) => {
-        const entry = this.entries.get(id) ?? {
-          kind,
-          id,
-          serverVersion: null,
-          pendingWrite: null,
-          supersededWrite: null,
-        };
-        return { ...entry, ...getChanges(entry) };
-      });
-      const storedEntries = entries.filter((entry) => !isEmptyEntry(entry));
-      const removedIds = entries.filter(isEmptyEntry).map((entry) => entry.id);
-
-      await storage.writeEntries(
-        storedEntries.map((entry) => [ENTRY_KEY_PREFIX + entry.id, entry]),
-      );
-      await storage.removeKeys(removedIds.map((id) => ENTRY_KEY_PREFIX + id));
-      for (const entry of storedEntries) this.entries.set(entry.id, entry);
-      for (const id of removedIds) this.entries.delete(id);
-      onChange(new Set(entries.map((entry) => entry.kind)));
+      await this.writeCheckpoint({ ...this.checkpoint, cursor: "" });
+      await this.options.storage.removeKeys([...this.unreadableKeys]);
+      this.unreadableKeys.clear();
+      this.options.onChange(new Set());
     });
   }
 
-  async saveCheckpoint(checkpoint: SyncCheckpoint): Promise<void> {
+  updateEntries(updates: EntryUpdate[]): Promise<void> {
+    return this.runExclusively(async () => {
+      await this.readStorageOnce();
+      await this.writeUpdates(updates);
+    });
+  }
+
+  /** Stores the `page` that has just arrived for `cursor`: its records first, then its cursor. */
+  applyChangePage(cursor: string, page: ChangePage): Promise<void> {
+    const { serverTime } = page;
+    const clock = { serverTime, offsetMs: serverTime - this.options.getDeviceTime() };
+    return this.runExclusively(async () => {
+      await this.writeUpdates(
+        page.versions
+          // An unreadable entry may hold an unsent write, and the next start reads it again.
+          .filter(({ id }) => !this.unreadableKeys.has(ENTRY_KEY_PREFIX + id))
+          .map(({ kind, id, data, updatedAt }) => ({
+            kind,
+            id,
+            getChanges: () => ({ serverVersion: { data, updatedAt } }),
+          })),
+      );
+      const wasCursorReset = this.checkpoint.cursor !== cursor;
+      await this.writeCheckpoint({ cursor: wasCursorReset ? "" : page.nextCursor, clock });
+    });
+  }
+
+  private async writeUpdates(updates: EntryUpdate[]): Promise<void> {
+    if (updates.length === 0) return;
+    const { storage, onChange } = this.options;
+    const entries = updates.map((update) => {
+      const entry = this.entries.get(update.id) ?? createEmptyEntry(update);
+      return { ...entry, ...update.getChanges(entry) };
+    });
+    const storedEntries = entries.filter((entry) => !isEmptyEntry(entry));
+    const removedIds = entries.filter(isEmptyEntry).map((entry) => entry.id);
+
+    await storage.writeEntries(storedEntries.map((entry) => [ENTRY_KEY_PREFIX + entry.id, entry]));
+    await storage.removeKeys(removedIds.map((id) => ENTRY_KEY_PREFIX + id));
+    for (const entry of storedEntries) {
+      this.entries.set(entry.id, entry);
+      this.unreadableKeys.delete(ENTRY_KEY_PREFIX + entry.id);
+    }
+    for (const id of removedIds) this.entries.delete(id);
+    onChange(new Set(entries.map((entry) => entry.kind)));
+  }
+
+  private async writeCheckpoint(checkpoint: SyncCheckpoint): Promise<void> {
     await this.options.storage.writeValue(CHECKPOINT_KEY, checkpoint);
     this.checkpoint = checkpoint;
   }
@@ -117,7 +154,7 @@ export class RecordStore {
         pendingWrite: {
           mutationId: randomUUID(),
           data,
-          deviceTime: this.getDeviceTime(),
+          deviceTime: this.options.getDeviceTime(),
           clock: this.checkpoint.clock,
           minUpdatedAt: computeMinUpdatedAt(entry),
           updatedAt: null,
@@ -130,10 +167,13 @@ export class RecordStore {
   private async readStorageOnce(): Promise<void> {
     if (this.isLoaded) return;
     const { storage, onChange } = this.options;
-    const storedEntries = await storage.readEntries<SyncEntry>(ENTRY_KEY_PREFIX);
-    this.checkpoint = (await storage.readValue<SyncCheckpoint>(CHECKPOINT_KEY)) ?? this.checkpoint;
-    for (const [, entry] of storedEntries) this.entries.set(entry.id, entry);
+    const { entries, unreadableKeys } = await storage.readEntries<SyncEntry>(ENTRY_KEY_PREFIX);
+    // Without a readable checkpoint, the pull starts from the beginning.
+    const checkpoints = await storage.readEntries<SyncCheckpoint>(CHECKPOINT_KEY);
+    this.checkpoint = checkpoints.entries[0]?.[1] ?? this.checkpoint;
+    for (const [, entry] of entries) this.entries.set(entry.id, entry);
+    for (const key of unreadableKeys) this.unreadableKeys.add(key);
     this.isLoaded = true;
-    onChange(new Set(storedEntries.map(([, entry]) => entry.kind)));
+    onChange(new Set(entries.map(([, entry]) => entry.kind)));
   }
 }

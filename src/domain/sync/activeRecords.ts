@@ -13,51 +13,79 @@ interface ActiveRecordsState {
   store: RecordStore | null;
   isLoaded: boolean;
   loadError: unknown;
-  /** Replaced when a kind changes. Lists are built on first use, so a save costs the same at any size. */
+  /** Replaced when a kind changes. A list is built on first use, not during the save. */
   listGetters: Partial<Record<RecordKind, () => object[]>>;
+  /** Returns the entries that have a pending, refused or superseded write. */
+  getUnsyncedEntries: () => SyncEntry[];
+  unreadableCount: number;
 }
 
-const CLOSED_STATE = {
+interface ListRow {
+  record: LocalRecord<RecordKind>;
+  creationTime: number;
+}
+
+function memoizeResult<Result>(computeResult: () => Result): () => Result {
+  let result: Result | undefined;
+  return () => (result ??= computeResult());
+}
+
+const CLOSED_STATE: ActiveRecordsState = {
   userId: null,
   store: null,
   isLoaded: false,
   loadError: null,
   listGetters: {},
+  getUnsyncedEntries: memoizeResult(() => []),
+  unreadableCount: 0,
 };
 
 /** The records of the current farmer. */
 export const useActiveRecords = create<ActiveRecordsState>(() => CLOSED_STATE);
+
+// Entries are immutable, so an unchanged record keeps its identity from one list to the next.
+const rowsByEntry = new WeakMap<SyncEntry, ListRow>();
 
 function getSyncStatus({ pendingWrite }: SyncEntry): SyncStatus {
   if (!pendingWrite) return "synced";
   return pendingWrite.refusal ? "refused" : "pending";
 }
 
+function createRow(entry: SyncEntry): ListRow | undefined {
+  const data = getVisibleData(entry);
+  if (!data) return undefined;
+  const record = { ...data, syncStatus: getSyncStatus(entry) };
+  const row = { record, creationTime: Date.parse(data.createdAt) };
+  rowsByEntry.set(entry, row);
+  return row;
+}
+
+function compareRows(left: ListRow, right: ListRow): number {
+  return left.creationTime - right.creationTime || (left.record.id < right.record.id ? -1 : 1);
+}
+
 function listRecords(store: RecordStore, kind: RecordKind): LocalRecord<RecordKind>[] {
   return store
     .listEntries()
     .filter((entry) => entry.kind === kind)
-    .flatMap((entry) => {
-      const data = getVisibleData(entry);
-      if (!data) return [];
-      return {
-        record: { ...data, syncStatus: getSyncStatus(entry) },
-        time: Date.parse(data.createdAt),
-      };
-    })
-    .sort((left, right) => left.time - right.time || (left.record.id < right.record.id ? -1 : 1))
-    .map(({ record }) => record);
+    .map((entry) => rowsByEntry.get(entry) ?? createRow(entry))
+    .filter((row) => row !== undefined)
+    .sort(compareRows)
+    .map((row) => row.record);
 }
 
 function publishChange(store: RecordStore, kinds: Set<RecordKind>): void {
   const state = useActiveRecords.getState();
-  if (state.store !== store || kinds.size === 0) return;
+  if (state.store !== store) return;
   const listGetters = { ...state.listGetters };
-  for (const kind of kinds) {
-    let records: LocalRecord<RecordKind>[] | undefined;
-    listGetters[kind] = () => (records ??= listRecords(store, kind));
-  }
-  useActiveRecords.setState({ listGetters });
+  for (const kind of kinds) listGetters[kind] = memoizeResult(() => listRecords(store, kind));
+  useActiveRecords.setState({
+    listGetters,
+    getUnsyncedEntries: memoizeResult(() =>
+      store.listEntries().filter((entry) => entry.pendingWrite ?? entry.supersededWrite),
+    ),
+    unreadableCount: store.countUnreadableEntries(),
+  });
 }
 
 export function getRecordStore(): RecordStore {

@@ -8,7 +8,7 @@ export type { RecordData };
 
 /** Returns the `id` and `createdAt` of a new record. */
 export function createRecordIdentity(): { id: string; createdAt: string } {
-  const serverNow = Date.now() + getRecordStore().checkpoint.clock.offsetMs;
+  const serverNow = Date.now() + (getRecordStore().checkpoint.clock?.offsetMs ?? 0);
   return { id: randomUUID(), createdAt: new Date(serverNow).toISOString() };
 }
 

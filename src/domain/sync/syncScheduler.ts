@@ -2,8 +2,11 @@ import { focusManager, onlineManager } from "@tanstack/react-query";
 import { create } from "zustand";
 
 import { getRecordStore } from "./activeRecords";
-import { synchronizeRecords } from "./synchronizeRecords";
+import { synchronizeRecords, type Acknowledgement } from "./synchronizeRecords";
 import { createSyncTransport } from "../../services/sync/syncTransport";
+import { showToast } from "../../shared/components/Toast";
+import { i18n } from "../../shared/i18n/i18n";
+import { ApiError } from "../../shared/utils/ApiError";
 import { createSerialQueue } from "../../shared/utils/createSerialQueue";
 import { invalidateTopics } from "../cache/queryClient";
 
@@ -21,6 +24,20 @@ export const useSyncRunStore = create<SyncRunState>(() => ({ isRunning: false, e
 const runExclusively = createSerialQueue();
 let scheduler: { requestRun: () => void; stopRuns: () => void } | null = null;
 
+function computeRetryDelayMs(error: unknown, failureCount: number): number {
+  const retryAfterSeconds = error instanceof ApiError ? (error.retryAfterSeconds ?? 0) : 0;
+  const backoffMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_DELAY_MS);
+  return Math.max(backoffMs, retryAfterSeconds * 1000);
+}
+
+function reportAcknowledgements(acknowledgements: Acknowledgement[]): void {
+  if (acknowledgements.some(({ kind }) => kind === "field")) {
+    void invalidateTopics(["home", "imagery", "weather"]);
+  }
+  const count = acknowledgements.filter(({ isSuperseded }) => isSuperseded).length;
+  if (count > 0) showToast("error", i18n.t("sync.supersededToast", { count }));
+}
+
 /** Syncs now, on reconnection, on resume and periodically, and backs off after a failure. */
 export function startSync(userId: string): void {
   const abortController = new AbortController();
@@ -35,17 +52,20 @@ export function startSync(userId: string): void {
     clearTimeout(timer);
     if (signal.aborted) return;
     useSyncRunStore.setState({ isRunning: true });
+    const acknowledgements: Acknowledgement[] = [];
     let error: unknown = null;
     try {
-      const uploadedKinds = await synchronizeRecords(context);
-      if (uploadedKinds.includes("field")) void invalidateTopics(["home", "imagery", "weather"]);
+      await synchronizeRecords({
+        ...context,
+        onAcknowledge: (acknowledgement) => acknowledgements.push(acknowledgement),
+      });
     } catch (runError) {
       error = runError;
     }
     if (signal.aborted) return;
-    const delayMs = error ? FIRST_RETRY_DELAY_MS * 2 ** failureCount : MAX_DELAY_MS;
+    reportAcknowledgements(acknowledgements);
+    timer = setTimeout(requestRun, error ? computeRetryDelayMs(error, failureCount) : MAX_DELAY_MS);
     failureCount = error ? failureCount + 1 : 0;
-    timer = setTimeout(requestRun, Math.min(delayMs, MAX_DELAY_MS));
     useSyncRunStore.setState({ isRunning: false, error });
   }
 

@@ -1,140 +1,130 @@
 import { computeUpdatedAt } from "./computeUpdatedAt";
-import type { RecordStore } from "./RecordStore";
+import { hasSameContent } from "./hasSameContent";
+import type { EntryUpdate, RecordStore } from "./RecordStore";
 import type { PendingWrite, SyncEntry } from "./syncEntry";
+import { hasPendingParent, sortForUpload } from "./uploadOrder";
 import type { RecordKind, RecordVersion, SyncTransport } from "../../services/sync/records";
-import { hasErrorCode, isRefusal, isUnreachable } from "../../shared/utils/ApiError";
+import { isRefusal, isUnreachable } from "../../shared/utils/ApiError";
 
-// Field deletions free room under the field limit, parents precede their children, and a product
-// can be deleted only after its entries have moved.
-const UPLOAD_ORDER: `${"save" | "delete"} ${RecordKind}`[] = [
-  "delete field",
-  "delete note",
-  "delete budget_entry",
-  "save field",
-  "save product",
-  "save budget_entry",
-  "delete product",
-  "save note",
-];
-const TRANSIENT_STATUSES = [401, 408, 429];
+// These concern the session or the connection, not the record that was sent.
+const RUN_FAILURE_STATUSES = [401, 408, 429];
+
+export interface Acknowledgement {
+  kind: RecordKind;
+  /** True when the server kept another write. */
+  isSuperseded: boolean;
+}
 
 interface SyncContext {
   store: RecordStore;
   transport: SyncTransport;
   signal: AbortSignal;
+  onAcknowledge?: (acknowledgement: Acknowledgement) => void;
 }
 
-function toServerVersion({ data, updatedAt }: RecordVersion): SyncEntry["serverVersion"] {
-  return data && { data, updatedAt };
+function isRunFailure(error: unknown): boolean {
+  return isUnreachable(error) || (isRefusal(error) && RUN_FAILURE_STATUSES.includes(error.status));
 }
 
 async function pullChanges({ store, transport, signal }: SyncContext): Promise<void> {
   let hasMore = true;
   while (hasMore) {
-    const page = await transport.fetchChanges(store.checkpoint.cursor, signal);
-    const clock = {
-      serverTime: page.serverTime,
-      offsetMs: page.serverTime - store.getDeviceTime(),
-    };
-    await store.updateEntries(
-      page.versions.map((version) => ({
-        kind: version.kind,
-        id: version.id,
-        getChanges: () => ({ serverVersion: toServerVersion(version) }),
-      })),
-    );
-    await store.saveCheckpoint({ cursor: page.nextCursor, clock });
+    const { cursor } = store.checkpoint;
+    const page = await transport.fetchChanges(cursor, signal);
+    await store.applyChangePage(cursor, page);
     hasMore = page.hasMore;
   }
 }
 
 /** Changes the pending write of `entry`, unless the farmer has replaced it in the meantime. */
-function amendPendingWrite(store: RecordStore, entry: SyncEntry, changes: Partial<PendingWrite>) {
+function buildWriteUpdate(entry: SyncEntry, changes: Partial<PendingWrite>): EntryUpdate {
   const getChanges = ({ pendingWrite }: SyncEntry) =>
     pendingWrite && pendingWrite.mutationId === entry.pendingWrite?.mutationId
       ? { pendingWrite: { ...pendingWrite, ...changes } }
       : {};
-  return store.updateEntries([{ kind: entry.kind, id: entry.id, getChanges }]);
+  return { kind: entry.kind, id: entry.id, getChanges };
 }
 
-function acknowledgeWrite(store: RecordStore, write: PendingWrite, winner: RecordVersion) {
-  const isSameWrite =
-    winner.updatedAt === write.updatedAt && Boolean(winner.data) === Boolean(write.data);
-  const isSuperseded = !isSameWrite && Boolean(winner.data ?? write.data);
-  const getChanges = ({ pendingWrite }: SyncEntry) => ({
-    serverVersion: toServerVersion(winner),
-    ...(pendingWrite?.mutationId === write.mutationId && {
-      pendingWrite: null,
-      supersededWrite: isSuperseded ? { data: write.data } : null,
-    }),
-  });
-  return store.updateEntries([{ kind: winner.kind, id: winner.id, getChanges }]);
+function assignTimestamps(store: RecordStore, entries: SyncEntry[]): Promise<void> {
+  const { clock } = store.checkpoint;
+  return store.updateEntries(
+    entries.flatMap((entry) =>
+      clock && entry.pendingWrite?.updatedAt === null
+        ? buildWriteUpdate(entry, { updatedAt: computeUpdatedAt(entry.pendingWrite, clock) })
+        : [],
+    ),
+  );
 }
 
-/** Uploads the record's pending write and resolves to whether the server acknowledged it. */
-async function uploadRecord(context: SyncContext, id: string): Promise<boolean> {
+async function acknowledgeWrite(context: SyncContext, write: PendingWrite, winner: RecordVersion) {
+  const { kind, id, data, updatedAt } = winner;
+  const isSameWrite = updatedAt === write.updatedAt && hasSameContent(data, write.data);
+  const areBothDeletions = !data && !write.data;
+  let isSuperseded = false;
+
+  function getChanges({ pendingWrite }: SyncEntry): Partial<SyncEntry> {
+    const serverVersion = { data, updatedAt };
+    if (pendingWrite?.mutationId !== write.mutationId) return { serverVersion };
+    isSuperseded = !isSameWrite && !areBothDeletions;
+    const supersededWrite = isSuperseded ? { data: write.data } : null;
+    return { serverVersion, pendingWrite: null, supersededWrite };
+  }
+
+  await context.store.updateEntries([{ kind, id, getChanges }]);
+  context.onAcknowledge?.({ kind, isSuperseded });
+}
+
+async function uploadRecord(context: SyncContext, id: string): Promise<void> {
   const { store, transport, signal } = context;
   const entry = store.getEntry(id);
-  if (!entry?.pendingWrite) return false;
-  const { kind, pendingWrite: write } = entry;
-
-  if (write.updatedAt === null) {
-    const updatedAt = computeUpdatedAt(
-      write,
-      store.checkpoint.clock.offsetMs,
-      store.getDeviceTime(),
-    );
-    await amendPendingWrite(store, entry, { updatedAt });
-    return uploadRecord(context, id);
-  }
+  if (!entry?.pendingWrite) return;
+  const { data, updatedAt } = entry.pendingWrite;
+  // A write without a timestamp was saved during this run, and its save has requested the next.
+  if (updatedAt === null || (data && hasPendingParent(store, data))) return;
 
   try {
-    const version = { kind, id, updatedAt: write.updatedAt, data: write.data } as RecordVersion;
-    await acknowledgeWrite(store, write, await transport.uploadVersion(version, signal));
-    return true;
+    const version = { kind: entry.kind, id, updatedAt, data } as RecordVersion;
+    const winner = await transport.uploadVersion(version, signal);
+    await acknowledgeWrite(context, entry.pendingWrite, winner);
   } catch (error) {
-    if (hasErrorCode(error, "future_timestamp")) {
+    // Every refusal by our server has a `code`. A 4xx without one is from a proxy or a portal.
+    if (!isRefusal(error) || !error.code || isRunFailure(error)) throw error;
+    if (error.code === "future_timestamp") {
       // The next run measures the clock again and recomputes the timestamp.
-      await amendPendingWrite(store, entry, { updatedAt: null });
+      await store.updateEntries([buildWriteUpdate(entry, { updatedAt: null })]);
       throw error;
     }
-    if (!isRefusal(error) || TRANSIENT_STATUSES.includes(error.status)) throw error;
-    await amendPendingWrite(store, entry, { refusal: { code: error.code, detail: error.detail } });
-    return false;
+    const refusal = { code: error.code, detail: error.detail };
+    await store.updateEntries([buildWriteUpdate(entry, { refusal })]);
   }
 }
 
-function getUploadRank({ kind, pendingWrite }: SyncEntry): number {
-  return UPLOAD_ORDER.indexOf(`${pendingWrite?.data ? "save" : "delete"} ${kind}`);
-}
-
-/** Uploads `entries` one at a time and resolves to the kinds of those that were acknowledged. */
-async function uploadEntries(context: SyncContext, entries: SyncEntry[]): Promise<RecordKind[]> {
-  const acknowledgedKinds: RecordKind[] = [];
+/** Uploads `entries` one at a time. A failure that may concern one record does not stop the rest. */
+async function uploadEntries(context: SyncContext, entries: SyncEntry[]): Promise<void> {
   const recordErrors: unknown[] = [];
-  for (const entry of entries.sort((left, right) => getUploadRank(left) - getUploadRank(right))) {
+  for (const { id } of sortForUpload(entries)) {
     try {
-      if (await uploadRecord(context, entry.id)) acknowledgedKinds.push(entry.kind);
+      await uploadRecord(context, id);
     } catch (error) {
-      // A 5xx may concern this record alone, so it does not hold up the others.
-      if (isUnreachable(error) || isRefusal(error)) throw error;
+      if (isRunFailure(error)) throw error;
       recordErrors.push(error);
     }
   }
   if (recordErrors.length > 0) throw recordErrors[0];
-  return acknowledgedKinds;
 }
 
 /**
- * Pulls, uploads and pulls again. The first pull also measures the clock. Refused writes are sent
- * again each run, since their cause, such as a missing parent, may be gone. Resolves to the kinds
- * that were uploaded, and rejects when the run should be retried.
+ * Pulls, uploads and pulls again, and rejects when the run should be retried. Refused writes are
+ * sent again in each run, since their cause, such as a missing parent, may be gone.
  */
-export async function synchronizeRecords(context: SyncContext): Promise<RecordKind[]> {
-  await context.store.loadEntries();
+export async function synchronizeRecords(context: SyncContext): Promise<void> {
+  const { store } = context;
+  await store.loadEntries();
+  // Listed before the pull, so that its clock reading is later than each of these writes.
+  const pendingEntries = store.listEntries().filter((entry) => entry.pendingWrite);
   await pullChanges(context);
-  const pendingEntries = context.store.listEntries().filter((entry) => entry.pendingWrite);
-  const uploadedKinds = await uploadEntries(context, pendingEntries);
-  if (uploadedKinds.length > 0) await pullChanges(context);
-  return uploadedKinds;
+  if (pendingEntries.length === 0) return;
+  await assignTimestamps(store, pendingEntries);
+  await uploadEntries(context, pendingEntries);
+  await pullChanges(context);
 }

@@ -13,7 +13,7 @@ export function useRecordsReadiness(): RecordsReadiness {
   const loadError = useActiveRecords((state) => state.loadError);
   const store = useActiveRecords((state) => state.store);
   const isFirstPullRunning = useSyncRunStore(
-    (run) => run.isRunning && !run.error && store?.checkpoint.cursor === "",
+    (run) => run.isRunning && !run.error && !store?.checkpoint.clock,
   );
   return { isReady: isLoaded && !isFirstPullRunning, loadError, retryLoad: loadRecords };
 }

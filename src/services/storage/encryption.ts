@@ -23,20 +23,25 @@ async function loadOrCreateKey(userId: string): Promise<AESEncryptionKey> {
   return key;
 }
 
-/** AES-256-GCM under a per-user key in the secure store. The output is base64 of IV, data and tag. */
-export function createEncryptingCodec(userId: string): TextCodec {
-  let key: AESEncryptionKey | undefined;
-  const getKey = async () => key ?? runKeyTask(async () => (key ??= await loadOrCreateKey(userId)));
-
+/** AES-256-GCM. The stored text is base64 of IV, ciphertext and tag. */
+function createEncryptingCodec(key: AESEncryptionKey): TextCodec {
   return {
     async encode(text) {
-      const sealedData = await aesEncryptAsync(new TextEncoder().encode(text), await getKey());
+      const sealedData = await aesEncryptAsync(new TextEncoder().encode(text), key);
       return sealedData.combined("base64");
     },
     async decode(storedText) {
       // On Android, fromCombined accepts only bytes, although its type allows base64.
       const sealedData = AESSealedData.fromCombined(toByteArray(storedText));
-      return new TextDecoder().decode(await aesDecryptAsync(sealedData, await getKey()));
+      return new TextDecoder().decode(await aesDecryptAsync(sealedData, key));
     },
   };
+}
+
+/** Returns a loader of the codec for the key of `userId`. It rejects while the secure store does. */
+export function createCodecLoader(userId: string): () => Promise<TextCodec> {
+  let codec: TextCodec | undefined;
+  return async () =>
+    codec ??
+    runKeyTask(async () => (codec ??= createEncryptingCodec(await loadOrCreateKey(userId))));
 }

@@ -1,4 +1,5 @@
 import type { RecordKind, RecordVersion, SyncTransport } from "./records";
+import { ApiError } from "../../shared/utils/ApiError";
 import { parseMinorUnits, serializeMinorUnits } from "../../shared/utils/money";
 import { requestApi } from "../api/apiClient";
 import type { Schemas } from "../api/apiTypes";
@@ -68,7 +69,10 @@ export function createSyncTransport(userId: string): SyncTransport {
       };
     },
     async uploadVersion(version, signal) {
-      return toRecordVersion(version.kind, await sendVersion(userId, version, signal));
+      const record = await sendVersion(userId, version, signal);
+      // A 2xx from a proxy is not an acknowledgement.
+      if (record.id !== version.id) throw new ApiError({ status: null });
+      return toRecordVersion(version.kind, record);
     },
   };
 }
