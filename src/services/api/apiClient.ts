@@ -86,12 +86,15 @@ async function sendRequest<Data>(
 }
 
 /** Calls a route. Its path, parameters, body and response are checked against the OpenAPI types. */
-export function requestApi<Method extends HttpMethod, Path extends ApiPath<Method>>(
+export async function requestApi<Method extends HttpMethod, Path extends ApiPath<Method>>(
   method: Method,
   path: Path,
   options: RequestOptions<Method, Path>,
 ): Promise<ResponseBody<Method, Path>> {
-  return sendRequest(path, options as UntypedOptions, { method });
+  const data = await sendRequest(path, options as UntypedOptions, { method });
+  // axios returns a body that is not JSON as text. Such a page is from a captive portal or a proxy.
+  if (typeof data === "string" && data !== "") throw new ApiError({ status: null });
+  return data as ResponseBody<Method, Path>;
 }
 
 export async function downloadFile<Path extends ApiPath<"get">>(
