@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from typing import Generic, TypeVar
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session
 
 from cemre.core.clock import get_current_time
@@ -20,6 +20,13 @@ MAX_CLOCK_SKEW = timedelta(minutes=5)
 RecordT = TypeVar("RecordT", bound=SyncedRecord)
 
 
+def get_next_revision(database: Session, *, user_id: UUID) -> int:
+    last_revision = database.scalar(
+        select(func.max(RecordVersion.revision)).filter_by(user_id=user_id)
+    )
+    return (last_revision or 0) + 1
+
+
 def append_change(
     database: Session,
     *,
@@ -33,20 +40,31 @@ def append_change(
 
     The caller holds the user's lock until commit, so revisions become visible in order.
     """
-    last_revision = database.scalar(
-        select(func.max(RecordVersion.revision)).filter_by(user_id=user_id)
-    )
     publish_event(database, EventTopic.SYNC, user_id=user_id)
     return database.merge(
         RecordVersion(
             id=record_id,
             user_id=user_id,
             kind=kind,
-            revision=(last_revision or 0) + 1,
+            revision=get_next_revision(database, user_id=user_id),
             updated_at=updated_at,
             is_deleted=is_deleted,
         )
     )
+
+
+def append_tombstones(
+    database: Session, condition: ColumnElement[bool], *, user_id: UUID, updated_at: datetime
+) -> None:
+    """Record the deletion of a deleted parent's children, including any edited after `updated_at`.
+
+    `condition` selects their versions. The caller holds the user's lock until commit.
+    """
+    versions = database.scalars(select(RecordVersion).where(condition)).all()
+    for revision, version in enumerate(versions, get_next_revision(database, user_id=user_id)):
+        version.revision = revision
+        version.updated_at = max(updated_at, version.updated_at + timedelta(milliseconds=1))
+        version.is_deleted = True
 
 
 class RecordWriter(Generic[RecordT]):
