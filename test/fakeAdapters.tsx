@@ -45,6 +45,10 @@ export function createFakeAdapters(): DeviceAdapters {
       importFile: async (_sourceUri, path) => void filePaths.add(path),
       writeFile: async (path) => void filePaths.add(path),
       findFileUri: async (path) => (filePaths.has(path) ? `file:///documents/${path}` : null),
+      listFileNames: async (directory) =>
+        [...filePaths]
+          .filter((path) => path.startsWith(`${directory}/`))
+          .map((path) => path.slice(directory.length + 1)),
       deleteFile: async (path) => void filePaths.delete(path),
       async deleteDirectory(directory) {
         for (const path of filePaths) if (path.startsWith(`${directory}/`)) filePaths.delete(path);

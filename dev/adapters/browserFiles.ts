@@ -18,6 +18,13 @@ export const browserFiles: FileAdapter = {
     const response = await (await openFileCache()).match(`/${path}`);
     return response ? URL.createObjectURL(await response.blob()) : null;
   },
+  async listFileNames(path) {
+    const prefix = `/${path}/`;
+    return (await (await openFileCache()).keys())
+      .map((request) => new URL(request.url).pathname)
+      .filter((pathname) => pathname.startsWith(prefix))
+      .map((pathname) => pathname.slice(prefix.length));
+  },
   async deleteFile(path) {
     await (await openFileCache()).delete(`/${path}`);
   },

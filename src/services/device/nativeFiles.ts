@@ -19,6 +19,10 @@ export const nativeFiles: FileAdapter = {
     const file = new File(Paths.document, path);
     return file.exists ? file.uri : null;
   },
+  async listFileNames(path) {
+    const directory = new Directory(Paths.document, path);
+    return directory.exists ? directory.list().map((entry) => entry.name) : [];
+  },
   async deleteFile(path) {
     const file = new File(Paths.document, path);
     if (file.exists) file.delete();
