@@ -1,3 +1,4 @@
+import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 
 import type { FileAdapter } from "../../shared/device/deviceAdapters";
@@ -10,10 +11,13 @@ function prepareFile(path: string): File {
 
 export const nativeFiles: FileAdapter = {
   async importFile(sourceUri, path) {
-    await new File(sourceUri).copy(prepareFile(path));
+    await new File(sourceUri).move(prepareFile(path), { overwrite: true });
   },
   async writeFile(path, content) {
-    prepareFile(path).write(content);
+    // A write that is interrupted must not leave a truncated file at `path`.
+    const partialFile = prepareFile(`${path}.${randomUUID()}.partial`);
+    partialFile.write(content);
+    await partialFile.move(new File(Paths.document, path), { overwrite: true });
   },
   async findFileUri(path) {
     const file = new File(Paths.document, path);
