@@ -5,6 +5,7 @@ import { getVisibleData, type SyncEntry } from "./syncEntry";
 import { getUserStorage } from "../../services/storage/storage";
 import type { RecordData, RecordKind } from "../../services/sync/records";
 import type { SyncStatus } from "../../shared/components/SyncMark";
+import { deleteSyncedPhotos } from "../notes/photoCleanup";
 
 export type LocalRecord<Kind extends RecordKind> = RecordData[Kind] & { syncStatus: SyncStatus };
 
@@ -117,6 +118,9 @@ export function openRecords(userId: string): void {
   void loadRecords();
 }
 
+/** Runs at sign-out. Records stay stored; photos stay only if the server may lack them. */
 export function closeRecords(): void {
+  const { userId, store } = useActiveRecords.getState();
+  if (userId && store) void deleteSyncedPhotos(userId, store);
   useActiveRecords.setState(CLOSED_STATE);
 }

@@ -9,6 +9,7 @@ import { i18n } from "../../shared/i18n/i18n";
 import { ApiError } from "../../shared/utils/ApiError";
 import { createSerialQueue } from "../../shared/utils/createSerialQueue";
 import { invalidateTopics } from "../cache/queryClient";
+import { deleteUnreferencedPhotos } from "../notes/photoCleanup";
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_DELAY_MS = 5 * 60_000;
@@ -67,6 +68,7 @@ export function startSync(userId: string): void {
     timer = setTimeout(requestRun, error ? computeRetryDelayMs(error, failureCount) : MAX_DELAY_MS);
     failureCount = error ? failureCount + 1 : 0;
     useSyncRunStore.setState({ isRunning: false, error });
+    void deleteUnreferencedPhotos(userId, context.store);
   }
 
   function requestRun() {

@@ -1,5 +1,93 @@
-import type { Field } from "../../../domain/fields/useFields";
+import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
-export function NotesTab(_props: { field: Field }) {
-  return null;
+import type { Field } from "../../../domain/fields/useFields";
+import type { NoteTag } from "../../../domain/notes/noteRules";
+import { useFieldNotes, useHasNewNoteDraft } from "../../../domain/notes/useNotes";
+import { Button, type ButtonProps } from "../../../shared/components/Button";
+import { ScrollContent } from "../../../shared/components/ScrollContent";
+import { StateView } from "../../../shared/components/StateView";
+import { useFormatters } from "../../../shared/i18n/useFormatters";
+import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
+import { spacing } from "../../../shared/styles/tokens";
+import { NoteCard } from "../components/NoteCard";
+import { NotesMap } from "../components/NotesMap";
+import { TagFilter } from "../components/TagFilter";
+
+// Each pin is a bitmap on phones, so the map shows only the newest notes.
+const MAX_PIN_COUNT = 40;
+
+export function NotesTab({ field }: { field: Field }) {
+  const { t } = useTranslation();
+  const { formatTimestamp } = useFormatters();
+  const navigation = useAppNavigation();
+  const notes = useFieldNotes(field.id);
+  const hasDraft = useHasNewNoteDraft(field.id);
+  const [selectedTag, setSelectedTag] = useState<NoteTag | null>(null);
+  const activeTag = notes.some((note) => note.tag === selectedTag) ? selectedTag : null;
+  const visibleNotes = activeTag ? notes.filter((note) => note.tag === activeTag) : notes;
+
+  function openEditor(noteId?: string) {
+    // The filter could hide the note that is about to be added.
+    if (!noteId) setSelectedTag(null);
+    navigation.navigate("NoteEditor", { fieldId: field.id, noteId });
+  }
+
+  const addAction: ButtonProps = {
+    icon: hasDraft ? "mci:pencil-outline" : "add",
+    label: t(hasDraft ? "notes.continueDraft" : "notes.add"),
+    onPress: openEditor,
+  };
+
+  if (notes.length === 0) {
+    return (
+      <ScrollContent>
+        <StateView
+          icon="mci:notebook-edit"
+          title={t("notes.emptyTitle")}
+          message={t("notes.emptyMessage")}
+          action={addAction}
+        />
+      </ScrollContent>
+    );
+  }
+  return (
+    <>
+      <FlashList
+        data={visibleNotes}
+        keyExtractor={(note) => note.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => <NoteCard note={item} onPress={() => openEditor(item.id)} />}
+        ListHeaderComponent={
+          <>
+            <NotesMap
+              field={field}
+              accessibilityLabel={t("notes.mapLabel")}
+              pins={visibleNotes
+                .slice(0, MAX_PIN_COUNT)
+                .map(({ id, tag, lat, lng, createdAt }) => ({
+                  id,
+                  tag,
+                  coordinate: { lat, lng },
+                  accessibilityLabel: `${t(`notes.tags.${tag}`)}, ${formatTimestamp(createdAt)}`,
+                  onPress: () => openEditor(id),
+                }))}
+              style={styles.map}
+            />
+            <TagFilter notes={notes} value={activeTag} onChange={setSelectedTag} />
+          </>
+        }
+      />
+      <View style={styles.footer}>
+        <Button {...addAction} />
+      </View>
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  map: { aspectRatio: 1.85 },
+  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,100 @@
+import { useState } from "react";
+import { useFormState, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { NoteInputs } from "./NoteInputs";
+import { useNoteEditor } from "../../../domain/notes/useNoteEditor";
+import { useNotePin } from "../../../domain/notes/useNotePin";
+import type { Note } from "../../../domain/notes/useNotes";
+import { useRecord } from "../../../domain/sync/useRecords";
+import { AppBar } from "../../../shared/components/AppBar";
+import { Button } from "../../../shared/components/Button";
+import { ConfirmDialog } from "../../../shared/components/ConfirmDialog";
+import { ErrorBanner } from "../../../shared/components/ErrorBanner";
+import { DiscardDraftGuard } from "../../../shared/components/form/DiscardDraftGuard";
+import { FieldError } from "../../../shared/components/form/FieldError";
+import { Screen } from "../../../shared/components/Screen";
+import { showToast } from "../../../shared/components/Toast";
+import type { RootStackParamList } from "../../../shared/navigation/routes";
+import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
+import { playHaptic } from "../../../shared/utils/haptics";
+
+interface NoteFormProps {
+  params: RootStackParamList["NoteEditor"];
+  note: Note | undefined;
+}
+
+export function NoteForm({ params, note }: NoteFormProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const editor = useNoteEditor(params, note);
+  const { form, photoMutation, saveMutation, deleteMutation } = editor;
+  const pin = useNotePin(editor);
+  const { errors } = useFormState({ control: form.control });
+  const field = useRecord("field", useWatch({ control: form.control, name: "fieldId" }));
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+
+  function closeEditor(message: string) {
+    setIsConfirmingDeletion(false);
+    showToast("success", message);
+    navigation.goBack();
+  }
+
+  const submitForm = form.handleSubmit(
+    (values) =>
+      saveMutation.mutate(values, {
+        onSuccess: () => closeEditor(t("notes.saved")),
+        onError: () => playHaptic("error"),
+      }),
+    () => playHaptic("error"),
+  );
+
+  return (
+    <Screen
+      header={
+        <AppBar
+          navigationIcon="close"
+          title={t(note ? "notes.editTitle" : "notes.newTitle")}
+          subtitle={field?.name}
+          action={
+            note && {
+              icon: "trash-outline",
+              label: t("notes.deletion.action"),
+              onPress: () => setIsConfirmingDeletion(true),
+            }
+          }
+        />
+      }
+      footer={
+        <>
+          <FieldError message={errors.location?.message} />
+          <ErrorBanner error={saveMutation.error} />
+          <Button
+            label={t("common.save")}
+            isLoading={saveMutation.isPending || saveMutation.isSuccess}
+            isDisabled={photoMutation.isPending}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <NoteInputs editor={editor} pin={pin} isRefused={note?.syncStatus === "refused"} />
+      <DiscardDraftGuard hasDraft={editor.hasDraft} onDiscard={editor.discardDraft} />
+      {isConfirmingDeletion && (
+        <ConfirmDialog
+          title={t("notes.deletion.title")}
+          message={t("notes.deletion.message")}
+          confirmLabel={t("common.delete")}
+          isLoading={deleteMutation.isPending}
+          error={deleteMutation.error}
+          onConfirm={() =>
+            deleteMutation.mutate(undefined, {
+              onSuccess: () => closeEditor(t("notes.deletion.done")),
+            })
+          }
+          onCancel={() => setIsConfirmingDeletion(false)}
+        />
+      )}
+    </Screen>
+  );
+}

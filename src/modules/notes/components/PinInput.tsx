@@ -1,0 +1,100 @@
+import { useTranslation } from "react-i18next";
+import { Linking, StyleSheet, View } from "react-native";
+
+import { NotesMap } from "./NotesMap";
+import type { Field } from "../../../domain/fields/useFields";
+import { computePinDistanceMeters, type NoteTag } from "../../../domain/notes/noteRules";
+import type { NotePin } from "../../../domain/notes/useNotePin";
+import { Banner } from "../../../shared/components/Banner";
+import { FormField } from "../../../shared/components/form/FormField";
+import { IconButton } from "../../../shared/components/IconButton";
+import { useFormatters } from "../../../shared/i18n/useFormatters";
+import { radii, spacing } from "../../../shared/styles/tokens";
+import { computeBounds, computeCenter, type Coordinate } from "../../../shared/utils/geometry";
+import { playHaptic } from "../../../shared/utils/haptics";
+
+// Beyond GPS error and the road beside the field.
+const DISTANT_PIN_METERS = 100;
+
+interface PinInputProps {
+  field: Field;
+  tag: NoteTag;
+  pin: NotePin;
+}
+
+export function PinInput({ field, tag, pin }: PinInputProps) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { coordinate, gpsStatus } = pin;
+  const distanceMeters = coordinate ? computePinDistanceMeters(coordinate, field.polygon) : 0;
+  const isLocating = gpsStatus === "locating";
+
+  function placePin(target: Coordinate) {
+    playHaptic("impact");
+    pin.placePin(target);
+  }
+
+  function placePinAtCenter() {
+    placePin(computeCenter(computeBounds(field.polygon)));
+  }
+
+  const pinProps = { id: "pin", tag, accessibilityLabel: t("notes.pin.name"), onDragEnd: placePin };
+  return (
+    <>
+      <FormField
+        label={t("notes.pin.label")}
+        hint={t(isLocating ? "notes.pin.locating" : "notes.pin.hint")}
+      >
+        <NotesMap
+          field={field}
+          accessibilityLabel={t("notes.pin.label")}
+          pins={coordinate ? [{ ...pinProps, coordinate }] : []}
+          onPress={placePin}
+          style={styles.map}
+        >
+          <View style={styles.controls}>
+            <IconButton
+              variant="floating"
+              icon="mci:image-filter-center-focus"
+              label={t("notes.pin.useCenter")}
+              onPress={placePinAtCenter}
+            />
+            <IconButton
+              variant="floating"
+              icon="locate"
+              label={t("notes.pin.useDevice")}
+              isLoading={isLocating}
+              onPress={pin.placePinAtDevice}
+            />
+          </View>
+        </NotesMap>
+      </FormField>
+      {gpsStatus === "denied" && (
+        <Banner
+          tone="warning"
+          icon="mci:map-marker-off"
+          message={t("notes.pin.denied")}
+          action={{ label: t("common.openSettings"), onPress: () => Linking.openSettings() }}
+        />
+      )}
+      {gpsStatus === "unavailable" && (
+        <Banner tone="warning" icon="mci:map-marker-off" message={t("notes.pin.unavailable")} />
+      )}
+      {distanceMeters >= DISTANT_PIN_METERS && (
+        <Banner
+          tone="warning"
+          icon="mci:map-marker-distance"
+          message={t("notes.pin.distant", {
+            kilometers: formatNumber(distanceMeters / 1000, { maxFractionDigits: 1 }),
+          })}
+          action={{ label: t("notes.pin.moveToField"), onPress: placePinAtCenter }}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { aspectRatio: 1.5, borderRadius: radii.card },
+  controls: { position: "absolute", right: spacing.sm, bottom: spacing.xxl, gap: spacing.sm },
+});
