@@ -12,6 +12,7 @@ import {
 import { logWarning } from "../../shared/utils/logger";
 import { deleteStoredQueries, removePrivateQueries } from "../cache/queryClient";
 import { loadDrafts, unloadDrafts } from "../drafts/draftStore";
+import { recoverInterruptedPhotos } from "../notes/draftPhotos";
 import { closeRecords, openRecords } from "../sync/activeRecords";
 import { startSync, stopSync } from "../sync/syncScheduler";
 
@@ -22,6 +23,7 @@ function logStorageFailure(error: unknown): void {
 async function openLocalData(userId: string): Promise<void> {
   openRecords(userId);
   await loadDrafts(userId);
+  void recoverInterruptedPhotos(userId);
 }
 
 function disconnectFromServer(): void {
