@@ -50,3 +50,11 @@ export function computeMinUpdatedAt({ serverVersion, pendingWrite }: SyncEntry):
     pendingWrite?.minUpdatedAt ?? 0,
   );
 }
+
+export type UnsyncedState = "refused" | "superseded" | "pending";
+
+/** Classifies an entry that has a pending or a superseded write. */
+export function getUnsyncedState({ pendingWrite }: SyncEntry): UnsyncedState {
+  if (!pendingWrite) return "superseded";
+  return pendingWrite.refusal ? "refused" : "pending";
+}

@@ -1,4 +1,5 @@
 import { useActiveRecords } from "./activeRecords";
+import { getUnsyncedState } from "./syncEntry";
 
 export interface SyncSummary {
   /** Records that wait for their upload. */
@@ -15,8 +16,7 @@ export interface SyncSummary {
 export function useSyncSummary(): SyncSummary {
   const entries = useActiveRecords((state) => state.getUnsyncedEntries)();
   const unreadableCount = useActiveRecords((state) => state.unreadableCount);
-  const refusedCount = entries.filter((entry) => entry.pendingWrite?.refusal).length;
-  const supersededCount = entries.filter((entry) => !entry.pendingWrite).length;
-  const pendingCount = entries.length - refusedCount - supersededCount;
-  return { pendingCount, refusedCount, supersededCount, unreadableCount };
+  const summary = { pendingCount: 0, refusedCount: 0, supersededCount: 0, unreadableCount };
+  for (const entry of entries) summary[`${getUnsyncedState(entry)}Count`] += 1;
+  return summary;
 }

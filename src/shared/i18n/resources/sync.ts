@@ -26,10 +26,9 @@ export const tr = {
   operations: { create: "Yeni", update: "Değişiklik", delete: "Silme" },
   entryTypes: { income: "Gelir", expense: "Gider" },
   reasons: {
-    editedLater: "Başka bir telefonda daha sonra değiştirildi. Sizin değişikliğiniz geçerli değil.",
+    editedLater: "Başka bir telefonda daha sonra değiştirildi. Geçerli hâli: “{{title}}”",
     deletedLater: "Başka bir telefonda daha sonra silindi.",
   },
-  currentVersion: "Geçerli hâli: {{title}}",
   correct: "Düzelt",
   restore: "Benimkini kullan",
   discard: {
@@ -43,6 +42,7 @@ export const tr = {
   unreadable: {
     message: "Telefondaki kopya açılamıyor. Eşitlenmiş hâlini yeniden indirebilirsiniz.",
     action: "Yeniden indir",
+    confirm: "Sil ve yeniden indir",
     confirmTitle: "Kayıtlar yeniden indirilsin mi?",
     confirmMessage:
       "Okunamayan kopyalar silinir. İçlerinde eşitlenmemiş bir değişiklik varsa geri getirilemez.",
@@ -90,10 +90,9 @@ export const en: typeof tr = {
   operations: { create: "New", update: "Edit", delete: "Deletion" },
   entryTypes: { income: "Income", expense: "Expense" },
   reasons: {
-    editedLater: "It was changed later on another phone, so your change does not apply.",
+    editedLater: "It was changed later on another phone. It is now: “{{title}}”",
     deletedLater: "It was deleted later on another phone.",
   },
-  currentVersion: "Current version: {{title}}",
   correct: "Correct",
   restore: "Use mine",
   discard: {
@@ -107,6 +106,7 @@ export const en: typeof tr = {
   unreadable: {
     message: "The copy on this phone cannot be opened. You can download the synced version again.",
     action: "Download again",
+    confirm: "Delete and download",
     confirmTitle: "Download the records again?",
     confirmMessage: "The unreadable copies are deleted. Any unsynced change in them is lost.",
   },
