@@ -10,6 +10,7 @@ from cemre.core.tasks import TaskDefinition, get_task_name
 from cemre.imagery.tasks import TASKS as IMAGERY_TASKS
 from cemre.loans.tasks import TASKS as LOAN_TASKS
 from cemre.radar.tasks import TASKS as RADAR_TASKS
+from cemre.notes.tasks import TASKS as NOTE_TASKS
 from cemre.runtime import Runtime
 from cemre.weather.tasks import TASKS as WEATHER_TASKS
 
@@ -20,6 +21,7 @@ TASKS = [
     *IMAGERY_TASKS,
     *LOAN_TASKS,
     *RADAR_TASKS,
+    *NOTE_TASKS,
     *WEATHER_TASKS,
 ]
 

@@ -13,6 +13,7 @@ import { logWarning } from "../../shared/utils/logger";
 import { disableAlerts, enableAlerts } from "../alerts/alertDelivery";
 import { deleteStoredQueries, removePrivateQueries } from "../cache/queryClient";
 import { loadDrafts, unloadDrafts } from "../drafts/draftStore";
+import { recoverInterruptedPhotos } from "../notes/draftPhotos";
 import { closeRecords, openRecords } from "../sync/activeRecords";
 import { startSync, stopSync } from "../sync/syncScheduler";
 
@@ -23,6 +24,7 @@ function logStorageFailure(error: unknown): void {
 async function openLocalData(userId: string): Promise<void> {
   openRecords(userId);
   await loadDrafts(userId);
+  void recoverInterruptedPhotos(userId);
 }
 
 function disconnectFromServer(): void {
