@@ -11,15 +11,16 @@ import { PhoneFrame } from "./phone/PhoneFrame";
 
 const MAX_PHONE_WIDTH = 500;
 // Banners cover the app bar, so an automated test sees them only if it asks.
-const SHOWS_BANNERS = !navigator.webdriver || Boolean(localStorage.getItem("showBanners"));
+const SHOWS_NOTIFICATIONS =
+  !navigator.webdriver || Boolean(localStorage.getItem("showNotifications"));
 
 function Preview() {
   if (window.innerWidth > MAX_PHONE_WIDTH) return <PhoneFrame />;
   return (
     <>
       <App deviceAdapters={browserAdapters} />
-      {SHOWS_BANNERS && <NotificationTray />}
-      {SHOWS_BANNERS && <IncomingSms />}
+      {SHOWS_NOTIFICATIONS && <NotificationTray />}
+      {!navigator.webdriver && <IncomingSms />}
     </>
   );
 }

@@ -9,8 +9,8 @@ from cemre.core.logging import log_exception
 from cemre.core.tasks import TaskDefinition, get_task_name
 from cemre.imagery.tasks import TASKS as IMAGERY_TASKS
 from cemre.loans.tasks import TASKS as LOAN_TASKS
-from cemre.radar.tasks import TASKS as RADAR_TASKS
 from cemre.notes.tasks import TASKS as NOTE_TASKS
+from cemre.radar.tasks import TASKS as RADAR_TASKS
 from cemre.runtime import Runtime
 from cemre.weather.tasks import TASKS as WEATHER_TASKS
 

@@ -1,6 +1,7 @@
 import { logWarning } from "../../shared/utils/logger";
 import { parseMinorUnits } from "../../shared/utils/money";
 import { requestApi } from "../api/apiClient";
+import type { Schemas } from "../api/apiTypes";
 
 /** Amounts are integer kuruş. */
 export interface CardLoan {
@@ -10,13 +11,15 @@ export interface CardLoan {
   syncedAt: string;
 }
 
-export async function fetchCardLoan(signal: AbortSignal): Promise<CardLoan | null> {
-  const response = await requestApi("get", "/card-loan", { signal });
-  if (!response) return null;
-
+export function parseCardLoan(response: Schemas["CardLoanRead"]): CardLoan {
   const totalLimit = parseMinorUnits(response.totalLimit);
   const usedAmount = parseMinorUnits(response.usedAmount);
   const availableLimit = parseMinorUnits(response.availableLimit);
   if (availableLimit !== totalLimit - usedAmount) logWarning("card_limit_mismatch");
   return { totalLimit, usedAmount, availableLimit, syncedAt: response.syncedAt };
+}
+
+export async function fetchCardLoan(signal: AbortSignal): Promise<CardLoan | null> {
+  const response = await requestApi("get", "/card-loan", { signal });
+  return response && parseCardLoan(response);
 }

@@ -1,10 +1,7 @@
-import { Screen } from "../../../shared/components/Screen";
-import { ModuleGrid } from "../components/ModuleGrid";
+import { useHasAccess } from "../../../domain/session/sessionStore";
+import { FarmerHome } from "../components/FarmerHome";
+import { GuestHome } from "../components/GuestHome";
 
 export function HomeScreen() {
-  return (
-    <Screen>
-      <ModuleGrid />
-    </Screen>
-  );
+  return useHasAccess("localData") ? <FarmerHome /> : <GuestHome />;
 }

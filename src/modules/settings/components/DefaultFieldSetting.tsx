@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { useDefaultField, useFields } from "../../../domain/fields/useFields";
 import { useUpdateProfile } from "../../../domain/settings/profileUpdates";
 import { SelectField } from "../../../shared/components/form/SelectField";
-import { IconTile } from "../../../shared/components/IconTile";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { getErrorMessage } from "../../../shared/utils/getErrorMessage";
+import { FieldThumbnail } from "../../fields/components/FieldThumbnail";
 
 export function DefaultFieldSetting() {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function DefaultFieldSetting() {
         value: field.id,
         label: field.name,
         description: `${t(`crops.names.${field.crop}`)} · ${formatArea(field.areaHa)}`,
-        leading: <IconTile icon="leaf" />,
+        leading: <FieldThumbnail field={field} size={40} />,
       }))}
       value={update.isPending ? update.variables.defaultFieldId : defaultField.id}
       onChange={(defaultFieldId) => update.mutate({ defaultFieldId })}

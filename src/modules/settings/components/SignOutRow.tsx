@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useLeaveSignIn } from "../../../domain/auth/useLeaveSignIn";
 import { signOut } from "../../../domain/session/sessionLifecycle";
+import { useSyncSummary } from "../../../domain/sync/useSyncSummary";
 import { ConfirmDialog } from "../../../shared/components/ConfirmDialog";
 import { IconTile } from "../../../shared/components/IconTile";
 import { ListGroup } from "../../../shared/components/ListGroup";
@@ -12,6 +13,8 @@ export function SignOutRow() {
   const { t } = useTranslation();
   const { goToHome } = useLeaveSignIn();
   const [isConfirming, setIsConfirming] = useState(false);
+  const { pendingCount, refusedCount } = useSyncSummary();
+  const unsentCount = pendingCount + refusedCount;
 
   function confirmSignOut() {
     goToHome();
@@ -32,7 +35,11 @@ export function SignOutRow() {
       {isConfirming && (
         <ConfirmDialog
           title={t("settings.signOutTitle")}
-          message={t("settings.signOutMessage")}
+          message={
+            unsentCount > 0
+              ? t("settings.unsentRecords", { count: unsentCount })
+              : t("settings.signOutMessage")
+          }
           confirmLabel={t("settings.signOut")}
           onConfirm={confirmSignOut}
           onCancel={() => setIsConfirming(false)}

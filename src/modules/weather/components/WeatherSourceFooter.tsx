@@ -15,16 +15,23 @@ function openAttribution(): void {
   openBrowserAsync(ATTRIBUTION_URL).catch((error: unknown) => logWarning("browser_failed", error));
 }
 
+export function WeatherAttribution() {
+  const { t } = useTranslation();
+  return (
+    <Touchable role="link" onPress={openAttribution} style={styles.link}>
+      <AppText variant="caption" color="primary" align="center" style={styles.linkText}>
+        {t("weather.attribution")}
+      </AppText>
+    </Touchable>
+  );
+}
+
 export function WeatherSourceFooter({ updateTime }: { updateTime: string }) {
   const { t } = useTranslation();
   return (
     <View style={styles.footer}>
       <Footnote icon="time-outline">{t("weather.updatedAt", { time: updateTime })}</Footnote>
-      <Touchable role="link" onPress={openAttribution} style={styles.link}>
-        <AppText variant="caption" color="primary" align="center" style={styles.linkText}>
-          {t("weather.attribution")}
-        </AppText>
-      </Touchable>
+      <WeatherAttribution />
     </View>
   );
 }

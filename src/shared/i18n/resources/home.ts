@@ -1,3 +1,91 @@
-export const tr = {};
+export const tr = {
+  greetings: {
+    morning: "Günaydın, {{name}}",
+    afternoon: "İyi günler, {{name}}",
+    evening: "İyi akşamlar, {{name}}",
+    night: "İyi geceler, {{name}}",
+  },
+  date: "{{date}} {{weekday}}",
+  welcome: "Hoş geldiniz,\nbereketli günler",
+  invitationTitle: "Müşterimiz misiniz?",
+  invitationMessage: "Limitinizi ve tarlanızı görün.",
+  availableLimit: "Kullanılabilir kart limiti",
+  weather: {
+    rainStarts: {
+      morning: "Sabah yağışlı",
+      afternoon: "Gündüz yağışlı",
+      evening: "Akşam yağışlı",
+      night: "Gece yağışlı",
+    },
+    rainToday: "Bugünkü yağış",
+    noData: "Güncel hava verisi yok",
+    noFieldTitle: "Tarlanızın havası",
+    noFieldMessage: "Görmek için bir tarla ekleyin.",
+  },
+  today: {
+    title: "Bugün",
+    nothingUrgent: "Acil bir durum görünmüyor",
+    nothingUrgentMessage: "Fırtına, don ya da yeni bir sorun olursa burada görürsünüz.",
+    kinds: {
+      storm: "Fırtına bekleniyor",
+      frost: "Don riski var",
+      instalment: "Taksit günü yaklaşıyor",
+      disease: "Hastalık riski yüksek",
+      problem_zone: "Yeni zayıf bölge görüldü",
+      spray_window: "İlaçlamaya uygun saatler",
+    },
+    overdueInstalment: "Taksit günü geçti",
+    moreFields_one: "{{name}} ve {{count}} tarla daha",
+    moreFields_other: "{{name}} ve {{count}} tarla daha",
+    moreLoans_one: "{{name}} ve {{count}} kredi daha",
+    moreLoans_other: "{{name}} ve {{count}} kredi daha",
+    showMore: "{{count}} konu daha",
+    showLess: "Daha az göster",
+  },
+};
 
-export const en: typeof tr = {};
+export const en: typeof tr = {
+  greetings: {
+    morning: "Good morning, {{name}}",
+    afternoon: "Good day, {{name}}",
+    evening: "Good evening, {{name}}",
+    night: "Hello, {{name}}",
+  },
+  date: "{{weekday}}, {{date}}",
+  welcome: "Welcome, and\na good harvest",
+  invitationTitle: "Already a customer?",
+  invitationMessage: "See your limit and fields.",
+  availableLimit: "Available card limit",
+  weather: {
+    rainStarts: {
+      morning: "Morning rain",
+      afternoon: "Afternoon rain",
+      evening: "Evening rain",
+      night: "Rain at night",
+    },
+    rainToday: "Rain today",
+    noData: "No current weather data",
+    noFieldTitle: "Weather for your field",
+    noFieldMessage: "Add a field to see it.",
+  },
+  today: {
+    title: "Today",
+    nothingUrgent: "Nothing looks urgent",
+    nothingUrgentMessage: "A storm, frost or a new problem will show here.",
+    kinds: {
+      storm: "Storm expected",
+      frost: "Risk of frost",
+      instalment: "Instalment due soon",
+      disease: "High disease risk",
+      problem_zone: "New weak patch seen",
+      spray_window: "Good hours for spraying",
+    },
+    overdueInstalment: "Instalment overdue",
+    moreFields_one: "{{name}} and {{count}} more field",
+    moreFields_other: "{{name}} and {{count}} more fields",
+    moreLoans_one: "{{name}} and {{count}} more loan",
+    moreLoans_other: "{{name}} and {{count}} more loans",
+    showMore: "Show {{count}} more",
+    showLess: "Show less",
+  },
+};

@@ -1,0 +1,67 @@
+import { clsx } from "clsx";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useCardLoan } from "../../../domain/cardLoan/useCardLoan";
+import { usePolicies } from "../../../domain/insurance/usePolicies";
+import { useHasAccess } from "../../../domain/session/sessionStore";
+import { useFormatBalance } from "../../../domain/settings/useFormatBalance";
+import { IconTile } from "../../../shared/components/IconTile";
+import { ListItem } from "../../../shared/components/ListItem";
+import { LockBadge } from "../../../shared/components/LockBadge";
+import { APP_MODULES, type ModuleId } from "../../../shared/navigation/appModules";
+import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
+
+interface ModuleRowProps {
+  moduleId: Exclude<ModuleId, "fields" | "budget" | "markets">;
+  /** Replaces the module's description. */
+  summary?: string;
+}
+
+export function ModuleRow({ moduleId, summary }: ModuleRowProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { icon, tone, access, openModule } = APP_MODULES[moduleId];
+  const isLocked = !useHasAccess(access);
+  const title = t(`common.modules.${moduleId}`);
+  const subtitle = summary ?? t(`more.descriptions.${moduleId}`);
+
+  return (
+    <ListItem
+      title={title}
+      subtitle={subtitle}
+      accessibilityLabel={clsx(
+        `${title}: ${subtitle}`,
+        isLocked && `(${t("common.signInRequired")})`,
+      )}
+      leading={
+        <View>
+          <IconTile icon={icon} tone={tone} />
+          {isLocked && <LockBadge />}
+        </View>
+      }
+      onPress={() => openModule(navigation)}
+    />
+  );
+}
+
+export function CardLoanRow() {
+  const { t } = useTranslation();
+  const formatBalance = useFormatBalance();
+  const cardLoan = useCardLoan().data;
+  const summary = cardLoan
+    ? t("more.availableLimit", { amount: formatBalance(cardLoan.availableLimit) })
+    : undefined;
+  return <ModuleRow moduleId="card_loan" summary={summary} />;
+}
+
+export function InsuranceRow() {
+  const { t } = useTranslation();
+  const count = usePolicies().data?.filter((policy) => policy.status === "active").length;
+  return (
+    <ModuleRow
+      moduleId="insurance"
+      summary={count ? t("more.activePolicies", { count }) : undefined}
+    />
+  );
+}

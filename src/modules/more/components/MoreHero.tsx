@@ -1,0 +1,70 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useHasAccess, useProfile } from "../../../domain/session/sessionStore";
+import { AppText } from "../../../shared/components/AppText";
+import { Avatar } from "../../../shared/components/Avatar";
+import { Button } from "../../../shared/components/Button";
+import { HeroHeader } from "../../../shared/components/HeroHeader";
+import { Rings } from "../../../shared/components/Rings";
+import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
+import { spacing } from "../../../shared/styles/tokens";
+
+function FarmerSummary() {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const { firstName, lastName, customerNo, province } = profile;
+  return (
+    <>
+      <Avatar person={profile} variant="accent" />
+      <View accessible style={styles.texts}>
+        <AppText variant="title3" color="onHero">
+          {firstName} {lastName}
+        </AppText>
+        <AppText variant="label" color="onHeroSecondary">
+          {t("more.customer", { customerNo, province })}
+        </AppText>
+      </View>
+    </>
+  );
+}
+
+function GuestSummary() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <AppText color="onHeroSecondary" style={styles.texts}>
+        {t("more.guest")}
+      </AppText>
+      <Button
+        isCompact
+        variant="secondary"
+        label={t("common.signIn")}
+        onPress={() => navigation.navigate("SignIn")}
+      />
+    </>
+  );
+}
+
+export function MoreHero() {
+  const { t } = useTranslation();
+  const isFarmer = useHasAccess("localData");
+  return (
+    <HeroHeader>
+      <Rings opacity={0.06} />
+      <View style={styles.content}>
+        <AppText role="heading" variant="title1" color="onHero">
+          {t("common.tabs.More")}
+        </AppText>
+        <View style={styles.summary}>{isFarmer ? <FarmerSummary /> : <GuestSummary />}</View>
+      </View>
+    </HeroHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.md },
+  summary: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  texts: { flex: 1 },
+});
