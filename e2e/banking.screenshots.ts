@@ -153,4 +153,11 @@ defineScreenshots("loan application", async (context) => {
   await app.getButton(t("common.cancel")).click();
   await bank.getDrawButton().scrollIntoViewIfNeeded();
   await captureScreen("loan-applications-decided");
+
+  await app.getButton(t("loans.apply")).click();
+  await app.setOffline(true);
+  await bank.fillApplication("land", "5000000");
+  await page.getByRole("radio", { name: t("loans.application.planOptions.at_maturity") }).click();
+  await app.getText(t("loans.application.quoteFailed")).scrollIntoViewIfNeeded();
+  await captureScreen("loan-application-offline");
 });

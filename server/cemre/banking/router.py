@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 
 from fastapi import APIRouter
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from cemre.auth.dependencies import SignedInUser
 from cemre.banking.models import Account, Liability
@@ -15,10 +15,13 @@ router = APIRouter(tags=["banking"])
 @router.get("/accounts", response_model=list[AccountRead])
 def list_accounts(user: SignedInUser, database: Database) -> Sequence[Account]:
     """Return the farmer's accounts, TRY deposit accounts first."""
+    iban_without_check_digits = func.substr(Account.iban, 5)
     return database.scalars(
         select(Account)
         .filter_by(user_id=user.id)
-        .order_by(Account.currency != LOAN_CURRENCY, Account.kind, Account.iban, Account.id)
+        .order_by(
+            Account.currency != LOAN_CURRENCY, Account.kind, iban_without_check_digits, Account.id
+        )
     ).all()
 
 

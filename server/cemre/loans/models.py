@@ -88,6 +88,8 @@ class LoanApplication(Base):
     )
     status: Mapped[ApplicationStatus] = mapped_column(default=ApplicationStatus.SUBMITTED)
     rejection_reason: Mapped[str | None]
+    # The alert about the current status. Not a foreign key, because expired alerts are pruned.
+    alert_id: Mapped[UUID | None]
     created_at: Mapped[Timestamp]
     review_started_at: Mapped[datetime | None]
     # The time of the latest status change.

@@ -18,8 +18,7 @@ SAMPLE_BANK_PREFIX = "009990"
 # Name, kind, balance and currency. The minimal farm has only the first.
 SAMPLE_ACCOUNTS = [
     ("Vadesiz hesap", AccountKind.DEPOSIT, "48250.75", "TRY"),
-    ("Hasat birikim hesabı", AccountKind.DEPOSIT, "120000.00", "TRY"),
-    ("Fon hesabı", AccountKind.INVESTMENT, "16400.00", "TRY"),
+    ("Fon hesabı", AccountKind.INVESTMENT, "136400.00", "TRY"),
     ("Euro hesabı", AccountKind.DEPOSIT, "1250.00", "EUR"),
 ]
 

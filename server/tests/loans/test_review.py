@@ -89,6 +89,15 @@ def test_approval_creates_an_alert_without_an_amount(farmer_client, decide_appli
     )
 
 
+def test_decision_replaces_the_alert_about_the_review(farmer_client, decide_application):
+    decide_application("review")
+    decide_application("reject", reason="Teminat yetersiz.")
+
+    alerts = farmer_client.get("/alerts").json()
+
+    assert [alert["title"] for alert in alerts] == ["Başvurunuz sonuçlandı"]
+
+
 def test_status_change_publishes_a_banking_event(runtime, decide_application):
     with record_topics(runtime) as topics:
         decide_application("review")

@@ -23,11 +23,8 @@ export const LOAN_PURPOSES = [
 ] as const satisfies LoanPurpose[];
 export const REPAYMENT_PLANS = ["monthly", "at_maturity"] as const satisfies RepaymentPlan[];
 
-export function describeAmountLimits(t: TFunction, { formatAmount }: Formatters): string {
-  return t("loans.application.amountLimits", {
-    min: formatAmount(MIN_LOAN_AMOUNT),
-    max: formatAmount(MAX_LOAN_AMOUNT),
-  });
+export function formatAmountLimits({ formatAmount }: Formatters) {
+  return { min: formatAmount(MIN_LOAN_AMOUNT), max: formatAmount(MAX_LOAN_AMOUNT) };
 }
 
 /** The inputs of a quote, which are also the required inputs of an application. */
@@ -39,7 +36,7 @@ export function createLoanRequestSchema(t: TFunction, formatters: Formatters) {
       .pipe(z.enum(LOAN_PURPOSES, t("loans.application.purposeRequired"))),
     amount: createAmountSchema(t, formatters.language).refine(
       (amount) => amount >= MIN_LOAN_AMOUNT && amount <= MAX_LOAN_AMOUNT,
-      describeAmountLimits(t, formatters),
+      t("loans.application.amountOutOfRange", formatAmountLimits(formatters)),
     ),
     termMonths: z
       .string()

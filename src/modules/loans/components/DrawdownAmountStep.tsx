@@ -6,6 +6,7 @@ import { OfferCard } from "./OfferCard";
 import { OnlineOnlyButton } from "./OnlineOnlyButton";
 import { abbreviateIban } from "../../../domain/banking/accounts";
 import type { Account, Offer } from "../../../domain/banking/useBankOverview";
+import { formatRate } from "../../../domain/loans/formatRate";
 import { useDrawdownForm } from "../../../domain/loans/useDrawdownForm";
 import type { DrawdownDetails } from "../../../domain/loans/useDrawdowns";
 import { Button } from "../../../shared/components/Button";
@@ -13,6 +14,8 @@ import { AmountField } from "../../../shared/components/form/AmountField";
 import { DiscardDraftGuard } from "../../../shared/components/form/DiscardDraftGuard";
 import { SelectField } from "../../../shared/components/form/SelectField";
 import { Icon } from "../../../shared/components/Icon";
+import { KeyValueRow } from "../../../shared/components/KeyValueRow";
+import { ListGroup } from "../../../shared/components/ListGroup";
 import { Screen } from "../../../shared/components/Screen";
 import { useIsOnline } from "../../../shared/hooks/useIsOnline";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
@@ -27,12 +30,12 @@ interface DrawdownAmountStepProps {
 
 export function DrawdownAmountStep({ offer, accounts, onContinue }: DrawdownAmountStepProps) {
   const { t } = useTranslation();
-  const { language } = useFormatters();
+  const formatters = useFormatters();
   const isOnline = useIsOnline();
   const { form, hasDraft, discardDraft } = useDrawdownForm(offer, accounts);
 
   function enterRemainingAmount() {
-    form.setValue("amount", formatAmountInput(offer.remainingAmount, language), {
+    form.setValue("amount", formatAmountInput(offer.remainingAmount, formatters.language), {
       shouldValidate: true,
     });
   }
@@ -90,6 +93,20 @@ export function DrawdownAmountStep({ offer, accounts, onContinue }: DrawdownAmou
           />
         )}
       />
+      <ListGroup>
+        <KeyValueRow
+          label={t("loans.cost.monthlyRate")}
+          value={formatRate(offer.rate, formatters)}
+        />
+        <KeyValueRow
+          label={t("loans.cost.term")}
+          value={t("loans.monthCount", { months: offer.termMonths })}
+        />
+        <KeyValueRow
+          label={t("loans.application.plan")}
+          value={t(`loans.plans.${offer.repaymentPlan}`)}
+        />
+      </ListGroup>
       <DiscardDraftGuard hasDraft={hasDraft} onDiscard={discardDraft} />
     </Screen>
   );

@@ -32,30 +32,31 @@ export function RepaymentSchedule({ schedule, formatAmount, nextDueDate }: Repay
           const isNext = instalment.dueDate === nextDueDate;
           return (
             <View key={instalment.dueDate} accessible style={styles.row}>
-              <View style={[styles.number, isNext && styles.nextNumber]}>
-                <AppText variant="label" weight="bold" color={isNext ? "onPrimary" : "text"}>
-                  {index + 1}
+              <View style={styles.line}>
+                <View style={[styles.number, isNext && styles.nextNumber]}>
+                  <AppText variant="caption" weight="bold" color={isNext ? "onPrimary" : "text"}>
+                    {index + 1}
+                  </AppText>
+                </View>
+                <AppText weight="semibold">{formatDate(instalment.dueDate, "medium")}</AppText>
+                <AppText weight="semibold" align="right" isTabular style={styles.amount}>
+                  {formatAmount(instalment.amount)}
                 </AppText>
               </View>
-              <View style={styles.body}>
-                {isNext && (
-                  <AppText variant="label" weight="semibold" color="primary">
-                    {t("loans.cost.nextInstalment")}
-                  </AppText>
-                )}
-                <View style={[styles.line, styles.summary]}>
-                  <AppText weight="semibold">{formatDate(instalment.dueDate, "medium")}</AppText>
-                  <AppText weight="semibold" isTabular>
-                    {formatAmount(instalment.amount)}
-                  </AppText>
-                </View>
-                <View style={styles.line}>
-                  {INSTALMENT_PARTS.map((part) => (
-                    <AppText key={part} variant="label" color="textSecondary">
-                      {t(`loans.cost.${part}`)} {formatAmount(instalment[part])}
+              {isNext && (
+                <AppText variant="label" weight="semibold" color="primary">
+                  {t("loans.cost.nextInstalment")}
+                </AppText>
+              )}
+              <View style={styles.line}>
+                {INSTALMENT_PARTS.map((part) => (
+                  <View key={part} style={styles[part]}>
+                    <AppText variant="caption" color="textSecondary">
+                      {t(`loans.cost.${part}`)}
                     </AppText>
-                  ))}
-                </View>
+                    <AppText variant="label">{formatAmount(instalment[part])}</AppText>
+                  </View>
+                ))}
               </View>
             </View>
           );
@@ -66,22 +67,20 @@ export function RepaymentSchedule({ schedule, formatAmount, nextDueDate }: Repay
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: "row",
-    alignItems: "flex-start",
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-  },
+  row: { gap: spacing.xs, paddingVertical: spacing.md },
   number: {
-    minWidth: spacing.xxxl,
-    minHeight: spacing.xxxl,
+    minWidth: spacing.xxl,
+    minHeight: spacing.xxl,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.full,
     backgroundColor: colors.surfaceMuted,
   },
   nextNumber: { backgroundColor: colors.primary },
-  body: { flex: 1 },
-  line: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md },
-  summary: { justifyContent: "space-between" },
+  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  amount: { flexGrow: 1 },
+  // The minimum widths align the columns from row to row. Wider amounts wrap.
+  principal: { minWidth: 88, flexGrow: 1 },
+  interest: { minWidth: 80, flexGrow: 1 },
+  bsmv: { minWidth: 64, flexGrow: 1, alignItems: "flex-end" },
 }));

@@ -68,7 +68,7 @@ async function reopenAsFarmer(id: string) {
 test("shows the schedule before any SMS is sent", async () => {
   await enterAmount("10.000");
 
-  expect(await screen.findByText("Anapara ₺10.000,00")).toBeOnTheScreen();
+  expect(await screen.findByText("Ödeme planı")).toBeOnTheScreen();
   expect(api.listRequests("post", CHALLENGES_PATH)).toEqual([]);
 });
 

@@ -20,6 +20,20 @@ async function shareReceipt(drawdown = buildDrawdown()) {
   return getSharePdfMock().mock.lastCall?.[0];
 }
 
+test("the list of past drawdowns loads its next page", async () => {
+  const olderDrawdown = buildDrawdown({ id: "drawdown-0", reference: "CMR-270401-0007" });
+  createFakeApi().setResponse("get", "/drawdowns", ({ query }) =>
+    query.cursor === "page-2"
+      ? { items: [olderDrawdown], nextCursor: null }
+      : { items: [buildDrawdown()], nextCursor: "page-2" },
+  );
+  await signInFarmer();
+
+  await renderApp("Drawdowns");
+
+  expect(await screen.findByText("CMR-270401-0007")).toBeOnTheScreen();
+});
+
 test("shares a past drawdown's schedule under its reference", async () => {
   const receipt = await shareReceipt();
 

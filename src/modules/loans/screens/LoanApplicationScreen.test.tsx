@@ -51,6 +51,7 @@ test.each([
 
   await pressButton("Başvuruyu gönder");
 
+  expect(await screen.findByText(/arasında olmalı\.$/)).toBeOnTheScreen();
   expect(api.listRequests("post", "/loan-applications")).toEqual([]);
 });
 

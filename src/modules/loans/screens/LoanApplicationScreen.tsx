@@ -3,7 +3,7 @@ import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import {
-  describeAmountLimits,
+  formatAmountLimits,
   LOAN_PURPOSES,
   REPAYMENT_PLANS,
 } from "../../../domain/loans/loanRules";
@@ -84,7 +84,7 @@ export function LoanApplicationScreen({ navigation }: ScreenProps<"LoanApplicati
           <AmountField
             ref={field.ref}
             label={t("loans.application.amount")}
-            hint={describeAmountLimits(t, formatters)}
+            hint={t("loans.application.amountLimits", formatAmountLimits(formatters))}
             error={fieldState.error?.message}
             value={field.value}
             onChangeText={field.onChange}

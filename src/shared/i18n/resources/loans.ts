@@ -33,7 +33,7 @@ export const tr = {
     dueDate: "Ödeme günü",
     firstDueDate: "İlk ödeme",
     instalment: "Taksit",
-    nextInstalment: "Sıradaki",
+    nextInstalment: "Sıradaki ödemeniz",
   },
   application: {
     title: "Kredi Başvurusu",
@@ -41,6 +41,7 @@ export const tr = {
     purposeRequired: "Kredi amacını seçin.",
     amount: "Tutar",
     amountLimits: "En az {{min}}, en çok {{max}}",
+    amountOutOfRange: "Tutar {{min}} ile {{max}} arasında olmalı.",
     term: "Vade ({{min}}–{{max}} ay)",
     termUnit: "ay",
     termOutOfRange: "Vade {{min}} ile {{max}} ay arasında olmalı.",
@@ -117,8 +118,8 @@ export const tr = {
     pending: {
       title: "İşleminizin sonucu bekleniyor",
       message:
-        "{{amount}} hesabınıza geçmiş olabilir. Bankaya ulaşınca sonucu göstereceğiz; o zamana kadar yeni kredi kullanılamaz.",
-      action: "Şimdi sorgula",
+        "{{amount}} hesabınıza geçmiş olabilir. Sonuç belli olmadan yeni kredi kullanılamaz.",
+      action: "Sorgula",
     },
     completed: {
       title: "Son işleminiz tamamlandı",
@@ -191,7 +192,7 @@ export const en: typeof tr = {
     dueDate: "Due date",
     firstDueDate: "First payment",
     instalment: "Instalment",
-    nextInstalment: "Next",
+    nextInstalment: "Your next payment",
   },
   application: {
     title: "Loan Application",
@@ -199,6 +200,7 @@ export const en: typeof tr = {
     purposeRequired: "Choose the loan’s purpose.",
     amount: "Amount",
     amountLimits: "At least {{min}}, at most {{max}}",
+    amountOutOfRange: "The amount must be between {{min}} and {{max}}.",
     term: "Term ({{min}}–{{max}} months)",
     termUnit: "months",
     termOutOfRange: "The term must be between {{min}} and {{max}} months.",
@@ -274,9 +276,8 @@ export const en: typeof tr = {
   attempt: {
     pending: {
       title: "Waiting for the result",
-      message:
-        "{{amount}} may already be in your account. We will show the result once we reach the bank; until then you cannot draw again.",
-      action: "Check now",
+      message: "{{amount}} may already be in your account. You cannot draw again until we know.",
+      action: "Check",
     },
     completed: {
       title: "Your last request went through",
