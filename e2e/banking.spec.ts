@@ -1,5 +1,5 @@
-import { BankingDriver } from "./support/banking";
 import type { Login } from "./support/AppDriver";
+import { BankingDriver } from "./support/banking";
 import { expect, test as base } from "./support/fixtures";
 
 /** Each test starts on My Bank, with 48,250.75 in the account and an offer of 20,000. */

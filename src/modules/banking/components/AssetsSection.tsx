@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { AccountRow } from "./AccountRow";
 import { BalanceMaskButton } from "./BalanceMaskButton";
@@ -13,7 +14,6 @@ import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
 import { spacing } from "../../../shared/styles/tokens";
 import { HeroAmountCard } from "../../loans/components/HeroAmountCard";
-import { View } from "react-native";
 
 const EMPTY_TOTAL = { currency: "TRY", balance: 0 };
 

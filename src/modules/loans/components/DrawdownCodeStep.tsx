@@ -1,17 +1,19 @@
-import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DrawdownStepBar } from "./DrawdownStepBar";
 import { useSubmitDrawdown } from "../../../domain/loans/useDrawdownAttempt";
 import { useRequestDrawdownCode, type DrawdownDetails } from "../../../domain/loans/useDrawdowns";
+import { AppText } from "../../../shared/components/AppText";
+import { Banner } from "../../../shared/components/Banner";
 import { SmsCodeForm, type SmsChallenge } from "../../../shared/components/form/SmsCodeForm";
 import { Screen } from "../../../shared/components/Screen";
-import { Banner } from "../../../shared/components/Banner";
 import { useIsOnline } from "../../../shared/hooks/useIsOnline";
+import { useFormatters } from "../../../shared/i18n/useFormatters";
 
 interface DrawdownCodeStepProps {
   clientRequestId: string;
   details: DrawdownDetails;
+  accountName: string;
   challenge: SmsChallenge;
   onCodeSent: (challenge: SmsChallenge) => void;
   onBack: () => void;
@@ -20,12 +22,13 @@ interface DrawdownCodeStepProps {
 export function DrawdownCodeStep({
   clientRequestId,
   details,
+  accountName,
   challenge,
   onCodeSent,
   onBack,
-  children,
-}: PropsWithChildren<DrawdownCodeStepProps>) {
+}: DrawdownCodeStepProps) {
   const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
   const isOnline = useIsOnline();
   const codeRequest = useRequestDrawdownCode(details);
   const submitDrawdown = useSubmitDrawdown();
@@ -44,7 +47,9 @@ export function DrawdownCodeStep({
           })
         }
       >
-        {children}
+        <AppText variant="title3" color="primary" align="center">
+          {formatAmount(details.amount)} · {accountName}
+        </AppText>
         {!isOnline && (
           <Banner tone="warning" icon="cloud-offline" message={t("loans.connectionRequired")} />
         )}

@@ -1,4 +1,3 @@
-import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DrawdownStepBar } from "./DrawdownStepBar";
@@ -11,22 +10,25 @@ import { useRequestDrawdownCode, type DrawdownDetails } from "../../../domain/lo
 import { useDrawdownQuote } from "../../../domain/loans/useQuotes";
 import { ErrorBanner } from "../../../shared/components/ErrorBanner";
 import type { SmsChallenge } from "../../../shared/components/form/SmsCodeForm";
+import { KeyValueRow } from "../../../shared/components/KeyValueRow";
+import { ListGroup } from "../../../shared/components/ListGroup";
 import { QueryView } from "../../../shared/components/QueryView";
 import { Screen } from "../../../shared/components/Screen";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 
 interface DrawdownReviewStepProps {
   details: DrawdownDetails;
+  accountName: string;
   onCodeSent: (challenge: SmsChallenge) => void;
   onBack: () => void;
 }
 
 export function DrawdownReviewStep({
   details,
+  accountName,
   onCodeSent,
   onBack,
-  children,
-}: PropsWithChildren<DrawdownReviewStepProps>) {
+}: DrawdownReviewStepProps) {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const query = useDrawdownQuote(details.offerId, details.amount);
@@ -51,7 +53,10 @@ export function DrawdownReviewStep({
         </>
       }
     >
-      {children}
+      <ListGroup>
+        <KeyValueRow label={t("loans.draw.amount")} value={formatAmount(details.amount)} />
+        <KeyValueRow label={t("loans.draw.account")} value={accountName} />
+      </ListGroup>
       <QueryView query={query} skeleton={<HeroAmountSkeleton />}>
         {(quote) => (
           <>

@@ -5,7 +5,6 @@ import { DrawdownAmountStep } from "./DrawdownAmountStep";
 import { DrawdownCodeStep } from "./DrawdownCodeStep";
 import { DrawdownReviewStep } from "./DrawdownReviewStep";
 import { HeroAmountSkeleton } from "./HeroAmountCard";
-import { TransferSummary } from "./TransferSummary";
 import { useDrawdownOptions } from "../../../domain/banking/useBankOverview";
 import type { DrawdownDetails } from "../../../domain/loans/useDrawdowns";
 import { AppBar } from "../../../shared/components/AppBar";
@@ -30,26 +29,23 @@ export function DrawdownSteps({ offerId, clientRequestId }: DrawdownStepsProps) 
   const { offer, accounts = [] } = query.data ?? {};
 
   if (details) {
-    const account = accounts.find(({ id }) => id === details.accountId);
-    const summary = <TransferSummary amount={details.amount} accountName={account?.name} />;
+    const accountName = accounts.find(({ id }) => id === details.accountId)?.name ?? "";
     return challenge ? (
       <DrawdownCodeStep
         clientRequestId={clientRequestId}
         details={details}
+        accountName={accountName}
         challenge={challenge}
         onCodeSent={setChallenge}
         onBack={() => setChallenge(null)}
-      >
-        {summary}
-      </DrawdownCodeStep>
+      />
     ) : (
       <DrawdownReviewStep
         details={details}
+        accountName={accountName}
         onCodeSent={setChallenge}
         onBack={() => setDetails(null)}
-      >
-        {summary}
-      </DrawdownReviewStep>
+      />
     );
   }
   if (offer && accounts.length > 0) {
