@@ -227,3 +227,15 @@ def test_unblocking_does_not_restore_sessions(operator_client, customer_path, fa
     operator_client.post(f"{customer_path}/unblock")
 
     assert farmer_client.get("/profile").status_code == 401
+
+
+@pytest.mark.parametrize("actions", [["reset-password"], ["block"], ["block", "unblock"]])
+def test_device_tokens_are_revoked(operator_client, customer_path, farmer_client, client, actions):
+    token = farmer_client.post("/device-tokens").json()["token"]
+    headers = {"Authorization": f"Bearer {token}"}
+    assert client.get("/alerts", headers=headers).status_code == 200
+
+    for action in actions:
+        operator_client.post(f"{customer_path}/{action}")
+
+    assert client.get("/alerts", headers=headers).status_code == 401

@@ -66,7 +66,7 @@ class LiabilitySnapshot(OperatorRequest):
 
 
 class CustomerSnapshot(OperatorRequest):
-    """A customer's complete ledger. No member has a default, because omitted records are removed."""
+    """A customer's complete ledger. Omitted records are removed, so no member has a default."""
 
     customer_no: CustomerNo
     snapshot_at: Annotated[AwareDatetime, AfterValidator(validate_snapshot_time)]
