@@ -104,6 +104,10 @@ textarea {
   align-items: center;
   justify-content: center;
 }
+/* Leaflet raises every svg in the map, which would cover a marker's later children. */
+.preview-map .marker svg {
+  z-index: auto;
+}
 .preview-map .darkStreets {
   filter: invert(1) grayscale(1) sepia(0.6) hue-rotate(95deg) contrast(0.85) brightness(1.05);
 }
