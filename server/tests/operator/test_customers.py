@@ -2,8 +2,10 @@ import pytest
 from pydantic import SecretStr
 
 from cemre.auth.lockout import MAX_FAILURE_COUNT
+from cemre.auth.sessions import ACTIVITY_RESOLUTION
 from dev.seed.logins import generate_login
 from tests.support.concurrency import run_concurrently
+from tests.support.lock_order import run_in_lock_order
 
 
 @pytest.fixture
@@ -239,3 +241,23 @@ def test_device_tokens_are_revoked(operator_client, customer_path, farmer_client
         operator_client.post(f"{customer_path}/{action}")
 
     assert client.get("/alerts", headers=headers).status_code == 401
+
+
+@pytest.mark.parametrize("is_drawdown_first", [True, False])
+def test_block_does_not_deadlock_with_a_drawdown(
+    operator_client, customer_path, borrower, runtime, clock, is_drawdown_first
+):
+    body = borrower.authorize_drawdown("5000.00")
+    # The drawdown request now also writes its session row.
+    clock.shift(ACTIVITY_RESOLUTION)
+    requests = [
+        lambda: borrower.submit_drawdown(body),
+        lambda: operator_client.post(f"{customer_path}/block"),
+    ]
+
+    responses = run_in_lock_order(
+        runtime.engine, borrower.user, requests if is_drawdown_first else requests[::-1]
+    )
+
+    expected_statuses = [201, 200] if is_drawdown_first else [200, 422]
+    assert [response.status_code for response in responses] == expected_statuses

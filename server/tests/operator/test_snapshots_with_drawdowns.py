@@ -1,37 +1,12 @@
-import time
-from concurrent.futures import ThreadPoolExecutor
-
 import pytest
-from sqlalchemy import select, text
-from tests.support.banking import Borrower, build_offer
 
-from cemre.banking.models import Account
-from cemre.core.database import open_transaction
-from cemre.users.locking import lock_user
+from tests.support.lock_order import run_in_lock_order
 from tests.support.snapshots import (
     build_account_record,
     build_liability_record,
     list_balances,
     list_refusal_reasons,
 )
-
-LOCK_WAIT_TIMEOUT_SECONDS = 60
-LOCK_WAITER_COUNT = text("""
-    SELECT count(*) FROM pg_stat_activity
-    WHERE datname = current_database() AND wait_event_type = 'Lock'
-""")
-
-
-@pytest.fixture
-def borrower(put_snapshot, runtime, farmer, farmer_client, insert_row, fetch_rows):
-    put_snapshot()
-    return Borrower(
-        client=farmer_client,
-        sms=runtime.providers.sms,
-        user=farmer,
-        offer=insert_row(build_offer(farmer)),
-        account=fetch_rows(select(Account))[0],
-    )
 
 
 @pytest.fixture
@@ -46,25 +21,6 @@ def build_booked_members(reference):
         "accounts": [build_account_record(balance="5500.00")],
         "liabilities": [build_liability_record(drawdownReference=reference, outstanding="4500")],
     }
-
-
-def wait_for_lock_waiters(engine, expected_count):
-    deadline = time.monotonic() + LOCK_WAIT_TIMEOUT_SECONDS
-    with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-        while connection.scalar(LOCK_WAITER_COUNT) < expected_count:
-            assert time.monotonic() < deadline, f"expected_count={expected_count} was not reached"
-            time.sleep(0.01)
-
-
-def run_in_lock_order(engine, user, functions):
-    """Queue `functions` on the user's lock in order, release it, and return their results."""
-    futures = []
-    with ThreadPoolExecutor(len(functions)) as executor, open_transaction(engine) as database:
-        lock_user(database, user_id=user.id)
-        for function in functions:
-            futures.append(executor.submit(function))
-            wait_for_lock_waiters(engine, len(futures))
-    return [future.result() for future in futures]
 
 
 def test_snapshot_without_the_drawdown_is_refused(put_snapshot, reference, farmer_client):
