@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { PolicyStatus } from "./PolicyStatus";
 import { computePolicyTerm } from "../../../domain/insurance/computePolicyTerm";
@@ -8,11 +9,11 @@ import { AppText } from "../../../shared/components/AppText";
 import { BalanceCard } from "../../../shared/components/BalanceCard";
 import { BalanceStatistics } from "../../../shared/components/BalanceStatistics";
 import { Banner } from "../../../shared/components/Banner";
-import { Card } from "../../../shared/components/Card";
 import { KeyValueRow } from "../../../shared/components/KeyValueRow";
 import { ListGroup } from "../../../shared/components/ListGroup";
 import { SectionHeader } from "../../../shared/components/SectionHeader";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
+import { spacing } from "../../../shared/styles/tokens";
 import { getIstanbulDate } from "../../../shared/utils/dates";
 import { CallCenterCard } from "../../contact/components/CallCenterCard";
 
@@ -34,13 +35,13 @@ export function PolicyDetails({ policy }: { policy: Policy }) {
         </AppText>
         <BalanceStatistics statistics={statistics} />
       </BalanceCard>
-      <Card>
-        <PolicyStatus term={term} />
-        {term.phase === "expiring" && (
-          <Banner tone="warning" icon="refresh-circle" message={t("insurance.renewalNotice")} />
-        )}
-      </Card>
+      {term.phase === "expiring" && (
+        <Banner tone="warning" icon="refresh-circle" message={t("insurance.renewalNotice")} />
+      )}
       <ListGroup>
+        <View style={styles.status}>
+          <PolicyStatus term={term} />
+        </View>
         <KeyValueRow label={t("insurance.policyNo")} value={policy.policyNo} />
         <KeyValueRow label={t("insurance.type")} value={t(`insurance.types.${policy.type}`)} />
         {policy.insurer !== null && (
@@ -54,3 +55,7 @@ export function PolicyDetails({ policy }: { policy: Policy }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { gap: spacing.md, paddingVertical: spacing.lg },
+});

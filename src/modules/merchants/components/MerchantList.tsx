@@ -1,7 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MerchantRow } from "./MerchantRow";
 import type { Merchant, MerchantsQuery } from "../../../domain/merchants/useMerchants";
@@ -34,7 +33,6 @@ export function MerchantList({
   onSelect,
 }: MerchantListProps) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
 
   function renderEmptyState() {
     return isFiltered ? (
@@ -85,7 +83,7 @@ export function MerchantList({
         </Card>
       )}
       ListFooterComponent={
-        <View style={[styles.footer, { marginBottom: insets.bottom }]}>
+        <View style={styles.footer}>
           <Footnote icon="information-circle-outline">
             {t("merchants.listScope", { provinces })}
           </Footnote>

@@ -87,7 +87,7 @@ export function MerchantMapScreen({ route }: ScreenProps<"MerchantMap">) {
           onSelect={changeSelection}
         />
       ) : (
-        <>
+        <View style={[styles.list, { paddingBottom: insets.bottom }]}>
           <View style={styles.search}>
             <SearchField
               placeholder={t("merchants.searchPlaceholder")}
@@ -105,7 +105,7 @@ export function MerchantMapScreen({ route }: ScreenProps<"MerchantMap">) {
             onClearFilters={clearFilters}
             onSelect={(merchant) => changeSelection({ merchant })}
           />
-        </>
+        </View>
       )}
     </View>
   );
@@ -114,5 +114,6 @@ export function MerchantMapScreen({ route }: ScreenProps<"MerchantMap">) {
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { zIndex: 1 },
+  list: { flex: 1 },
   search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 }));
