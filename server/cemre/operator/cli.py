@@ -6,6 +6,8 @@ from typing import Annotated
 from uuid import UUID
 
 import typer
+from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from cemre.audit.models import AuditEvent
@@ -20,10 +22,17 @@ cli = typer.Typer()
 
 @contextmanager
 def open_database() -> Iterator[Session]:
-    engine = create_database_engine(DatabaseSettings())
+    try:
+        engine = create_database_engine(DatabaseSettings())
+    except ValidationError as error:
+        fault = error.errors()[0]
+        raise SystemExit(f"{str(fault['loc'][0]).upper()}: {fault['msg']}") from None
     try:
         with open_transaction(engine) as database:
             yield database
+    except OperationalError as error:
+        reason = str(error.orig).splitlines()[0]
+        raise SystemExit(f"The database at DATABASE_URL is unavailable: {reason}") from None
     finally:
         engine.dispose()
 

@@ -9,6 +9,7 @@ from cemre.api import define_api
 from cemre.audit.models import AuditEvent
 from cemre.cli import cli
 from cemre.operator.models import OperatorKey, OperatorScope
+from dev.databases import replace_database_name
 from dev.operator_key import DEV_OPERATOR_KEY, install_dev_operator_key
 
 AUDIT_PATH = "/operator/audit-events"
@@ -121,6 +122,21 @@ def test_invalid_arguments_create_no_key(run_command, fetch_rows, arguments):
 
 def test_revoking_an_unknown_key_is_a_usage_error(run_command):
     assert run_command("revoke-operator-key", str(uuid4())).exit_code == 2
+
+
+def test_missing_database_url_is_reported_in_one_line():
+    result = CliRunner().invoke(cli, ["list-operator-keys"], env={"DATABASE_URL": None})
+
+    assert (result.exit_code, result.output) == (1, "DATABASE_URL: Field required\n")
+
+
+def test_missing_database_is_reported_in_one_line(runtime):
+    database_url = replace_database_name(runtime.settings.database_url, "cemre_test_missing")
+
+    result = CliRunner().invoke(cli, ["list-operator-keys"], env={"DATABASE_URL": database_url})
+
+    [line] = result.output.splitlines()
+    assert line.startswith("The database at DATABASE_URL is unavailable")
 
 
 def test_development_key_is_refused_unless_installed(client):
