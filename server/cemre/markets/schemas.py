@@ -15,9 +15,10 @@ from pydantic import (
 )
 
 from cemre.core.clock import get_current_date
-from cemre.core.schemas import RequestModel, ResponseModel
+from cemre.core.schemas import ResponseModel
 from cemre.markets.models import DEFAULT_ITEM_ORDER, MarketCategory
 from cemre.markets.units import MAX_UNIT_LENGTH, normalize_unit
+from cemre.operator.value_types import OperatorRequest
 
 PRICE_PATTERN = r"^[0-9]{1,9}(\.[0-9]{1,4})?$"
 MIN_QUOTE_DATE = date(2000, 1, 1)
@@ -91,7 +92,7 @@ class PriceItemRead(PriceSummary):
     history: list[PricePoint] = Field(description="The 30 days up to `quotedOn`, oldest first.")
 
 
-class PriceItemWrite(RequestModel):
+class PriceItemWrite(OperatorRequest):
     category: MarketCategory
     name: Label
     name_en: Label | None = None
@@ -113,7 +114,7 @@ class OperatorPriceItemRead(ResponseModel):
     is_withdrawn: bool
 
 
-class PriceQuoteWrite(RequestModel):
+class PriceQuoteWrite(OperatorRequest):
     price: PriceInput
     min_price: PriceInput | None = None
     max_price: PriceInput | None = None

@@ -4,8 +4,9 @@ from uuid import UUID
 
 from pydantic import AfterValidator, AwareDatetime, Field, StringConstraints, model_validator
 
-from cemre.core.schemas import RequestModel, ResponseModel
+from cemre.core.schemas import ResponseModel
 from cemre.news.models import NewsKind
+from cemre.operator.value_types import OperatorRequest
 
 
 def validate_publication_time(published_at: datetime) -> datetime:
@@ -38,7 +39,7 @@ class OperatorNewsItemRead(NewsItemRead):
     is_withdrawn: bool
 
 
-class NewsItemWrite(RequestModel):
+class NewsItemWrite(OperatorRequest):
     kind: NewsKind
     title: Title
     body: Body

@@ -61,7 +61,21 @@ def interpret_date(cell: Cell) -> dict[DateOrder, date]:
             interpretations[order] = date(
                 full_year, MONTH_NUMBERS.get(month) or int(month), int(day)
             )
+    has_month_name = not (first + second).isdigit()
+    if has_month_name and interpretations:
+        # The position of a month name says nothing about the order of numeric dates.
+        return dict.fromkeys(DateOrder, interpretations.popitem()[1])
     return interpretations
+
+
+def infer_date_order(column: dict[Cell, dict[DateOrder, date]]) -> DateOrder | None:
+    ambiguous_cells = [cell for cell in column if len(set(column[cell].values())) > 1]
+    if not all("." in str(cell) for cell in ambiguous_cells):
+        return infer_convention(column.values())
+    # Dots are the Turkish notation, which puts the day first. A cell that contradicts it can be a
+    # typing error, so it leaves the order undecided instead of reversing every other date.
+    is_contradicted = any(list(orders) == [DateOrder.MONTH_FIRST] for orders in column.values())
+    return None if is_contradicted else DateOrder.DAY_FIRST
 
 
 class DateParser:
@@ -69,15 +83,13 @@ class DateParser:
 
     def __init__(self, cells: Iterable[Cell], order: DateOrder | None) -> None:
         self._interpretations = {cell: interpret_date(cell) for cell in cells}
-        self._order = order or infer_convention(self._interpretations.values())
+        self._order = order or infer_date_order(self._interpretations)
 
     def parse_date(self, cell: Cell) -> date:
         interpretations = self._interpretations[cell]
         if not interpretations:
             raise ValueError("expected a date such as 31.12.2026 or 2026-12-31")
-        # Dots are the Turkish notation, which puts the day first. Slashes are used both ways.
-        notation_order = DateOrder.DAY_FIRST if "." in str(cell) else None
-        value = select_interpretation(interpretations, self._order or notation_order)
+        value = select_interpretation(interpretations, self._order)
         if value is None:
             values = " or ".join(map(str, interpretations.values()))
             raise ValueError(f"could be {values}; pass --date-order day-first or month-first")
