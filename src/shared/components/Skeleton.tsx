@@ -32,12 +32,18 @@ export function Skeleton({ width = "100%", height = 14, radius = radii.tile }: S
   return <Animated.View style={[{ width, height, borderRadius: radius }, pulseStyle]} />;
 }
 
+interface ListSkeletonProps {
+  rowCount?: number;
+  /** For rows whose picture or figure is at the end. */
+  hasTrailingTile?: boolean;
+}
+
 /** The placeholder of a `ListGroup` of `ListItem`s. */
-export function ListSkeleton({ rowCount = 3 }: { rowCount?: number }) {
+export function ListSkeleton({ rowCount = 3, hasTrailingTile }: ListSkeletonProps) {
   return (
     <ListGroup>
       {Array.from({ length: rowCount }, (_, index) => (
-        <View key={index} style={styles.row}>
+        <View key={index} style={[styles.row, hasTrailingTile && styles.reversed]}>
           <Skeleton width={sizes.iconTile} height={sizes.iconTile} />
           <View style={styles.lines}>
             <Skeleton width="75%" />
@@ -51,5 +57,6 @@ export function ListSkeleton({ rowCount = 3 }: { rowCount?: number }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: spacing.md },
+  reversed: { flexDirection: "row-reverse" },
   lines: { flex: 1, gap: spacing.sm },
 });
