@@ -32,8 +32,8 @@ class Market:
 
 
 MARKETS = {
-    MarketCategory.EXCHANGE: Market("Ova Borsası", "Ova Exchange", 0.008, 0.9),
-    MarketCategory.WHOLESALE: Market("Ova Hali", "Ova Market", 0.035, 0.9),
+    MarketCategory.EXCHANGE: Market("Ova Borsası", "Ova Exchange", 0.008, 1),
+    MarketCategory.WHOLESALE: Market("Ova Hali", "Ova Market", 0.035, 1),
     MarketCategory.FERTILIZER: Market("Bayi ortalaması", "Dealer average", 0.008, 0.7),
     MarketCategory.FEED: Market("Bayi ortalaması", "Dealer average", 0.009, 0.7),
     MarketCategory.MEDICINE: Market("Bayi ortalaması", "Dealer average", 0.012, 0.4),

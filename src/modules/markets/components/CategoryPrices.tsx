@@ -29,7 +29,7 @@ export function CategoryPrices({ query }: { query: ReturnType<typeof usePrices> 
           skeleton={
             <>
               <Skeleton height={FEATURED_CARD_HEIGHT} radius={radii.balanceCard} />
-              <ListSkeleton rowCount={6} />
+              <ListSkeleton rowCount={6} hasTrailingTile />
             </>
           }
         >
@@ -38,6 +38,7 @@ export function CategoryPrices({ query }: { query: ReturnType<typeof usePrices> 
               icon="stats-chart"
               title={t("markets.emptyTitle")}
               message={t("markets.emptyMessage")}
+              action={{ variant: "secondary", label: t("common.refresh"), onPress: query.refetch }}
             />
           )}
         </QueryView>

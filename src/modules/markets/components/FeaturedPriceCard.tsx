@@ -1,3 +1,4 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
 
 import { PriceChange } from "./PriceChange";
@@ -6,18 +7,19 @@ import { StalePriceMark } from "./StalePriceMark";
 import { UnitPrice } from "./UnitPrice";
 import type { PriceItem } from "../../../domain/markets/usePrices";
 import { AppText } from "../../../shared/components/AppText";
-import { BalanceCard } from "../../../shared/components/BalanceCard";
 import { Icon } from "../../../shared/components/Icon";
 import { Touchable } from "../../../shared/components/Touchable";
 import { useLayoutWidth } from "../../../shared/hooks/useLayoutWidth";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
-import { spacing } from "../../../shared/styles/tokens";
+import { useTheme } from "../../../shared/styles/ThemeProvider";
+import { radii, spacing } from "../../../shared/styles/tokens";
 import { usePriceLabels } from "../usePriceLabels";
 
 const SPARKLINE_HEIGHT = 68;
 
 export function FeaturedPriceCard({ item, isFavorite }: { item: PriceItem; isFavorite: boolean }) {
   const navigation = useAppNavigation();
+  const { colors } = useTheme();
   const { width, onLayout } = useLayoutWidth();
   const { accessibilityLabel, isStale, shortUpdateTime } = usePriceLabels(item, isFavorite);
 
@@ -28,7 +30,7 @@ export function FeaturedPriceCard({ item, isFavorite }: { item: PriceItem; isFav
         navigation.navigate("PriceDetail", { category: item.category, itemId: item.id })
       }
     >
-      <BalanceCard variant="hero">
+      <LinearGradient colors={[colors.heroStart, colors.heroEnd]} style={styles.card}>
         <View style={styles.heading}>
           <AppText weight="semibold" color="onHero" style={styles.name}>
             {item.name} {isFavorite && <Icon name="star" size={14} color="accent" />}
@@ -58,12 +60,17 @@ export function FeaturedPriceCard({ item, isFavorite }: { item: PriceItem; isFav
             )}
           </View>
         </View>
-      </BalanceCard>
+      </LinearGradient>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  card: {
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.lg,
+    borderRadius: radii.balanceCard,
+  },
   heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
   name: { flexGrow: 1, flexShrink: 1 },
   shrinking: { flexShrink: 1 },

@@ -21,6 +21,17 @@ export function PriceHeadline({ item }: { item: PriceItem }) {
   const now = useCurrentTime();
   const { previous, price, changePct } = item;
 
+  function describeDifference(quote: NonNullable<PriceItem["previous"]>): string {
+    const isYesterday = getAgeDays(quote.date, now) === 1;
+    const amount =
+      price === quote.price
+        ? t("markets.change.zero")
+        : formatPrice(price - quote.price, { isSigned: true });
+    return isYesterday
+      ? t("markets.change.sinceYesterday", { amount })
+      : t("markets.change.sinceDate", { amount, date: formatDate(quote.date, "dayMonth") });
+  }
+
   return (
     <View accessible style={styles.headline}>
       <UnitPrice item={item} />
@@ -32,15 +43,7 @@ export function PriceHeadline({ item }: { item: PriceItem }) {
         </View>
         {previous && (
           <AppText color="textSecondary" style={styles.difference}>
-            {t(
-              getAgeDays(previous.date, now) === 1
-                ? "markets.change.sinceYesterday"
-                : "markets.change.sinceDate",
-              {
-                amount: formatPrice(price - previous.price, { isSigned: true }),
-                date: formatDate(previous.date, "dayMonth"),
-              },
-            )}
+            {describeDifference(previous)}
           </AppText>
         )}
       </View>

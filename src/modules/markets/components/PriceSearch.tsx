@@ -61,7 +61,7 @@ export function PriceSearch() {
                 action={{ label: t("common.retry"), onPress: refetch }}
               />
             )}
-            {matches.length === 0 && isPending && <ListSkeleton />}
+            {matches.length === 0 && isPending && <ListSkeleton hasTrailingTile />}
             {matches.length === 0 && !isPending && (
               <StateView
                 icon="search"

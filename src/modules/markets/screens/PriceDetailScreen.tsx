@@ -47,7 +47,7 @@ function PriceAppBar({ item }: { item: PriceItem }) {
 
 function PriceDetails({ item }: { item: PriceItem }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatNumber } = useFormatters();
   const { ageDays, isStale, updateTime } = usePriceLabels(item);
   return (
     <>
@@ -55,7 +55,7 @@ function PriceDetails({ item }: { item: PriceItem }) {
         <Banner
           tone="warning"
           icon="time"
-          title={t("markets.stale.title", { dayCount: ageDays })}
+          title={t("markets.stale.title", { dayCount: formatNumber(ageDays) })}
           message={t("markets.stale.message", { date: formatDate(item.quotedOn) })}
         />
       )}

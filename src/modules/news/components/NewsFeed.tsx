@@ -51,7 +51,7 @@ export function NewsFeed({ filter }: { filter: NewsFilter }) {
           skeleton={
             <>
               <Skeleton height={FEATURED_CARD_HEIGHT} radius={radii.card} />
-              <ListSkeleton rowCount={5} />
+              <ListSkeleton rowCount={5} hasTrailingTile />
             </>
           }
         >

@@ -29,13 +29,14 @@ export const tr = {
     down: "{{percent}} azaldı",
     flat: "Değişmedi",
     none: "İlk fiyat",
+    zero: "değişmedi",
     sinceYesterday: "Düne göre {{amount}}",
     sinceDate: "{{date}} fiyatına göre {{amount}}",
   },
   stale: {
     label: "Eski fiyat",
     title: "Bu fiyat {{dayCount}} gün öncesine ait",
-    message: "{{date}} tarihinden sonra yeni fiyat alınmadı.",
+    message: "Son fiyat tarihi: {{date}}",
   },
   detail: {
     title: "Fiyat",
@@ -85,13 +86,14 @@ export const en: typeof tr = {
     down: "Down {{percent}}",
     flat: "Unchanged",
     none: "First price",
+    zero: "No change",
     sinceYesterday: "{{amount}} since yesterday",
     sinceDate: "{{amount}} since {{date}}",
   },
   stale: {
     label: "Old price",
     title: "This price is {{dayCount}} days old",
-    message: "No new price has arrived since {{date}}.",
+    message: "Last quoted on {{date}}",
   },
   detail: {
     title: "Price",
