@@ -3,6 +3,9 @@ from uuid import uuid4
 
 import pytest
 
+from cemre.core.database import open_transaction
+from cemre.core.language import Language
+from cemre.markets.service import list_headline_prices
 from tests.support.concurrency import run_concurrently
 from tests.support.content import record_event_topics
 
@@ -69,6 +72,17 @@ def test_list_has_the_quoted_items_of_its_category_in_order(publish_item, fetch_
     publish_item(name="Motorin", category="fuel")
 
     assert [item["name"] for item in fetch_prices()] == ["Yulaf", "Çavdar", "Darı"]
+
+
+def test_headline_prices_are_the_first_two_quoted_exchange_items(runtime, publish_item):
+    publish_item({}, name="Arpa", order=0)
+    for order, name in enumerate(["Yulaf", "Mısır", "Darı"], start=1):
+        publish_item(name=name, order=order)
+
+    with open_transaction(runtime.engine) as database:
+        prices = list_headline_prices(database, language=Language.TR)
+
+    assert [price.name for price in prices] == ["Yulaf", "Mısır"]
 
 
 def test_english_falls_back_to_turkish(publish_item, fetch_prices):

@@ -4,6 +4,9 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
+from cemre.core.database import open_transaction
+from cemre.core.language import Language
+from cemre.news.service import list_latest_news
 from tests.support.content import record_event_topics
 
 ARTICLE = {"kind": "news", "title": "Hasat başladı", "body": "Verim yüksek."}
@@ -49,6 +52,16 @@ def test_pages_run_from_newest_to_oldest(client, publish_article):
 
     assert list_titles(first_page) == [str(day) for day in range(22, 2, -1)]
     assert (list_titles(second_page), second_page.json()["nextCursor"]) == (["2", "1"], None)
+
+
+def test_latest_news_is_the_three_newest_items(runtime, publish_article):
+    for day in range(1, 5):
+        publish_article(title=str(day), publishedAt=f"2026-05-{day:02}T06:00:00Z")
+
+    with open_transaction(runtime.engine) as database:
+        summaries = list_latest_news(database, language=Language.TR)
+
+    assert [summary.title for summary in summaries] == ["4", "3", "2"]
 
 
 def test_kind_filters_the_list(client, publish_article):

@@ -16,6 +16,7 @@ import { radii, spacing } from "../../../shared/styles/tokens";
 import { usePriceLabels } from "../usePriceLabels";
 
 const SPARKLINE_HEIGHT = 68;
+const MIN_SPARKLINE_WIDTH = 60;
 
 export function FeaturedPriceCard({ item, isFavorite }: { item: PriceItem; isFavorite: boolean }) {
   const navigation = useAppNavigation();
@@ -33,7 +34,13 @@ export function FeaturedPriceCard({ item, isFavorite }: { item: PriceItem; isFav
       <LinearGradient colors={[colors.heroStart, colors.heroEnd]} style={styles.card}>
         <View style={styles.heading}>
           <AppText weight="semibold" color="onHero" style={styles.name}>
-            {item.name} {isFavorite && <Icon name="star" size={14} color="accent" />}
+            {item.name}
+            {isFavorite && (
+              <>
+                &nbsp;
+                <Icon name="star" size={14} color="accent" />
+              </>
+            )}
           </AppText>
           <AppText variant="label" color="onHeroSecondary" style={styles.shrinking}>
             {item.source} · {shortUpdateTime}
@@ -49,7 +56,7 @@ export function FeaturedPriceCard({ item, isFavorite }: { item: PriceItem; isFav
             )}
           </View>
           <View onLayout={onLayout} style={styles.sparkline}>
-            {width > 0 && (
+            {width >= MIN_SPARKLINE_WIDTH && (
               <Sparkline
                 dailyPrices={item.dailyPrices}
                 width={width}

@@ -40,7 +40,13 @@ export function PriceRow({ item, isFavorite, caption }: PriceRowProps) {
       <View style={styles.columns}>
         <View style={[styles.texts, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
           <AppText weight="semibold">
-            {item.name} {isFavorite && <Icon name="star" size={14} color="warning" />}
+            {item.name}
+            {isFavorite && (
+              <>
+                &nbsp;
+                <Icon name="star" size={14} color="warning" />
+              </>
+            )}
           </AppText>
           <AppText variant="label" color="textSecondary">
             {item.unit} · {shortUpdateTime}
