@@ -70,7 +70,7 @@ test("the server accepts a product's deletion after its entries move", async ({
   await app.getButton("Taşı ve ürünü sil").click();
 
   const deletion = page.waitForResponse((response) => response.request().method() === "DELETE");
-  await app.getButton("Sil").click();
+  await app.getButton("Taşı ve sil").click();
 
   expect(await (await deletion).json()).toMatchObject({ isDeleted: true });
   await expect(budget.getRow("Bitkisel · 1 kayıt")).toContainText("Arpa");

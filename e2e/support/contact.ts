@@ -1,8 +1,11 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
 import type { AppDriver } from "./AppDriver";
 import { selectOption } from "./selectOption";
+import { getIstanbulDate } from "../../src/shared/utils/dates";
+
+const MIDNIGHT_MARGIN_MS = 45_000;
 
 interface Context {
   app: AppDriver;
@@ -17,6 +20,10 @@ export async function sendTicket({ app, page, t }: Context, message: string): Pr
 }
 
 export async function reachDailyTicketLimit(context: Context): Promise<void> {
+  // The server's count resets at Istanbul midnight, which must not fall between the sends.
+  await expect
+    .poll(() => getIstanbulDate(), { timeout: 2 * MIDNIGHT_MARGIN_MS })
+    .toBe(getIstanbulDate(Date.now() + MIDNIGHT_MARGIN_MS));
   for (const ticketNumber of [1, 2, 3, 4, 5]) {
     await sendTicket(context, `Bugünkü ${ticketNumber}. mesajım`);
     await context.page.getByRole("heading", { name: context.t("contact.tickets.title") }).waitFor();

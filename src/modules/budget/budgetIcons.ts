@@ -8,7 +8,7 @@ interface TileStyle {
 }
 
 const CATEGORY_TILES: Record<Category, TileStyle> = {
-  sale: { icon: "mci:barley", tone: "warning" },
+  sale: { icon: "pricetag", tone: "warning" },
   subsidy: { icon: "mci:hand-coin", tone: "primary" },
   insurance_payout: { icon: "shield-checkmark", tone: "primary" },
   fertilizer: { icon: "mci:dots-triangle", tone: "tertiary" },

@@ -21,7 +21,7 @@ export function AnnualReport({ report }: { report: BudgetReport }) {
     <>
       <ReportCard title={t("budget.report.monthlyProfit")} period={annualPeriod}>
         <MonthlyProfitChart
-          key={`${period.start}/${period.end}`}
+          key={`${period.kind}/${latestMonth}`}
           monthTotals={monthTotals}
           initialMonth={latestMonth}
         />

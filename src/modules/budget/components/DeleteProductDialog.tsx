@@ -42,7 +42,7 @@ export function DeleteProductDialog({
     <ConfirmDialog
       title={t("budget.products.deleteTitle", { name: product.name })}
       message={getMessage()}
-      confirmLabel={t("common.delete")}
+      confirmLabel={t(targetProduct ? "budget.move.confirm" : "common.delete")}
       isLoading={deleteMutation.isPending}
       error={deleteMutation.error}
       onConfirm={deleteProduct}

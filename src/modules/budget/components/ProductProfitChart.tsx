@@ -25,7 +25,9 @@ export function ProductProfitChart({ productTotals }: { productTotals: ProductTo
   }
 
   const profits = productTotals.map(({ profit }) => profit);
-  const nameWidth = estimateWidth(productTotals.map(({ productId }) => getProductName(productId)));
+  const names = productTotals.map(({ productId }) => getProductName(productId));
+  // A name may wrap between its words onto a second line.
+  const nameWidth = Math.max(estimateWidth(names.join(" ").split(" ")), estimateWidth(names) / 2);
   const amountWidth = estimateWidth(
     profits.map((profit) => formatAmount(profit, { isSigned: true })),
   );
@@ -37,7 +39,7 @@ export function ProductProfitChart({ productTotals }: { productTotals: ProductTo
         const bar = <ProfitBar orientation="horizontal" profit={profit} profits={profits} />;
         return fitsOneLine ? (
           <View key={productId} accessible style={styles.row}>
-            <AppText style={{ minWidth: nameWidth }}>{getProductName(productId)}</AppText>
+            <AppText style={{ width: nameWidth }}>{getProductName(productId)}</AppText>
             {bar}
             <SignedAmount amount={profit} align="right" style={{ minWidth: amountWidth }} />
           </View>

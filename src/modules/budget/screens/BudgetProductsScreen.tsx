@@ -68,7 +68,7 @@ export function BudgetProductsScreen({ navigation }: ScreenProps<"BudgetProducts
                   title={product.name}
                   subtitle={describeProduct(product)}
                   trailing={<SyncMark status={product.syncStatus} />}
-                  actionIcon="pencil"
+                  actionIcon="mci:pencil-outline"
                   onPress={() => setDialog({ type: "edit", product })}
                 />
               </View>

@@ -102,16 +102,19 @@ describe("products", () => {
   });
 
   test.each([
-    ["Taşı ve ürünü sil", "Bitkisel · 2 kayıt"],
-    ["Kayıtlarıyla birlikte sil", "Bitkisel · 0 kayıt"],
-  ])("%s leaves the selected product with %s", async (action, expectedSubtitle) => {
-    await pressButton("Sil: Buğday");
-    await userEvent.press(await screen.findByRole("checkbox", { name: "Arpa" }));
+    ["Taşı ve ürünü sil", "Taşı ve sil", "Bitkisel · 2 kayıt"],
+    ["Kayıtlarıyla birlikte sil", "Sil", "Bitkisel · 0 kayıt"],
+  ])(
+    "%s, confirmed by %s, leaves the selected product with %s",
+    async (action, confirmation, expectedSubtitle) => {
+      await pressButton("Sil: Buğday");
+      await userEvent.press(await screen.findByRole("checkbox", { name: "Arpa" }));
 
-    await pressButton(action);
-    await pressButton("Sil");
+      await pressButton(action);
+      await pressButton(confirmation);
 
-    expect(await screen.findByText(expectedSubtitle)).toBeOnTheScreen();
-    expect(screen.queryByText("Buğday")).not.toBeOnTheScreen();
-  });
+      expect(await screen.findByText(expectedSubtitle)).toBeOnTheScreen();
+      expect(screen.queryByText("Buğday")).not.toBeOnTheScreen();
+    },
+  );
 });

@@ -129,6 +129,7 @@ export const tr = {
     explanation: "Ürünü silmeden önce kayıtlarının taşınacağı ürünü seçin.",
     target: "Hangi ürüne taşınsın?",
     moveAndDelete: "Taşı ve ürünü sil",
+    confirm: "Taşı ve sil",
     deleteAll: "Kayıtlarıyla birlikte sil",
   },
   export: {
@@ -308,6 +309,7 @@ export const en: typeof tr = {
     explanation: "Before deleting it, choose the product that its entries move to.",
     target: "Move to",
     moveAndDelete: "Move and delete product",
+    confirm: "Move and delete",
     deleteAll: "Delete with its entries",
   },
   export: {
