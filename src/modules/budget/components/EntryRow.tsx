@@ -2,17 +2,17 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { SignedAmount } from "./SignedAmount";
+import { SplitRow } from "./SplitRow";
 import type { BudgetLabels } from "../../../domain/budget/budgetLabels";
 import { getSignedAmount } from "../../../domain/budget/budgetRecords";
 import type { LocalRecord } from "../../../domain/sync/activeRecords";
-import { IconTile } from "../../../shared/components/IconTile";
 import { AppText } from "../../../shared/components/AppText";
-import { Touchable } from "../../../shared/components/Touchable";
-import { spacing } from "../../../shared/styles/tokens";
-import { SplitRow } from "./SplitRow";
+import { IconTile } from "../../../shared/components/IconTile";
 import { SyncMark } from "../../../shared/components/SyncMark";
+import { Touchable } from "../../../shared/components/Touchable";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
+import { spacing } from "../../../shared/styles/tokens";
 import { getIstanbulDate, parseCalendarDate } from "../../../shared/utils/dates";
 import { getCategoryTile } from "../budgetIcons";
 

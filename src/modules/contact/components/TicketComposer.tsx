@@ -53,8 +53,9 @@ export function TicketComposer() {
       header={<AppBar title={t("common.modules.contact")} />}
       footer={
         <>
-          <ErrorBanner error={sendMutation.error} />
-          {!isOnline && (
+          {isOnline ? (
+            <ErrorBanner error={sendMutation.error} />
+          ) : (
             <Footnote icon="information-circle-outline">{t("contact.form.offline")}</Footnote>
           )}
           <Button

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { useHasAccess } from "../../../domain/session/sessionStore";
 import { AppBar } from "../../../shared/components/AppBar";
+import { Button } from "../../../shared/components/Button";
 import { Screen } from "../../../shared/components/Screen";
 import { StateView } from "../../../shared/components/StateView";
 import type { ScreenProps } from "../../../shared/navigation/routes";
@@ -14,14 +15,16 @@ export function ContactScreen({ navigation }: ScreenProps<"Contact">) {
   if (isSignedIn) return <TicketComposer />;
 
   return (
-    <Screen header={<AppBar title={t("common.modules.contact")} />}>
+    <Screen
+      header={<AppBar title={t("common.modules.contact")} />}
+      footer={<Button label={t("common.signIn")} onPress={() => navigation.navigate("SignIn")} />}
+    >
       <CallCenterCard />
       <StateView
         icon="chatbubble-ellipses"
         tone="tertiary"
         title={t("contact.guest.title")}
         message={t("contact.guest.message")}
-        action={{ label: t("common.signIn"), onPress: () => navigation.navigate("SignIn") }}
       />
     </Screen>
   );

@@ -4,8 +4,8 @@ export const tr = {
   today: "Bugün",
   yesterday: "Dün",
   addEntry: "Kayıt ekle",
-  entryCount_one: "{{count}} kayıt",
-  entryCount_other: "{{count}} kayıt",
+  entryCount_one: "{{count}}\u00a0kayıt",
+  entryCount_other: "{{count}}\u00a0kayıt",
   period: {
     label: "Dönem",
     kinds: {
@@ -184,8 +184,8 @@ export const en: typeof tr = {
   today: "Today",
   yesterday: "Yesterday",
   addEntry: "Add entry",
-  entryCount_one: "{{count}} entry",
-  entryCount_other: "{{count}} entries",
+  entryCount_one: "{{count}}\u00a0entry",
+  entryCount_other: "{{count}}\u00a0entries",
   period: {
     label: "Period",
     kinds: {
