@@ -4,8 +4,8 @@ export const tr = {
   today: "Bugün",
   yesterday: "Dün",
   addEntry: "Kayıt ekle",
-  entryCount_one: "{{count}} kayıt",
-  entryCount_other: "{{count}} kayıt",
+  entryCount_one: "{{count}}\u00a0kayıt",
+  entryCount_other: "{{count}}\u00a0kayıt",
   period: {
     label: "Dönem",
     kinds: {
@@ -129,6 +129,7 @@ export const tr = {
     explanation: "Ürünü silmeden önce kayıtlarının taşınacağı ürünü seçin.",
     target: "Hangi ürüne taşınsın?",
     moveAndDelete: "Taşı ve ürünü sil",
+    confirm: "Taşı ve sil",
     deleteAll: "Kayıtlarıyla birlikte sil",
   },
   export: {
@@ -183,8 +184,8 @@ export const en: typeof tr = {
   today: "Today",
   yesterday: "Yesterday",
   addEntry: "Add entry",
-  entryCount_one: "{{count}} entry",
-  entryCount_other: "{{count}} entries",
+  entryCount_one: "{{count}}\u00a0entry",
+  entryCount_other: "{{count}}\u00a0entries",
   period: {
     label: "Period",
     kinds: {
@@ -308,6 +309,7 @@ export const en: typeof tr = {
     explanation: "Before deleting it, choose the product that its entries move to.",
     target: "Move to",
     moveAndDelete: "Move and delete product",
+    confirm: "Move and delete",
     deleteAll: "Delete with its entries",
   },
   export: {
