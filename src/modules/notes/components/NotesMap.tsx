@@ -1,6 +1,5 @@
 import { useMemo, type PropsWithChildren } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import Svg, { Path } from "react-native-svg";
 
 import type { Field } from "../../../domain/fields/useFields";
 import type { NoteTag } from "../../../domain/notes/noteRules";
@@ -13,7 +12,7 @@ import { computeBounds, type Coordinate } from "../../../shared/utils/geometry";
 import { TAG_STYLES } from "../tagStyles";
 
 const PIN_SIZE = sizes.touchTarget;
-const PIN_OUTLINE = "M24 46.5C19 39 7 31 7 19a17 17 0 0 1 34 0c0 12-12 20-17 27.5Z";
+const PIN_HEAD_SIZE = 36;
 const BOUNDS_MARGIN_RATIO = 0.1;
 // Leaves room for the head of a pin on the northern boundary.
 const MAP_PADDING = { top: spacing.xl, bottom: 0 };
@@ -34,12 +33,11 @@ function PinGraphic({ tag }: { tag: NoteTag }) {
   const { colors } = useTheme();
   const { icon, tone } = TAG_STYLES[tag];
   return (
-    <View>
-      <Svg width={PIN_SIZE} height={PIN_SIZE}>
-        <Path d={PIN_OUTLINE} fill={colors[tone]} stroke={colors.onHero} strokeWidth={2.5} />
-      </Svg>
-      <View style={styles.pinIcon}>
-        <Icon name={icon} size={18} color="onPrimary" />
+    <View style={styles.pin}>
+      <View style={[styles.pinHead, { backgroundColor: colors[tone], borderColor: colors.onHero }]}>
+        <View style={styles.pinIcon}>
+          <Icon name={icon} size={18} color="onPrimary" />
+        </View>
       </View>
     </View>
   );
@@ -79,5 +77,17 @@ export function NotesMap({ field, pins, ...mapProps }: PropsWithChildren<NotesMa
 }
 
 const styles = StyleSheet.create({
-  pinIcon: { position: "absolute", top: 10, width: PIN_SIZE, alignItems: "center" },
+  pin: { width: PIN_SIZE, height: PIN_SIZE, alignItems: "center", paddingTop: spacing.xs },
+  // A circle with one square corner, which the rotation turns into the pin's tip.
+  pinHead: {
+    width: PIN_HEAD_SIZE,
+    height: PIN_HEAD_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 2.5,
+    borderRadius: PIN_HEAD_SIZE / 2,
+    borderBottomRightRadius: 2,
+    transform: [{ rotate: "45deg" }],
+  },
+  pinIcon: { transform: [{ rotate: "-45deg" }] },
 });
