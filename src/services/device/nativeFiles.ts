@@ -15,9 +15,9 @@ export const nativeFiles: FileAdapter = {
   },
   async writeFile(path, content) {
     // A write that is interrupted must not leave a truncated file at `path`.
-    const partialFile = prepareFile(`${path}.${randomUUID()}.partial`);
+    const partialFile = new File(Paths.cache, randomUUID());
     partialFile.write(content);
-    await partialFile.move(new File(Paths.document, path), { overwrite: true });
+    await partialFile.move(prepareFile(path), { overwrite: true });
   },
   async findFileUri(path) {
     const file = new File(Paths.document, path);
