@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useDiscardUnreadableEntries } from "../../../domain/sync/useSyncStatus";
 import { Banner } from "../../../shared/components/Banner";
+import { Button } from "../../../shared/components/Button";
 import { ConfirmDialog } from "../../../shared/components/ConfirmDialog";
 
 export function UnreadableRecordsBanner({ count }: { count: number }) {
@@ -16,7 +17,12 @@ export function UnreadableRecordsBanner({ count }: { count: number }) {
         icon="alert-circle"
         title={t("sync.counts.unreadable", { count })}
         message={t("sync.unreadable.message")}
-        action={{ label: t("sync.unreadable.action"), onPress: () => setIsConfirming(true) }}
+      />
+      <Button
+        variant="secondary"
+        icon="cloud-download-outline"
+        label={t("sync.unreadable.action")}
+        onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
         <ConfirmDialog

@@ -65,7 +65,7 @@ export function UnsyncedRecordCard({
         </View>
         {state === "pending" && (
           <IconButton
-            icon="arrow-undo-outline"
+            icon="close"
             label={`${t("sync.discard.action")}: ${title}`}
             onPress={onDiscard}
           />
