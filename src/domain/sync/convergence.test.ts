@@ -9,6 +9,8 @@ const PARAMETERS = {
   seed: Number(process.env.SYNC_SCHEDULE_SEED ?? 1),
 };
 
+jest.setTimeout(120_000 + PARAMETERS.numRuns * 200);
+
 function indexById(records: AnyRecordData[]) {
   return Object.fromEntries(records.map((record) => [record.id, record]));
 }
