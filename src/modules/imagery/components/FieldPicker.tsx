@@ -21,7 +21,7 @@ export function FieldPicker({ fields, selectedIds, onChange }: FieldPickerProps)
   function toggleField(fieldId: string) {
     if (selectedIds.includes(fieldId)) onChange(selectedIds.filter((id) => id !== fieldId));
     else if (selectedIds.length < maxCount) onChange([...selectedIds, fieldId]);
-    else showToast(t("imagery.compare.limitReached", { maxCount }), "error");
+    else showToast("error", t("imagery.compare.limitReached", { maxCount }));
   }
 
   return (
