@@ -6,7 +6,7 @@ takeover after the lease has expired therefore discards the work in progress.
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
-from datetime import date, timedelta
+from datetime import date, datetime, timedelta
 from uuid import UUID, uuid4
 
 from shapely import Polygon
@@ -22,6 +22,8 @@ from cemre.providers.scenes import Scene
 
 MAX_BATCH_SIZE = 1000
 LEASE_DURATION = timedelta(minutes=10)
+# No scene starts after this, so that the batch ends within its lease. The rest is retried.
+BATCH_TIMEOUT = LEASE_DURATION / 2
 
 
 @dataclass
@@ -47,6 +49,7 @@ class FieldJob:
 @dataclass(frozen=True)
 class Batch:
     lease_id: UUID
+    deadline: datetime
     jobs: dict[UUID, FieldJob]
 
 
@@ -62,7 +65,7 @@ def claim_batch(database: Session, cell_id: str) -> Batch:
         .limit(MAX_BATCH_SIZE)
         .with_for_update(of=FieldAnalysis, skip_locked=True)
     )
-    batch = Batch(lease_id=uuid4(), jobs={})
+    batch = Batch(lease_id=uuid4(), deadline=now + BATCH_TIMEOUT, jobs={})
     for analysis, user_id, points in rows:
         analysis.lease_id = batch.lease_id
         analysis.due_at = now + LEASE_DURATION

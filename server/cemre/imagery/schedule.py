@@ -12,8 +12,8 @@ PUBLICATION_DELAY = timedelta(days=7)
 REFRESH_INTERVAL = timedelta(days=1)
 FIRST_RETRY_DELAY = timedelta(minutes=2)
 MAX_RETRY_COUNT = 8
-# About 28 by 22 km in Türkiye.
-CELL_SIZE_DEGREES = 0.25
+# About 55 by 44 km in Türkiye.
+CELL_SIZE_DEGREES = 0.5
 
 
 def get_history_start_date() -> date:

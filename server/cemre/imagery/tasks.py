@@ -10,15 +10,13 @@ from cemre.core.errors import ProviderError
 from cemre.core.logging import log_exception
 from cemre.core.tasks import TaskDefinition
 from cemre.imagery.batch_completion import complete_batch, postpone_batch
-from cemre.imagery.batches import LEASE_DURATION, MAX_BATCH_SIZE, Batch, FieldJob, claim_batch
+from cemre.imagery.batches import MAX_BATCH_SIZE, Batch, FieldJob, claim_batch
 from cemre.imagery.measurement import Measurement, measure_fields
 from cemre.imagery.models import FieldAnalysis
 from cemre.imagery.scene_results import save_scene_results
 from cemre.providers.scenes import Scene
 from cemre.runtime import Runtime
 
-# No scene starts after this, so that the batch ends within its lease. The rest is retried.
-BATCH_TIMEOUT = LEASE_DURATION / 2
 MAX_DISPATCHED_FIELD_COUNT = 50 * MAX_BATCH_SIZE
 
 
@@ -36,10 +34,9 @@ def analyse_scene(
 
 
 def analyse_scenes(runtime: Runtime, batch: Batch, scenes: list[Scene]) -> None:
-    deadline = get_current_time() + BATCH_TIMEOUT
     for scene in sorted(scenes, key=lambda scene: (scene.date, scene.processed_at), reverse=True):
         jobs = [job for job in batch.jobs.values() if job.needs_scene(scene)]
-        should_start = jobs and get_current_time() < deadline
+        should_start = jobs and get_current_time() < batch.deadline
         measurements = analyse_scene(runtime, batch, scene, jobs) if should_start else {}
         for job in jobs:
             if job.field_id in measurements:

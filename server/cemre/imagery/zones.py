@@ -20,8 +20,9 @@ DEVIATION_FACTOR = 2.5 * 1.4826
 MIN_NDVI_DEFICIT = 0.1
 MIN_ZONE_PIXEL_COUNT = 5
 MAX_ZONE_COUNT = 20
-# An outline is simplified by this share of its length, which bounds its vertex count.
-OUTLINE_TOLERANCE = 0.02
+# The tolerance grows with the length of an outline, which bounds its vertex count.
+MIN_OUTLINE_TOLERANCE_PIXELS = 0.4
+OUTLINE_TOLERANCE_RATIO = 0.004
 COORDINATE_DECIMALS = 6
 
 
@@ -37,10 +38,17 @@ def list_coordinates(geometry: BaseGeometry, to_geographic: FloatArray) -> list[
     return [{"lat": lat, "lng": lng} for lng, lat in points.round(COORDINATE_DECIMALS).tolist()]
 
 
+def smooth_outline(patch: Polygon) -> BaseGeometry:
+    """Join the midpoints of the outer pixel edges of `patch`, which removes its steps."""
+    corners = shapely.get_coordinates(patch.exterior.segmentize(1))
+    outline = Polygon((corners[:-1] + corners[1:]) / 2)
+    tolerance = max(MIN_OUTLINE_TOLERANCE_PIXELS, outline.length * OUTLINE_TOLERANCE_RATIO)
+    return outline.simplify(tolerance)
+
+
 def build_zone(patch: Polygon, to_geographic: FloatArray) -> ProblemZone:
-    outline = Polygon(patch.exterior).simplify(patch.exterior.length * OUTLINE_TOLERANCE)
     return ProblemZone(
-        polygon=list_coordinates(outline, to_geographic)[:-1],
+        polygon=list_coordinates(smooth_outline(patch), to_geographic)[:-1],
         center=list_coordinates(patch.point_on_surface(), to_geographic)[0],
         area_ha=patch.area * PIXEL_SIZE_METERS**2 / SQUARE_METERS_PER_HECTARE,
     )
@@ -49,17 +57,21 @@ def build_zone(patch: Polygon, to_geographic: FloatArray) -> ProblemZone:
 def trace_zones(is_weak: Mask, grid: FieldGrid) -> list[ProblemZone]:
     if np.count_nonzero(is_weak) < MIN_ZONE_PIXEL_COUNT:
         return []
-    patches = [
+    # A patch that lies only in the outermost ring of the interior is the field's edge.
+    rows, columns = np.nonzero(is_weak & (sum_neighborhoods(~grid.is_interior) == 0))
+    polygons = [
         Polygon(geometry["coordinates"][0], holes=geometry["coordinates"][1:])
         for geometry, _ in shapes(is_weak.astype(np.uint8), mask=is_weak, connectivity=4)
     ]
-    largest_patches = sorted(patches, key=lambda patch: patch.area, reverse=True)[:MAX_ZONE_COUNT]
-    to_geographic = fit_affine(grid.pixel_vertices, grid.geographic_vertices)
-    return [
-        build_zone(patch, to_geographic)
-        for patch in largest_patches
-        if patch.area >= MIN_ZONE_PIXEL_COUNT
+    patches = [
+        polygon
+        for polygon in polygons
+        if polygon.area >= MIN_ZONE_PIXEL_COUNT
+        and np.any(shapely.contains_xy(polygon, columns + 0.5, rows + 0.5))
     ]
+    patches.sort(key=lambda patch: patch.area, reverse=True)
+    to_geographic = fit_affine(grid.pixel_vertices, grid.geographic_vertices)
+    return [build_zone(patch, to_geographic) for patch in patches[:MAX_ZONE_COUNT]]
 
 
 def detect_problem_zones(
@@ -67,9 +79,9 @@ def detect_problem_zones(
 ) -> ZoneDetection:
     if grid.is_low_confidence or np.count_nonzero(grid.is_interior) < MIN_ASSESSED_PIXEL_COUNT:
         return ZoneDetection([], Limitation.SMALL_FIELD)
-    # The classification misses the thin rim of a cloud, so two more pixels are left out.
-    is_near_cloud = sum_neighborhoods(sum_neighborhoods(is_obscured)) > 0
-    is_assessed = grid.is_interior & is_clear & ~is_near_cloud
+    # The rim of a cloud and the edge of the swath look weak, so two more pixels are left out.
+    is_gap = is_obscured | ((grid.weights > 0) & ~is_clear)
+    is_assessed = grid.is_interior & (sum_neighborhoods(sum_neighborhoods(is_gap)) == 0)
     assessed_ndvi = ndvi[is_assessed]
     if assessed_ndvi.size < MIN_ASSESSED_PIXEL_COUNT:
         return ZoneDetection([], Limitation.CLOUDS)

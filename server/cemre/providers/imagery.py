@@ -31,6 +31,15 @@ class ImagerySettings(EnvironmentSettings):
     imagery_stac_collection: str = "sentinel-2-c1-l2a"
 
 
+class SearchPageReader(StacApiIO):
+    def json_loads(self, txt: str, *args: object, **kwargs: object) -> dict[str, object]:
+        page = super().json_loads(txt, *args, **kwargs)
+        # pystac-client would take any other JSON object for an empty result.
+        if not isinstance(page["features"], list):
+            raise TypeError("features is not a list")
+        return page
+
+
 class StacImageryProvider:
     def __init__(self, settings: ImagerySettings) -> None:
         self._search_url = f"{settings.imagery_stac_url}/search"
@@ -53,7 +62,7 @@ class StacImageryProvider:
     def _fetch_items(self, polygons: Sequence[Polygon], start_date: date) -> list[object]:
         search = ItemSearch(
             self._search_url,
-            stac_io=StacApiIO(timeout=TIMEOUT_SECONDS, max_retries=1),
+            stac_io=SearchPageReader(timeout=TIMEOUT_SECONDS, max_retries=1),
             collections=[self._collection],
             bbox=total_bounds(polygons).tolist(),
             datetime=f"{start_date}/..",
