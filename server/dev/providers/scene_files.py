@@ -74,23 +74,19 @@ def encode_bands(surface: Surface) -> dict[str, np.ndarray]:
     }
 
 
+def write_band(path: Path, grid: RasterGrid, values: np.ndarray, **options: object) -> None:
+    height, width = values.shape
+    pixel_size = PIXEL_SIZE_METERS * grid.width / width
+    transform = rasterio.Affine(pixel_size, 0, grid.left, 0, -pixel_size, grid.top)
+    profile = {"width": width, "height": height, "count": 1, "dtype": values.dtype}
+    with rasterio.open(path, "w", crs=grid.crs, transform=transform, **profile, **options) as band:
+        band.write(values, 1)
+
+
 def write_scene_files(directory: Path, grid: RasterGrid, surface: Surface) -> None:
     directory.mkdir(parents=True, exist_ok=True)
     for file_name, values in encode_bands(surface).items():
-        height, width = values.shape
-        pixel_size = PIXEL_SIZE_METERS * grid.width / width
-        with rasterio.open(
-            directory / file_name,
-            "w",
-            driver="GTiff",
-            width=width,
-            height=height,
-            count=1,
-            dtype=values.dtype,
-            crs=grid.crs,
-            transform=rasterio.Affine(pixel_size, 0, grid.left, 0, -pixel_size, grid.top),
-        ) as dataset:
-            dataset.write(values, 1)
+        write_band(directory / file_name, grid, values, driver="GTiff")
 
 
 def build_scene(scene_id: str, scene_date: date, footprint: BaseGeometry, location: str) -> Scene:
