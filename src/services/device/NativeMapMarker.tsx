@@ -24,6 +24,8 @@ export function NativeMapMarker({ marker }: { marker: MapMarker }) {
       zIndex={marker.zIndex}
       accessibilityLabel={marker.accessibilityLabel}
       tracksViewChanges={drawnContentKey !== contentKey}
+      // iOS only: on Android every marker consumes the taps on it.
+      tappable={Boolean(marker.onPress ?? onDragEnd)}
       draggable={Boolean(onDragEnd)}
       onDragEnd={(event) => onDragEnd?.(fromLatLng(event.nativeEvent.coordinate))}
       onPress={() => marker.onPress?.()}

@@ -66,6 +66,8 @@ export function NativeMapView({
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
       mapType={mapType === "satellite" ? "hybrid" : "standard"}
+      // Android would follow the system's dark mode, not the app's theme.
+      userInterfaceStyle="light"
       customMapStyle={mapType === "darkStreets" ? DARK_MAP_STYLE : LIGHT_MAP_STYLE}
       initialRegion={toRegion(initialBounds)}
       mapPadding={isReady && padding ? { ...padding, left: 0, right: 0 } : undefined}
