@@ -26,7 +26,7 @@ class SampleField:
     crop: Crop
     days_since_sowing: int
     irrigation: Irrigation
-    # Metres east and north of FARM_ORIGIN.
+    # Metres east and north of FARM_ORIGIN. They trace fields of the preview's satellite texture.
     outline: list[tuple[int, int]]
 
 
@@ -43,21 +43,21 @@ SAMPLE_FIELDS = [
         Crop.SUGAR_BEET,
         80,
         Irrigation.SPRINKLER,
-        [(900, 730), (1210, 775), (1240, 605), (1130, 585), (1155, 445), (950, 400)],
+        [(-417, -128), (-60, -65), (-40, -215), (-141, -233), (-121, -350), (-367, -396)],
     ),
     SampleField(
         "Yol Üstü",
         Crop.BARLEY,
         75,
         Irrigation.NONE,
-        [(-800, 1090), (-480, 1160), (-470, 940), (-770, 900)],
+        [(510, 33), (830, 96), (820, -108), (550, -156)],
     ),
     SampleField(
         "Söğütlü",
         Crop.MAIZE,
         42,
         Irrigation.DRIP,
-        [(300, -570), (490, -540), (530, -690), (470, -780), (335, -810)],
+        [(286, 964), (498, 988), (532, 851), (484, 769), (338, 746)],
     ),
 ]
 
