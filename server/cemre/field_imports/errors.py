@@ -22,8 +22,8 @@ class UnsupportedFileError(ApiError):
 class MalformedFileError(ApiError):
     code = "malformed_file"
     detail = LocalizedText(
-        tr="Dosya bozuk ya da eksik inmiş. Yeniden indirip tekrar deneyin.",
-        en="The file is damaged or incomplete. Download it again and retry.",
+        tr="Dosya eksik inmiş ya da içinde yazım hatası var. Yeniden indirip tekrar deneyin.",
+        en="The file is incomplete or has a syntax error. Download it again and retry.",
     )
 
 
@@ -39,7 +39,7 @@ class XmlEntityError(ApiError):
     code = "xml_entities"
     detail = LocalizedText(
         tr="Dosyada güvenlik nedeniyle açmadığımız XML tanımları var. Yeniden dışa aktarın.",
-        en="The file has XML entities, which we do not open for safety. Export it again.",
+        en="The file has XML definitions that we do not open for safety. Export it again.",
     )
 
 

@@ -3,6 +3,10 @@
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 
+from cemre.field_imports.errors import TooManyShapesError
+
+MAX_SHAPE_COUNT = 200
+
 
 @dataclass(frozen=True)
 class Outline:
@@ -17,6 +21,11 @@ class Feature:
     # Empty for a point, an open line or a missing geometry.
     outlines: list[Outline]
     is_wgs84: bool = True
+
+
+def enforce_shape_limit(shape_count: int) -> None:
+    if shape_count > MAX_SHAPE_COUNT:
+        raise TooManyShapesError(f"shape_count={shape_count}, maximum {MAX_SHAPE_COUNT}")
 
 
 def read_line(positions: Sequence[object]) -> list[Outline]:

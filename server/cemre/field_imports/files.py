@@ -12,12 +12,11 @@ from cemre.field_imports.errors import (
     TooManyShapesError,
     UnsupportedFileError,
 )
-from cemre.field_imports.features import Feature
+from cemre.field_imports.features import Feature, enforce_shape_limit
 from cemre.field_imports.geojson import read_geojson
 from cemre.field_imports.kml import read_kml
 
 MAX_FILE_BYTES = 5 * 1024 * 1024
-MAX_SHAPE_COUNT = 200
 MAX_POSITION_COUNT = 50_000
 ZIP_SIGNATURE = b"PK"
 # Byte order marks, whitespace and the zero bytes of UTF-16.
@@ -32,8 +31,7 @@ def extract_kml_documents(archive: ZipFile) -> list[bytes]:
     ]
     if not members:
         raise UnsupportedFileError("archive has no .kml member")
-    if len(members) > MAX_SHAPE_COUNT:
-        raise TooManyShapesError(f"member_count={len(members)}, maximum {MAX_SHAPE_COUNT}")
+    enforce_shape_limit(len(members))
     # zipfile bounds the output of these two methods only.
     if any(member.compress_type not in {ZIP_STORED, ZIP_DEFLATED} for member in members):
         raise UnsupportedFileError("compress_type is neither stored nor deflated")
@@ -78,10 +76,10 @@ def read_features(content: bytes) -> list[Feature]:
         raise MalformedFileError("content is nested beyond the recursion limit") from error
     if not features:
         raise NoShapesError("content has no features")
-    shape_count = sum(max(1, len(feature.outlines)) for feature in features)
+    enforce_shape_limit(sum(max(1, len(feature.outlines)) for feature in features))
     position_count = sum(
         len(outline.positions) for feature in features for outline in feature.outlines
     )
-    if shape_count > MAX_SHAPE_COUNT or position_count > MAX_POSITION_COUNT:
-        raise TooManyShapesError(f"shape_count={shape_count}, position_count={position_count}")
+    if position_count > MAX_POSITION_COUNT:
+        raise TooManyShapesError(f"position_count={position_count}, maximum {MAX_POSITION_COUNT}")
     return features

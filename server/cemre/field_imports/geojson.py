@@ -2,18 +2,19 @@ import json
 import re
 
 from cemre.field_imports.errors import FileEncodingError, MalformedFileError, UnsupportedFileError
-from cemre.field_imports.features import Feature, Outline, read_line
+from cemre.field_imports.features import Feature, Outline, enforce_shape_limit, read_line
 
 # WGS 84, and the ETRS89 (4258) and TUREF (5252) degrees that agree with it to about a metre.
 WGS84_CRS_PATTERN = re.compile(r"\b(CRS:?84|WGS ?84|4326|4979|4258|5252)$", re.IGNORECASE)
 
 
-def declares_wgs84(crs: object) -> bool:
+def is_wgs84_crs(crs: object) -> bool:
+    """GeoJSON is WGS 84 unless its `crs` member identifies another system."""
     match crs:
-        case {"properties": {"name": identifier} | {"code": identifier}}:
-            return WGS84_CRS_PATTERN.search(str(identifier).strip()) is not None
+        case {"properties": {"name": name} | {"code": name} | {"href": name}} if name:
+            return WGS84_CRS_PATTERN.search(str(name).strip()) is not None
         case _:
-            return crs is None
+            return True
 
 
 def read_geometry(geometry: object) -> list[Outline]:
@@ -25,10 +26,13 @@ def read_geometry(geometry: object) -> list[Outline]:
         case {"type": "LineString", "coordinates": list(positions)}:
             return read_line(positions)
         case {"type": "MultiPolygon", "coordinates": list(parts)}:
+            enforce_shape_limit(len(parts))
             members = [{"type": "Polygon", "coordinates": part} for part in parts]
         case {"type": "MultiLineString", "coordinates": list(parts)}:
+            enforce_shape_limit(len(parts))
             members = [{"type": "LineString", "coordinates": part} for part in parts]
         case {"type": "GeometryCollection", "geometries": list(geometries)}:
+            enforce_shape_limit(len(geometries))
             members = geometries
         case _:
             return []
@@ -55,10 +59,10 @@ def read_geojson(content: bytes) -> list[Feature]:
         raise MalformedFileError("content is not valid JSON") from error
     match document:
         case {"features": list(features)}:
-            pass
+            enforce_shape_limit(len(features))
         case {"geometry": _} | {"coordinates": _} | {"geometries": _}:
             features = [document]
         case _:
             raise UnsupportedFileError("content is JSON but not GeoJSON")
-    is_wgs84 = declares_wgs84(document.get("crs"))
+    is_wgs84 = is_wgs84_crs(document.get("crs"))
     return [read_feature(feature, is_wgs84=is_wgs84) for feature in features]

@@ -6,7 +6,7 @@ from defusedxml import DefusedXmlException
 from defusedxml.ElementTree import fromstring
 
 from cemre.field_imports.errors import MalformedFileError, UnsupportedFileError, XmlEntityError
-from cemre.field_imports.features import Feature, Outline, read_line
+from cemre.field_imports.features import Feature, Outline, enforce_shape_limit, read_line
 
 ROOT_TAGS = {"kml", "Document", "Folder"}
 
@@ -55,15 +55,18 @@ def read_properties(placemark: Element) -> dict[str, str | None]:
 
 def read_kml(content: bytes) -> list[Feature]:
     try:
-        root = fromstring(content.lstrip())
+        # Besides entities, a DTD's attribute defaults can expand a small file to gigabytes.
+        root = fromstring(content.lstrip(), forbid_dtd=True)
     except DefusedXmlException as error:
-        raise XmlEntityError("content declares an XML entity") from error
+        raise XmlEntityError("content has a DTD") from error
     # An unknown declared encoding raises LookupError, and a multi-byte one ValueError.
     except (ParseError, LookupError, ValueError) as error:
         raise MalformedFileError("content is not well-formed XML") from error
     if get_local_tag(root) not in ROOT_TAGS:
         raise UnsupportedFileError("content is XML but not KML")
+    placemarks = root.findall(".//{*}Placemark")
+    enforce_shape_limit(len(placemarks))
     return [
         Feature(read_properties(placemark), read_child_geometries(placemark))
-        for placemark in root.iterfind(".//{*}Placemark")
+        for placemark in placemarks
     ]

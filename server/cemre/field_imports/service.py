@@ -7,12 +7,10 @@ from cemre.field_imports.features import Feature, Outline
 from cemre.field_imports.files import read_features
 from cemre.field_imports.names import find_feature_name, join_name
 from cemre.field_imports.schemas import ImportedShape, ShapeProblem
-from cemre.field_imports.simplification import simplify_boundary
+from cemre.field_imports.simplification import is_too_complex, simplify_boundary
 from cemre.fields.boundary import MAX_POINT_COUNT, compute_area_ha, validate_boundary
 from cemre.fields.errors import AreaTooLargeError, AreaTooSmallError, BoundaryError
 
-# Validating a ring takes quadratic time in the worst case.
-MAX_RING_VERTEX_COUNT = 5000
 DEFAULT_NAME = LocalizedText(tr="Tarla", en="Field")
 
 
@@ -40,7 +38,7 @@ def convert_outline(name: str, outline: Outline, province_center: Coordinate) ->
         return ImportedShape(name=name, error=ShapeProblem.INVALID_COORDINATES)
     if problem := find_coordinate_problem(vertices, province_center):
         return ImportedShape(name=name, error=problem)
-    if len(vertices) > MAX_RING_VERTEX_COUNT:
+    if len(vertices) > MAX_POINT_COUNT and is_too_complex(Polygon(vertices)):
         return ImportedShape(name=name, error=ShapeProblem.TOO_COMPLEX)
     try:
         return build_shape(name, vertices, outline.hole_count)
