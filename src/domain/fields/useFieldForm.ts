@@ -11,7 +11,7 @@ import { useDraftForm, type DraftForm } from "../drafts/useDraftForm";
 export const MAX_NAME_LENGTH = 60;
 
 function createFieldSchema(t: TFunction) {
-  return createCultivationSchema(t).extend({
+  return z.object({
     step: z.enum(["boundary", "details"]),
     name: z
       .string()
@@ -24,6 +24,7 @@ function createFieldSchema(t: TFunction) {
         const problem = findBoundaryProblem(polygon);
         if (problem) context.addIssue(t(`fields.boundaryProblems.${problem}`));
       }),
+    ...createCultivationSchema(t).shape,
   });
 }
 

@@ -56,7 +56,7 @@ export function FileStep({ isReading, error, onChooseFile }: FileStepProps) {
         </>
       }
     >
-      <BalanceCard variant="hero">
+      <BalanceCard variant="hero" style={styles.card}>
         <Landscape offset={40} />
         <View style={styles.introduction}>
           <AppText role="heading" variant="title2" color="onHero">
@@ -80,5 +80,6 @@ export function FileStep({ isReading, error, onChooseFile }: FileStepProps) {
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: 104 },
+  card: { paddingHorizontal: 0, paddingBottom: 120 },
+  introduction: { gap: spacing.xs, paddingHorizontal: spacing.xl, paddingTop: spacing.xs },
 });

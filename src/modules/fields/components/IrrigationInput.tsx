@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { IRRIGATION_TYPES } from "../../../domain/fields/cultivation";
 import type { Field } from "../../../domain/fields/useFields";
@@ -13,6 +13,7 @@ import { playHaptic } from "../../../shared/utils/haptics";
 
 type Irrigation = Field["irrigation"];
 
+const MIN_OPTION_WIDTH = 138;
 const ICONS: Record<Irrigation, IconName> = {
   none: "mci:water-off-outline",
   drip: "mci:water-outline",
@@ -29,6 +30,7 @@ interface IrrigationInputProps {
 export function IrrigationInput({ value, error, onChange }: IrrigationInputProps) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const label = t("fields.details.irrigation");
 
   function selectIrrigation(irrigation: Irrigation) {
@@ -49,11 +51,16 @@ export function IrrigationInput({ value, error, onChange }: IrrigationInputProps
               onPress={() => selectIrrigation(irrigation)}
               style={[
                 styles.option,
+                { flexBasis: MIN_OPTION_WIDTH * fontScale },
                 isSelected && styles.selected,
                 Boolean(error) && styles.invalid,
               ]}
             >
-              <Icon name={isSelected ? "checkmark-circle" : ICONS[irrigation]} color="primary" />
+              <Icon
+                name={isSelected ? "checkmark-circle" : ICONS[irrigation]}
+                size={20}
+                color="primary"
+              />
               <AppText
                 weight={isSelected ? "semibold" : "medium"}
                 color={isSelected ? "primary" : "text"}
@@ -72,13 +79,11 @@ const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   option: {
     flexGrow: 1,
-    minWidth: "44%",
     minHeight: sizes.control,
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.sm,
+    gap: 6,
     paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.borderStrong,

@@ -14,6 +14,7 @@ import { Button } from "../../../shared/components/Button";
 import { FocusedStatusBar } from "../../../shared/components/FocusedStatusBar";
 import { showToast } from "../../../shared/components/Toast";
 import { useAndroidBack } from "../../../shared/hooks/useAndroidBack";
+import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
 import { radii, shadows, spacing } from "../../../shared/styles/tokens";
 import { playHaptic } from "../../../shared/utils/haptics";
@@ -27,6 +28,7 @@ interface BoundaryStepProps {
 export function BoundaryStep({ field, onShowDetails }: BoundaryStepProps) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const otherFields = useFields().filter(({ id }) => id !== field?.id);
   const { value: polygon, onChange } = useController<FieldFormValues, "polygon">({
@@ -61,6 +63,11 @@ export function BoundaryStep({ field, onShowDetails }: BoundaryStepProps) {
             navigationIcon="close"
             title={t("fields.boundary.drawTitle")}
             subtitle={t("fields.step", { step: 1 })}
+            action={{
+              icon: "document-attach-outline",
+              label: t("fields.importFile"),
+              onPress: () => navigation.replace("FieldImport"),
+            }}
           />
         )}
       </View>

@@ -1,7 +1,7 @@
 export const tr = {
   addField: "Tarla ekle",
   importFile: "Dosyadan aktar",
-  importHint: "TKGM parsel dosyası, KML ya da GeoJSON",
+  importHint: "TKGM parseli, KML, GeoJSON",
   compare: "Karşılaştır",
   totals_one: "{{count}} tarla · {{area}}",
   totals_other: "{{count}} tarla · {{area}}",
@@ -9,6 +9,12 @@ export const tr = {
   health: "Sağlık",
   analysing: "İnceleniyor",
   noClearImage: "Görüntü yok",
+  banners: {
+    offline: "Tarla ekleyip düzenleyebilirsiniz. Sağlık değerleri eski olabilir.",
+    healthFailed: "Sağlık değerleri yüklenemedi",
+    refused: "Eşitlenemeyen tarla var",
+    review: "İncele",
+  },
   empty: {
     title: "İlk tarlanızı ekleyin",
     message: "Sınırını haritada çizin, ürününüzün gelişimini uydudan takip edin.",
@@ -26,7 +32,7 @@ export const tr = {
     drawTitle: "Tarla sınırını çizin",
     editTitle: "Sınırı düzenle",
     map: "Tarla sınırının çizildiği uydu haritası",
-    tilesUnavailable: "Harita yüklenemedi. Yine de çizip kaydedebilirsiniz.",
+    tilesUnavailable: "Harita yüklenemedi; yine de çizebilirsiniz",
     hints: {
       add: "Köşelere sırayla dokunun",
       move: "Taşımak için köşeyi basılı tutun",
@@ -82,7 +88,7 @@ export const tr = {
 export const en: typeof tr = {
   addField: "Add field",
   importFile: "Import from a file",
-  importHint: "TKGM parcel file, KML or GeoJSON",
+  importHint: "TKGM parcel, KML, GeoJSON",
   compare: "Compare",
   totals_one: "{{count}} field · {{area}}",
   totals_other: "{{count}} fields · {{area}}",
@@ -90,6 +96,12 @@ export const en: typeof tr = {
   health: "Health",
   analysing: "Analysing",
   noClearImage: "No image",
+  banners: {
+    offline: "You can still add and edit fields. Health values may be out of date.",
+    healthFailed: "Could not load health values",
+    refused: "A field was not synced",
+    review: "Review",
+  },
   empty: {
     title: "Add your first field",
     message: "Draw its boundary on the map and follow your crop by satellite.",
@@ -107,7 +119,7 @@ export const en: typeof tr = {
     drawTitle: "Draw the boundary",
     editTitle: "Edit boundary",
     map: "Satellite map for drawing the field boundary",
-    tilesUnavailable: "The map could not load. You can still draw and save.",
+    tilesUnavailable: "No map loaded; you can still draw",
     hints: {
       add: "Tap the corners in order",
       move: "Press and hold a corner to move it",
