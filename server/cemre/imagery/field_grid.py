@@ -52,7 +52,10 @@ def compute_pixel_coverage(outline: Polygon, candidates: Mask) -> FloatArray:
 
 
 def is_reliable(outline: Polygon, is_inside: Mask, is_interior: Mask) -> bool:
-    if 1 - outline.buffer(-RELIABILITY_BUFFER).area / outline.area >= MAX_BUFFER_LOSS:
+    max_loss = MAX_BUFFER_LOSS * outline.area
+    # The loss is at most the perimeter times the distance, so most fields need no buffer.
+    may_be_narrow = outline.length * RELIABILITY_BUFFER >= max_loss
+    if may_be_narrow and outline.area - outline.buffer(-RELIABILITY_BUFFER).area >= max_loss:
         return False
     # Interior pixels are full pixels, which spares most fields the coverage computation.
     if np.count_nonzero(is_interior) >= MIN_FULL_PIXEL_COUNT:

@@ -1,5 +1,6 @@
 """Rendering of an index as a Web Mercator PNG that spans the field's bounding box."""
 
+import math
 from io import BytesIO
 
 import numpy as np
@@ -14,9 +15,12 @@ COLOR_RAMPS = {
     OverlayLayer.HEALTH: ["#FFF2B2", "#E0DC6E", "#9CC653", "#419A4C", "#0A5538"],
     OverlayLayer.WATER_STRESS: ["#E6F3F8", "#F6CE8A", "#E8914A", "#B54F2E", "#66203A"],
 }
-# Palette index 0 is transparent; the indices from 1 to COLOR_COUNT are the values from 0 to 1.
+# Opaque, because a green base map under a cloud would pass for a healthy crop.
+UNMEASURED_COLOR = ImageColor.getrgb("#A9AFAB")
+# The palette indices from 1 to COLOR_COUNT are the values from 0 to 1.
 TRANSPARENT_INDEX = 0
 COLOR_COUNT = 64
+UNMEASURED_INDEX = COLOR_COUNT + 1
 # At this length of the longer side, the boundary line covers the steps of the image's edge.
 MIN_SIDE_LENGTH = 160
 MAX_SIDE_LENGTH = 512
@@ -26,7 +30,8 @@ def build_palette(ramp: list[str]) -> bytes:
     channels = np.array([ImageColor.getrgb(color) for color in ramp]).T
     positions = np.linspace(0, len(ramp) - 1, COLOR_COUNT)
     colors = np.column_stack([np.interp(positions, range(len(ramp)), row) for row in channels])
-    return np.vstack([colors[COLOR_COUNT // 2], colors]).round().astype(np.uint8).tobytes()
+    palette = np.vstack([UNMEASURED_COLOR, colors, UNMEASURED_COLOR])
+    return palette.round().astype(np.uint8).tobytes()
 
 
 PALETTES = {layer: build_palette(ramp) for layer, ramp in COLOR_RAMPS.items()}
@@ -56,24 +61,28 @@ class OverlayRenderer:
 
         self._is_in_field = grid.weights > 0
         self._size = (int(size[0]), int(size[1]))
-        self._to_grid = fit_affine(image_vertices, grid.pixel_vertices).ravel().tolist()
+        self._enlargement = math.ceil(side_length / max(grid.weights.shape))
+        enlarged_vertices = grid.pixel_vertices * self._enlargement
+        self._to_enlarged_grid = fit_affine(image_vertices, enlarged_vertices).ravel().tolist()
         self._outside_mask = Image.new("1", self._size, 1)
         ImageDraw.Draw(self._outside_mask).polygon(image_vertices.ravel().tolist(), fill=0)
 
-    def render_png(self, layer: OverlayLayer, values: FloatArray, is_visible: Mask) -> bytes:
-        """Colour `values` from 0 to 1. Field pixels outside `is_visible` are transparent."""
-        color_indices = extend_values(values, is_visible).clip(0, 1) * (COLOR_COUNT - 1) + 1
+    def render_png(self, layer: OverlayLayer, values: FloatArray, is_measured: Mask) -> bytes:
+        """Colour `values` from 0 to 1. Field pixels outside `is_measured` are grey."""
+        color_indices = extend_values(values, is_measured).clip(0, 1) * (COLOR_COUNT - 1) + 1
         source = Image.fromarray(color_indices.round().astype(np.uint8))
-        image = self._warp_image(source, Image.Resampling.BILINEAR)
+        image = self._warp_image(source)
         image.paste(TRANSPARENT_INDEX, mask=self._outside_mask)
-        is_hidden = self._is_in_field & ~is_visible
+        is_hidden = self._is_in_field & ~is_measured
         if is_hidden.any():
-            hidden_mask = self._warp_image(Image.fromarray(is_hidden), Image.Resampling.NEAREST)
-            image.paste(TRANSPARENT_INDEX, mask=hidden_mask)
+            image.paste(UNMEASURED_INDEX, mask=self._warp_image(Image.fromarray(is_hidden)))
         image.putpalette(PALETTES[layer])
         output = BytesIO()
         image.save(output, "PNG", transparency=TRANSPARENT_INDEX, compress_level=2)
         return output.getvalue()
 
-    def _warp_image(self, image: Image.Image, resampling: Image.Resampling) -> Image.Image:
-        return image.transform(self._size, Image.Transform.AFFINE, self._to_grid, resampling)
+    def _warp_image(self, image: Image.Image) -> Image.Image:
+        # A bilinear enlargement and a nearest-neighbour warp cost less than one bilinear warp.
+        enlarged_size = (image.width * self._enlargement, image.height * self._enlargement)
+        enlarged = image.resize(enlarged_size, Image.Resampling.BILINEAR)
+        return enlarged.transform(self._size, Image.Transform.AFFINE, self._to_enlarged_grid)

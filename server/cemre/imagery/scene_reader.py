@@ -12,7 +12,7 @@ from rasterio.windows import Window
 
 from cemre.core.errors import ProviderError
 from cemre.imagery.field_grid import PIXEL_SIZE_METERS, FieldGrid
-from cemre.imagery.geometry import FloatArray
+from cemre.imagery.geometry import FloatArray, apply_affine
 from cemre.providers.scenes import Band, Scene
 
 GDAL_OPTIONS = {
@@ -23,7 +23,7 @@ GDAL_OPTIONS = {
     "GDAL_HTTP_MAX_RETRY": 2,
     "GDAL_HTTP_RETRY_DELAY": 0.5,
     # Fields are read in block order, so one row of decoded blocks is enough.
-    "GDAL_CACHEMAX": 96 * 2**20,
+    "GDAL_CACHEMAX": 48 * 2**20,
     # Otherwise GDAL remembers a failed request, and the scene never recovers in this process.
     "CPL_VSIL_CURL_NON_CACHED": "/vsicurl/",
 }
@@ -45,15 +45,17 @@ class SceneReader:
             raise ProviderError(f"scene id={scene.id}: expected north-up bands in one CRS")
         self.scene = scene
         self._datasets = datasets
-        self._transform = red.transform
+        self._to_pixels = np.reshape(~red.transform, (3, 3))[:2]
+        self._band_transforms = {
+            band: ~dataset.transform @ red.transform for band, dataset in datasets.items()
+        }
         self._block_shape: tuple[int, int] = red.block_shapes[0]
         self._transformer = get_transformer(red.crs.to_wkt())
 
     def project_vertices(self, geographic_vertices: FloatArray) -> FloatArray:
         """Return longitude-latitude points as column and row."""
-        return np.column_stack(
-            ~self._transform @ self._transformer.transform(*geographic_vertices.T)
-        )
+        projected_vertices = np.column_stack(self._transformer.transform(*geographic_vertices.T))
+        return apply_affine(self._to_pixels, projected_vertices)
 
     def locate_block(self, scene_vertices: FloatArray) -> tuple[float, float]:
         """Return the row and column of the first raster block under `scene_vertices`."""
@@ -62,8 +64,7 @@ class SceneReader:
 
     def read_band(self, band: Band, grid: FieldGrid) -> FloatArray:
         """Return physical values by nearest neighbour: NaN for nodata and outside the raster."""
-        dataset = self._datasets[band]
-        to_band = ~dataset.transform @ self._transform
+        dataset, to_band = self._datasets[band], self._band_transforms[band]
         height, width = grid.weights.shape
         rows = np.floor((np.arange(height) + grid.row_offset + 0.5) * to_band.e + to_band.f)
         columns = np.floor((np.arange(width) + grid.column_offset + 0.5) * to_band.a + to_band.c)

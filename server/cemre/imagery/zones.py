@@ -4,7 +4,6 @@ from dataclasses import dataclass
 
 import numpy as np
 import shapely
-from rasterio.features import shapes
 from shapely import Polygon
 from shapely.geometry.base import BaseGeometry
 
@@ -41,7 +40,7 @@ def list_coordinates(geometry: BaseGeometry, to_geographic: FloatArray) -> list[
 def smooth_outline(patch: Polygon) -> BaseGeometry:
     """Join the midpoints of the outer pixel edges of `patch`, which removes its steps."""
     corners = shapely.get_coordinates(patch.exterior.segmentize(1))
-    outline = Polygon((corners[:-1] + corners[1:]) / 2)
+    outline = shapely.polygons((corners[:-1] + corners[1:]) / 2)
     tolerance = max(MIN_OUTLINE_TOLERANCE_PIXELS, outline.length * OUTLINE_TOLERANCE_RATIO)
     return outline.simplify(tolerance)
 
@@ -55,19 +54,18 @@ def build_zone(patch: Polygon, to_geographic: FloatArray) -> ProblemZone:
 
 
 def trace_zones(is_weak: Mask, grid: FieldGrid) -> list[ProblemZone]:
-    if np.count_nonzero(is_weak) < MIN_ZONE_PIXEL_COUNT:
+    rows, columns = np.nonzero(is_weak)
+    if len(rows) < MIN_ZONE_PIXEL_COUNT:
         return []
+    # The parts of the union are the groups of edge-connected pixels.
+    union = shapely.coverage_union_all(shapely.box(columns, rows, columns + 1, rows + 1))
     # A patch that lies only in the outermost ring of the interior is the field's edge.
-    rows, columns = np.nonzero(is_weak & (sum_neighborhoods(~grid.is_interior) == 0))
-    polygons = [
-        Polygon(geometry["coordinates"][0], holes=geometry["coordinates"][1:])
-        for geometry, _ in shapes(is_weak.astype(np.uint8), mask=is_weak, connectivity=4)
-    ]
+    core_rows, core_columns = np.nonzero(is_weak & (sum_neighborhoods(~grid.is_interior) == 0))
     patches = [
-        polygon
-        for polygon in polygons
-        if polygon.area >= MIN_ZONE_PIXEL_COUNT
-        and np.any(shapely.contains_xy(polygon, columns + 0.5, rows + 0.5))
+        patch
+        for patch in shapely.get_parts(union)
+        if patch.area >= MIN_ZONE_PIXEL_COUNT
+        and np.any(shapely.contains_xy(patch, core_columns + 0.5, core_rows + 0.5))
     ]
     patches.sort(key=lambda patch: patch.area, reverse=True)
     to_geographic = fit_affine(grid.pixel_vertices, grid.geographic_vertices)

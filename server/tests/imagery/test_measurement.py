@@ -4,6 +4,7 @@ import pytest
 from tests.support.scenes import build_raster, build_rectangle, locate_pixel
 
 TRANSPARENT, OPAQUE = 0, 255
+GREY = (0xA9, 0xAF, 0xAB, OPAQUE)
 
 
 def sample_overlay(field, column, row, layer="health"):
@@ -94,13 +95,13 @@ def test_overlay_is_transparent_outside_the_boundary(catalogue, analyse_field):
     assert sample_overlay(field, 24.6, 25.4)[3] == TRANSPARENT
 
 
-def test_overlay_is_transparent_under_a_cloud(catalogue, analyse_field):
+def test_overlay_is_grey_under_a_cloud(catalogue, analyse_field):
     catalogue.add_scene(is_cloud=build_raster(False, np.s_[20:26, 20:26], True))
 
     field = analyse_field()
 
-    assert sample_overlay(field, 23, 23)[3] == TRANSPARENT
-    assert sample_overlay(field, 27, 23)[3] == OPAQUE
+    assert sample_overlay(field, 23, 23) == GREY
+    assert sample_overlay(field, 27, 23) != GREY
 
 
 def test_bare_part_of_a_green_field_is_left_out_of_water_stress(catalogue, analyse_field):
@@ -112,4 +113,4 @@ def test_bare_part_of_a_green_field_is_left_out_of_water_stress(catalogue, analy
     field = analyse_field()
 
     assert field.get_latest()["waterStressIndex"] == pytest.approx(0, abs=0.001)
-    assert sample_overlay(field, 15, 15, "water_stress")[3] == TRANSPARENT
+    assert sample_overlay(field, 15, 15, "water_stress") == GREY
