@@ -34,6 +34,8 @@ export async function overrideImagery(
 ): Promise<void> {
   await page.route(/\/fields\/[^/]+\/(analysis|observations)$/, async (route) => {
     const body = await (await route.fetch()).json();
-    await route.fulfill({ json: Array.isArray(body) ? editObservations(body) : { ...body, status } });
+    await route.fulfill({
+      json: Array.isArray(body) ? editObservations(body) : { ...body, status },
+    });
   });
 }

@@ -38,7 +38,9 @@ export function useFieldHealth(field: Field): FieldHealth {
     queryFn: ({ signal }) => fetchFieldHealth(signal),
     staleTime: STALE_TIME_MS,
     refetchInterval: ({ state }) =>
-      state.data !== undefined && getPollInterval(field, state.data.find(isOfField)),
+      state.data !== undefined &&
+      !state.error &&
+      getPollInterval(field, state.data.find(isOfField)),
   });
 
   if (!data && field.syncStatus === "synced") {

@@ -29,7 +29,7 @@ function buildQueryOptions(userId: string, field: Field) {
     queryKey: [userId, "imagery", "observations", field.id],
     queryFn: ({ signal }) => fetchFieldImagery(field.id, signal),
     refetchInterval: ({ state }) =>
-      state.data !== undefined && getPollInterval(field, state.data.analysis),
+      state.data !== undefined && !state.error && getPollInterval(field, state.data.analysis),
   });
 }
 

@@ -1,6 +1,6 @@
 import { Fragment, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { ComparisonRow } from "./ComparisonRow";
 import { IndexChart } from "./IndexChart";
@@ -17,8 +17,8 @@ import { Skeleton } from "../../../shared/components/Skeleton";
 import { radii, spacing } from "../../../shared/styles/tokens";
 import type { CalendarDate } from "../../../shared/utils/dates";
 
-const CHART_HEIGHT = 220;
-const SKELETON_HEIGHT = 380;
+const CHART_HEIGHT = 250;
+const SKELETON_HEIGHT = 400;
 
 export function ComparisonChart({ fields, range }: { fields: Field[]; range: DateRange }) {
   const { t } = useTranslation();
@@ -50,16 +50,18 @@ export function ComparisonChart({ fields, range }: { fields: Field[]; range: Dat
               {t("imagery.compare.emptyRange")}
             </AppText>
           )}
-          {imageryStates.map((imagery, index) => (
-            <Fragment key={imagery.field.id}>
-              <Divider />
-              <ComparisonRow
-                imagery={imagery}
-                seriesIndex={index}
-                observation={filterByRange(imagery.observations, readoutRange).at(-1)}
-              />
-            </Fragment>
-          ))}
+          <View>
+            {imageryStates.map((imagery, index) => (
+              <Fragment key={imagery.field.id}>
+                <Divider />
+                <ComparisonRow
+                  imagery={imagery}
+                  seriesIndex={index}
+                  observation={filterByRange(imagery.observations, readoutRange).at(-1)}
+                />
+              </Fragment>
+            ))}
+          </View>
         </Card>
       )}
     </QueryView>
@@ -67,6 +69,6 @@ export function ComparisonChart({ fields, range }: { fields: Field[]; range: Dat
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingBottom: 0 },
+  card: { gap: spacing.sm, paddingBottom: 0 },
   emptyMessage: { paddingTop: spacing.xxxl, paddingBottom: spacing.xxxl + spacing.lg },
 });

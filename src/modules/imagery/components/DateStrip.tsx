@@ -34,14 +34,16 @@ export function DateStrip({
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const listRef = useRef<FlatList<Observation>>(null);
-  const width = ITEM_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = ITEM_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
   const length = width + 2 * ITEM_MARGIN;
   const newestFirst = [...observations].reverse();
   const selectedIndex = newestFirst.findIndex(({ date }) => date === selectedDate);
+  const offset = Math.max(0, LIST_PADDING + (selectedIndex + 0.5) * length - windowWidth / 2);
 
   useEffect(() => {
-    listRef.current?.scrollToIndex({ index: selectedIndex, viewPosition: 0.5 });
-  }, [selectedIndex]);
+    listRef.current?.scrollToOffset({ offset });
+  }, [offset]);
 
   function selectDate(date: CalendarDate) {
     playHaptic("selection");

@@ -4,6 +4,7 @@ import type { Field } from "../../../domain/fields/useFields";
 import { listHealthPoints } from "../../../domain/imagery/observations";
 import type { MapMarker } from "../../../shared/device/map";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
+import { computeCenter } from "../../../shared/utils/geometry";
 import { ExplanationCard } from "../components/ExplanationCard";
 import { HealthBadge } from "../components/HealthBadge";
 import { ImageryTab, type ObservationProps } from "../components/ImageryTab";
@@ -16,12 +17,13 @@ function HealthMap({ field, observation }: ObservationProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const text = t("imagery.health.weakGrowth");
+  const fieldCenter = computeCenter(observation.overlay.bounds);
   const markers = observation.problemZones.slice(0, 1).map((largestZone): MapMarker => ({
     ...ZONE_CALLOUT_SIZE,
-    id: "largestZone",
+    id: observation.overlay.id,
     coordinate: largestZone.center,
     anchor: "bottom",
-    content: <ZoneCallout text={text} />,
+    content: <ZoneCallout text={text} zoneCenter={largestZone.center} fieldCenter={fieldCenter} />,
     contentKey: text,
     accessibilityLabel: text,
     onPress: () => navigation.navigate("FieldDetail", { fieldId: field.id, tab: "problems" }),

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { Field } from "../../../domain/fields/useFields";
 import { getWaterStressOverlay, listWaterStressPoints } from "../../../domain/imagery/observations";
 import { Button } from "../../../shared/components/Button";
+import { Footnote } from "../../../shared/components/Footnote";
 import { StatusBadge } from "../../../shared/components/StatusBadge";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { ExplanationCard } from "../components/ExplanationCard";
@@ -72,6 +73,7 @@ function WaterStressDetails({ field, observation, observations, onSelectDate }: 
           />
         )}
       </ExplanationCard>
+      <Footnote icon="eye-off-outline">{t("imagery.waterStress.greyAreas")}</Footnote>
     </>
   );
 }

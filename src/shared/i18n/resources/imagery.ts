@@ -41,7 +41,7 @@ export const tr = {
     lowConfidenceMessage: "Tarla küçük ya da dar olduğu için çevresi de ölçüme karışıyor.",
     imageAge: "Görüntü: {{date}} ({{age}})",
     daysAgo: "{{dayCount}} gün önce",
-    hiddenShare: "Görülemeyen alan: {{share}}",
+    hiddenShare: "Görülemeyen alan (gri): {{share}}",
     backfilling: "Eski görüntüler inceleniyor",
     attribution: "Değiştirilmiş Copernicus Sentinel verisi içerir ({{year}})",
   },
@@ -92,6 +92,7 @@ export const tr = {
   },
   waterStress: {
     index: "Su stresi endeksi",
+    greyAreas: "Gri yerler seyrek ya da bulutlu",
     openIrrigation: "Sulama önerisine bak",
     levels: { low: "Düşük", medium: "Orta", high: "Yüksek" },
     explanations: {
@@ -164,7 +165,7 @@ export const en: typeof tr = {
     lowConfidenceMessage: "The field is small or narrow, so its surroundings affect the reading.",
     imageAge: "Image: {{date}} ({{age}})",
     daysAgo: "{{dayCount}} days ago",
-    hiddenShare: "Area not visible: {{share}}",
+    hiddenShare: "Area not visible (grey): {{share}}",
     backfilling: "Older images are being analysed",
     attribution: "Contains modified Copernicus Sentinel data {{year}}",
   },
@@ -215,6 +216,7 @@ export const en: typeof tr = {
   },
   waterStress: {
     index: "Water stress index",
+    greyAreas: "Grey parts are sparse or cloudy",
     openIrrigation: "See irrigation advice",
     levels: { low: "Low", medium: "Medium", high: "High" },
     explanations: {
