@@ -83,7 +83,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: 6,
-    paddingLeft: spacing.md,
+    paddingLeft: 10,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.borderStrong,

@@ -18,6 +18,11 @@ import { BOUNDARY_STYLES } from "../components/boundaryStyles";
 // The map continues under the rounded corners of the header and the summary.
 const OVERLAP = radii.sheet;
 const CONTROL_OFFSET = OVERLAP + spacing.md;
+const HINT_HEIGHT = 40;
+const MAP_PADDING = {
+  top: CONTROL_OFFSET + HINT_HEIGHT,
+  bottom: CONTROL_OFFSET + sizes.touchTarget,
+};
 
 interface BoundaryMapProps {
   editor: BoundaryEditor;
@@ -38,7 +43,6 @@ export function BoundaryMap({ editor, otherFields, isInvalid }: BoundaryMapProps
   const [visibleBounds, setVisibleBounds] = useState(camera.initialBounds);
   const markers = useBoundaryMarkers(editor, visibleBounds, camera.location);
   const hasSelection = editor.selectedIndex !== null;
-  const controlsHeight = CONTROL_OFFSET + sizes.touchTarget;
 
   return (
     <AppMap
@@ -47,7 +51,7 @@ export function BoundaryMap({ editor, otherFields, isInvalid }: BoundaryMapProps
       tileFailureMessage={t("fields.boundary.tilesUnavailable")}
       mapType="satellite"
       initialBounds={camera.initialBounds}
-      padding={{ top: controlsHeight, bottom: controlsHeight }}
+      padding={MAP_PADDING}
       shapes={[
         ...otherFields.map(({ id, polygon }) => ({
           id,

@@ -64,7 +64,7 @@ export function BoundaryStep({ field, onShowDetails }: BoundaryStepProps) {
             title={t("fields.boundary.drawTitle")}
             subtitle={t("fields.step", { step: 1 })}
             action={{
-              icon: "document-attach-outline",
+              icon: "mci:file-import-outline",
               label: t("fields.importFile"),
               onPress: () => navigation.replace("FieldImport"),
             }}

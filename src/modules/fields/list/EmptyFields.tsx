@@ -35,7 +35,7 @@ export function EmptyFields() {
           />
           <Button
             variant="text"
-            icon="document-attach-outline"
+            icon="mci:file-import-outline"
             label={t("fields.importFile")}
             onPress={() => navigation.navigate("FieldImport")}
           />

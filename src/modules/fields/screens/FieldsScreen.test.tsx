@@ -16,7 +16,7 @@ let api: FakeApi;
 async function openFieldList(fields = [FIELD], profile: Partial<Profile> = {}) {
   api.setResponse("get", "/sync/changes", {
     items: fields.map((field) => ({
-      kind: "field",
+      kind: "field" as const,
       record: { ...field, updatedAt: field.createdAt },
     })),
     nextCursor: "1",

@@ -68,7 +68,7 @@ export function FieldsScreen() {
         ListFooterComponent={
           <ListGroup>
             <ListItem
-              leading={<IconTile icon="document-attach" tone="info" />}
+              leading={<IconTile icon="mci:file-import" tone="info" />}
               title={t("fields.importFile")}
               subtitle={t("fields.importHint")}
               onPress={() => navigation.navigate("FieldImport")}

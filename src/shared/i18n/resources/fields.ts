@@ -36,7 +36,7 @@ export const tr = {
     hints: {
       add: "Köşelere sırayla dokunun",
       move: "Taşımak için köşeyi basılı tutun",
-      reshape: "Köşe eklemek için dokunun, taşımak için basılı tutun",
+      reshape: "Dokunup ekleyin, basılı tutup taşıyın",
     },
     undo: "Geri al",
     removeCorner: "Köşeyi sil",
@@ -123,7 +123,7 @@ export const en: typeof tr = {
     hints: {
       add: "Tap the corners in order",
       move: "Press and hold a corner to move it",
-      reshape: "Tap to add a corner, press and hold to move one",
+      reshape: "Tap to add, hold to move a corner",
     },
     undo: "Undo",
     removeCorner: "Remove",
