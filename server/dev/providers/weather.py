@@ -26,8 +26,8 @@ WARMEST_HOUR = 15
 DAILY_AMPLITUDE_C = 5.5
 # By days from today; the last two entries are the past days.
 DAILY_TEMP_OFFSETS_C = [0, -0.8, 1, 0.2, 3.5, 2.5, 1.5, 2, 1, 0.5]
-# Leaves stay wet this long after rain.
-DRYING_HOUR_COUNT = 5
+# How long the air stays saturated after an hour of rain.
+DRYING_HOURS_PER_MM = 3.5
 
 
 @dataclass(frozen=True)
@@ -94,7 +94,10 @@ def generate_hour(scenario: Scenario, at: datetime, now: datetime) -> HourWeathe
     local_hour = at.astimezone(ISTANBUL).hour
     daily_cycle = math.cos((local_hour - WARMEST_HOUR) / 24 * math.tau)
     temp_offset_c = DAILY_TEMP_OFFSETS_C[(get_local_date(at) - get_local_date(now)).days]
-    is_wet = any(offset - age in scenario.rain_mm for age in range(DRYING_HOUR_COUNT + 1))
+    is_wet = any(
+        0 <= offset - hour <= depth_mm * DRYING_HOURS_PER_MM
+        for hour, depth_mm in scenario.rain_mm.items()
+    )
     wind_ms = scenario.wind_ms.get(offset, round(2.7 + 1.9 * daily_cycle, 1))
     return HourWeather(
         at=at,
