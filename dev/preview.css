@@ -91,7 +91,15 @@ textarea {
   inset: 0;
   z-index: 0;
 }
-.preview-map .marker {
+.preview-map .base-layer {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+}
+.preview-map .marker > div {
+  width: 100%;
+  height: 100%;
+  flex-direction: column;
   display: flex;
   align-items: center;
   justify-content: center;

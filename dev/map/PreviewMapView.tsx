@@ -3,7 +3,7 @@ import "leaflet/dist/leaflet.css";
 import { map as createMap, type Map as LeafletMap } from "leaflet";
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
 
-import { createTextureLayer } from "./createTextureLayer";
+import { PreviewBaseLayer } from "./PreviewBaseLayer";
 import {
   PreviewImageOverlay,
   PreviewMarker,
@@ -39,7 +39,6 @@ export function PreviewMapView({
   useImperativeHandle(ref, () => ({ fitBounds: (bounds) => setCameraTarget({ bounds }) }));
 
   const handlePress = useEffectEvent(({ lat, lng }: Coordinate) => onPress?.({ lat, lng }));
-  const handleTilesLoad = useEffectEvent(() => onTilesLoad?.());
   const fitCameraTarget = useEffectEvent((leafletMap: LeafletMap) =>
     leafletMap.fitBounds(toLatLngBounds(cameraTarget.bounds), {
       animate: false,
@@ -96,18 +95,12 @@ export function PreviewMapView({
     if (map) fitCameraTarget(map);
   }, [map, cameraTarget]);
 
-  useEffect(() => {
-    if (!map) return;
-    const layer = createTextureLayer(mapType).addTo(map);
-    handleTilesLoad();
-    return () => void layer.remove();
-  }, [map, mapType]);
-
   return (
     <>
       <div ref={containerRef} className="preview-map" data-testid="map" />
       {map && (
         <>
+          <PreviewBaseLayer map={map} mapType={mapType} onLoad={onTilesLoad} />
           {tileLayers?.map((tiles) => (
             <PreviewTileLayer key={tiles.id} map={map} tiles={tiles} />
           ))}

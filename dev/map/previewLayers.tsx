@@ -95,7 +95,6 @@ export function PreviewMarker({ map, marker }: { map: LeafletMap; marker: MapMar
         iconSize: [width, height],
         iconAnchor: [width / 2, anchor === "bottom" ? height : height / 2],
       }),
-      title: accessibilityLabel,
       draggable: isDraggable,
       interactive: isInteractive,
       keyboard: isInteractive,
@@ -105,6 +104,10 @@ export function PreviewMarker({ map, marker }: { map: LeafletMap; marker: MapMar
     layer.on("click", () => handlePress());
     layer.on("dragend", () => handleDragEnd(layer.getLatLng()));
     layer.addTo(map);
+    if (accessibilityLabel) {
+      layer.getElement()?.setAttribute("role", isInteractive ? "button" : "img");
+      layer.getElement()?.setAttribute("aria-label", accessibilityLabel);
+    }
     return () => void layer.remove();
   }, [
     map,
