@@ -70,7 +70,7 @@ export function PreviewMapView({
       keyboard: false,
       doubleClickZoom: false,
       minZoom: 4,
-      maxZoom,
+      maxZoom: DEFAULT_MAX_ZOOM,
       dragging: isInteractive,
       scrollWheelZoom: isInteractive,
       touchZoom: isInteractive,
@@ -89,7 +89,11 @@ export function PreviewMapView({
       observer.disconnect();
       leafletMap.remove();
     };
-  }, [isInteractive, maxZoom]);
+  }, [isInteractive]);
+
+  useEffect(() => {
+    map?.setMaxZoom(maxZoom);
+  }, [map, maxZoom]);
 
   useEffect(() => {
     if (map) fitCameraTarget(map);
