@@ -1,7 +1,11 @@
 import { useEffect, useState } from "react";
-import { useReducedMotion } from "react-native-reanimated";
 
 const FRAME_DURATION_MS = 700;
+
+interface PlaybackOptions {
+  frameCount: number;
+  shouldAutoplay: boolean;
+}
 
 export interface RadarPlayback {
   frameIndex: number;
@@ -10,13 +14,13 @@ export interface RadarPlayback {
   selectFrame: (index: number) => void;
 }
 
-/** Plays the frames once and stops at the latest. Under reduced motion it waits for a press. */
-export function useRadarPlayback(frameCount: number): RadarPlayback {
-  const isMotionReduced = useReducedMotion();
+/** Plays the frames once and stops at the latest. */
+export function useRadarPlayback({ frameCount, shouldAutoplay }: PlaybackOptions): RadarPlayback {
   // An index of Infinity follows the latest frame as new ones arrive.
-  const [state, setState] = useState(
-    isMotionReduced ? { index: Infinity, shouldPlay: false } : { index: 0, shouldPlay: true },
-  );
+  const [state, setState] = useState({
+    index: shouldAutoplay ? 0 : Infinity,
+    shouldPlay: shouldAutoplay,
+  });
   const lastIndex = frameCount - 1;
   const frameIndex = Math.min(state.index, lastIndex);
   const isPlaying = state.shouldPlay && frameIndex < lastIndex;

@@ -1,7 +1,19 @@
 import { useTranslation } from "react-i18next";
 
+import { Card } from "../../../shared/components/Card";
+import { Skeleton } from "../../../shared/components/Skeleton";
 import { StateView } from "../../../shared/components/StateView";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
+
+export function CardSkeleton({ height }: { height: number }) {
+  return (
+    <Card>
+      <Skeleton width="55%" height={20} />
+      <Skeleton height={height} />
+      <Skeleton width="80%" />
+    </Card>
+  );
+}
 
 export function UnsyncedFieldView({ isRefused }: { isRefused: boolean }) {
   const { t } = useTranslation();

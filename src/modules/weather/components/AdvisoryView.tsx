@@ -1,7 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ExpiredWeatherView, PendingWeatherView, UnsyncedFieldView } from "./AdvisoryStates";
+import {
+  CardSkeleton,
+  ExpiredWeatherView,
+  PendingWeatherView,
+  UnsyncedFieldView,
+} from "./AdvisoryStates";
 import { WeatherSourceFooter } from "./WeatherSourceFooter";
 import { invalidateTopics } from "../../../domain/cache/queryClient";
 import type { Field } from "../../../domain/fields/useFields";
@@ -15,16 +20,14 @@ import { Banner } from "../../../shared/components/Banner";
 import { LoadErrorView } from "../../../shared/components/LoadErrorView";
 import { QueryView } from "../../../shared/components/QueryView";
 import { ScrollContent } from "../../../shared/components/ScrollContent";
-import { Skeleton } from "../../../shared/components/Skeleton";
 import { useCurrentTime } from "../../../shared/hooks/useCurrentTime";
 import { useIsOnline } from "../../../shared/hooks/useIsOnline";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
-import { radii } from "../../../shared/styles/tokens";
 
 interface AdvisoryViewProps {
   field: Field;
   hero?: ReactNode;
-  /** The heights of the tab's cards. */
+  /** The content height of each of the tab's cards. */
   skeletonHeights: number[];
   children: (advice: CurrentAdvice) => ReactNode;
 }
@@ -50,7 +53,7 @@ export function AdvisoryView({ field, hero, skeletonHeights, children }: Advisor
       <QueryView
         query={{ data, dataUpdatedAt, error, refetch }}
         skeleton={skeletonHeights.map((height, index) => (
-          <Skeleton key={index} height={height} radius={radii.card} />
+          <CardSkeleton key={index} height={height} />
         ))}
       >
         {(advisory) => renderAdvice(advisory, formatTimestamp(dataUpdatedAt))}

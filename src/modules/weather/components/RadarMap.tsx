@@ -1,7 +1,9 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 
+import { RADAR_MARKER_SIZE, RadarMarker } from "./RadarMarker";
 import { RadarTimeline } from "./RadarTimeline";
 import type { Field } from "../../../domain/fields/useFields";
 import { useRadar, type RadarFrame } from "../../../domain/weather/useRadar";
@@ -12,13 +14,11 @@ import { MapLabel } from "../../../shared/components/map/MapLabel";
 import { MapLegend } from "../../../shared/components/map/MapLegend";
 import type { MapTileLayer } from "../../../shared/device/map";
 import { useIsOnline } from "../../../shared/hooks/useIsOnline";
-import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
-import { durations, radii, sizes, spacing } from "../../../shared/styles/tokens";
+import { durations, sizes, spacing } from "../../../shared/styles/tokens";
 import { computeBounds, computeBoundsAround, computeCenter } from "../../../shared/utils/geometry";
 
 const MAP_HEIGHT = 260;
 const VIEW_RADIUS_METERS = 70_000;
-const MARKER_SIZE = 36;
 const MAP_PADDING = { top: 0, bottom: sizes.touchTarget + spacing.sm };
 
 /** Keeps the previous frame under the current one while its tiles load, so rain does not blink. */
@@ -35,30 +35,24 @@ function useTileLayers(frame: RadarFrame | undefined): MapTileLayer[] {
 }
 
 export function RadarMap({ field }: { field: Field }) {
-  const styles = useStyles();
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { data: radar, isPending } = useRadar();
   const frames = radar && isOnline ? radar.frames : [];
-  const playback = useRadarPlayback(frames.length);
+  const isMotionReduced = useReducedMotion();
+  const playback = useRadarPlayback({
+    frameCount: frames.length,
+    shouldAutoplay: !isMotionReduced,
+  });
   const tileLayers = useTileLayers(frames[playback.frameIndex]);
   const center = computeCenter(computeBounds(field.polygon));
   const [firstColor, secondColor, ...otherColors] = radar?.source.legendColors ?? [];
-  const fieldMarker = {
-    id: field.id,
-    coordinate: center,
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    content: (
-      <View style={styles.markerHalo}>
-        <View style={styles.markerDot} />
-      </View>
-    ),
-  };
 
   return (
     <>
       <AppMap
+        // A redrawn field needs new initial bounds.
+        key={`${center.lat},${center.lng}`}
         accessibilityLabel={t("weather.radar.mapLabel", { name: field.name })}
         tileFailureMessage={isOnline ? undefined : t("weather.radar.offline")}
         mapType="darkStreets"
@@ -66,7 +60,15 @@ export function RadarMap({ field }: { field: Field }) {
         initialBounds={computeBoundsAround(center, VIEW_RADIUS_METERS)}
         maxZoom={radar?.source.maxZoom}
         padding={MAP_PADDING}
-        markers={[fieldMarker]}
+        markers={[
+          {
+            id: field.id,
+            coordinate: center,
+            ...RADAR_MARKER_SIZE,
+            content: <RadarMarker name={field.name} />,
+            contentKey: field.name,
+          },
+        ]}
         tileLayers={tileLayers}
         style={styles.map}
       >
@@ -101,7 +103,7 @@ export function RadarMap({ field }: { field: Field }) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   map: { height: MAP_HEIGHT },
   overlay: {
     flex: 1,
@@ -113,18 +115,4 @@ const useStyles = createThemedStyles((colors) => ({
   legend: { alignSelf: "flex-end", paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   notice: { alignItems: "center" },
   source: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, marginBottom: -spacing.sm },
-  markerHalo: {
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    padding: spacing.sm,
-    borderRadius: radii.full,
-    backgroundColor: `${colors.accent}47`,
-  },
-  markerDot: {
-    flex: 1,
-    borderRadius: radii.full,
-    borderWidth: 3,
-    borderColor: colors.mapLabel,
-    backgroundColor: colors.accent,
-  },
-}));
+});

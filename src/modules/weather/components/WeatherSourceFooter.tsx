@@ -4,19 +4,20 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../../shared/components/AppText";
 import { Footnote } from "../../../shared/components/Footnote";
+import { showToast } from "../../../shared/components/Toast";
 import { Touchable } from "../../../shared/components/Touchable";
 import { sizes, spacing } from "../../../shared/styles/tokens";
-import { logWarning } from "../../../shared/utils/logger";
 
 // The data's licence requires this link wherever its weather is shown.
 const ATTRIBUTION_URL = "https://open-meteo.com/";
 
-function openAttribution(): void {
-  openBrowserAsync(ATTRIBUTION_URL).catch((error: unknown) => logWarning("browser_failed", error));
-}
-
 export function WeatherSourceFooter({ updateTime }: { updateTime: string }) {
   const { t } = useTranslation();
+
+  function openAttribution() {
+    openBrowserAsync(ATTRIBUTION_URL).catch(() => showToast("error", t("weather.openFailed")));
+  }
+
   return (
     <View style={styles.footer}>
       <Footnote icon="time-outline">{t("weather.updatedAt", { time: updateTime })}</Footnote>

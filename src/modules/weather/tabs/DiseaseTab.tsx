@@ -63,7 +63,7 @@ function DiseaseRisks({ fieldId, advice }: { fieldId: string; advice: CurrentAdv
 
 export function DiseaseTab({ field }: { field: Field }) {
   return (
-    <AdvisoryView field={field} skeletonHeights={[140, 300, 300]}>
+    <AdvisoryView field={field} skeletonHeights={[48, 200, 200]}>
       {(advice) => <DiseaseRisks fieldId={field.id} advice={advice} />}
     </AdvisoryView>
   );

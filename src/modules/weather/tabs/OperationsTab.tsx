@@ -8,7 +8,7 @@ import { TractorCard } from "../components/TractorCard";
 export function OperationsTab({ field }: { field: Field }) {
   const navigation = useAppNavigation();
   return (
-    <AdvisoryView field={field} skeletonHeights={[180, 240, 220]}>
+    <AdvisoryView field={field} skeletonHeights={[88, 144, 120]}>
       {(advice) => (
         <>
           <TractorCard advice={advice} />

@@ -8,7 +8,7 @@ import { RadarMap } from "../components/RadarMap";
 
 export function WeatherTab({ field }: { field: Field }) {
   return (
-    <AdvisoryView field={field} hero={<RadarMap field={field} />} skeletonHeights={[64, 300]}>
+    <AdvisoryView field={field} hero={<RadarMap field={field} />} skeletonHeights={[280]}>
       {(advice) => (
         <>
           <CurrentConditions advice={advice} />

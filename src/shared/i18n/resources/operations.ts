@@ -37,7 +37,7 @@ export const tr = {
       suitable: "İlaçlamaya uygun.",
       high_wind: "Rüzgâr 4\u00a0m/sn sınırını aşıyor.",
       low_wind: "Hava durgun, ilaç havada asılı kalır.",
-      rain: "4 saat içinde yağış var.",
+      rain: "Sonraki 4 saatte yağış var.",
       high_temperature: "Sıcaklık 25° üzerinde.",
       low_temperature: "Sıcaklık 10° altında.",
       low_humidity: "Hava kuru, ilaç çabuk buharlaşır.",

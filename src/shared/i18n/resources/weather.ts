@@ -24,6 +24,7 @@ export const tr = {
   now: "Şimdi",
   windSpeed: "{{value}}\u00a0m/sn",
   updatedAt: "Hava tahmini: {{time}}",
+  openFailed: "Sayfa açılamadı.",
   attribution: "Hava verisi: Open-Meteo.com (CC BY 4.0)",
   states: {
     unsyncedTitle: "Tarla henüz eşitlenmedi",
@@ -98,6 +99,7 @@ export const en: typeof tr = {
   now: "Now",
   windSpeed: "{{value}}\u00a0m/s",
   updatedAt: "Forecast from {{time}}",
+  openFailed: "The page could not be opened.",
   attribution: "Weather data: Open-Meteo.com (CC BY 4.0)",
   states: {
     unsyncedTitle: "This field has not synced yet",
