@@ -4,11 +4,13 @@ import { StyleSheet, View } from "react-native";
 import type { CurrentAdvice } from "../../../domain/weather/advisory";
 import type { RiskResult } from "../../../domain/weather/diseaseRisks";
 import { AppText } from "../../../shared/components/AppText";
+import { Banner } from "../../../shared/components/Banner";
 import { Card } from "../../../shared/components/Card";
 import { IconTile } from "../../../shared/components/IconTile";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { sizes, spacing } from "../../../shared/styles/tokens";
 import { RISK_APPEARANCE } from "../appearance";
+import { useDayFormatters } from "../useWeatherFormatters";
 
 interface DiseaseSummaryCardProps {
   advice: CurrentAdvice;
@@ -18,8 +20,10 @@ interface DiseaseSummaryCardProps {
 export function DiseaseSummaryCard({ advice, highestResult }: DiseaseSummaryCardProps) {
   const { t } = useTranslation();
   const { formatNumber, formatDate } = useFormatters();
+  const { formatDay } = useDayFormatters(advice.today);
   const { tone, icon } = RISK_APPEARANCE[highestResult];
   const { cropStage, canopy } = advice;
+  const firstHighRisk = advice.diseaseRisks.find((risk) => risk.level === "high");
   return (
     <Card>
       <View style={styles.row}>
@@ -38,6 +42,12 @@ export function DiseaseSummaryCard({ advice, highestResult }: DiseaseSummaryCard
           </AppText>
         </View>
       </View>
+      {firstHighRisk && firstHighRisk.date > advice.today && (
+        <Banner
+          {...RISK_APPEARANCE.high}
+          title={t("weather.diseaseRisk.upcomingHigh", { day: formatDay(firstHighRisk.date) })}
+        />
+      )}
       <AppText variant="label" color="textSecondary">
         {t("weather.diseaseRisk.meaning")}
       </AppText>

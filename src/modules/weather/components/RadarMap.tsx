@@ -13,7 +13,6 @@ import { AppMap } from "../../../shared/components/map/AppMap";
 import { MapLabel } from "../../../shared/components/map/MapLabel";
 import { MapLegend } from "../../../shared/components/map/MapLegend";
 import type { MapTileLayer } from "../../../shared/device/map";
-import { useIsOnline } from "../../../shared/hooks/useIsOnline";
 import { durations, sizes, spacing } from "../../../shared/styles/tokens";
 import { computeBounds, computeBoundsAround, computeCenter } from "../../../shared/utils/geometry";
 
@@ -36,9 +35,8 @@ function useTileLayers(frame: RadarFrame | undefined): MapTileLayer[] {
 
 export function RadarMap({ field }: { field: Field }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const { data: radar, isPending } = useRadar();
-  const frames = radar && isOnline ? radar.frames : [];
+  const frames = radar?.frames ?? [];
   const isMotionReduced = useReducedMotion();
   const playback = useRadarPlayback({
     frameCount: frames.length,
@@ -54,7 +52,6 @@ export function RadarMap({ field }: { field: Field }) {
         // A redrawn field needs new initial bounds.
         key={`${center.lat},${center.lng}`}
         accessibilityLabel={t("weather.radar.mapLabel", { name: field.name })}
-        tileFailureMessage={isOnline ? undefined : t("weather.radar.offline")}
         mapType="darkStreets"
         isInteractive={false}
         initialBounds={computeBoundsAround(center, VIEW_RADIUS_METERS)}
@@ -82,7 +79,7 @@ export function RadarMap({ field }: { field: Field }) {
             />
           )}
           {frames.length > 0 && <RadarTimeline frames={frames} playback={playback} />}
-          {frames.length === 0 && isOnline && (
+          {frames.length === 0 && (
             <View style={styles.notice}>
               <MapLabel
                 icon="rainy"

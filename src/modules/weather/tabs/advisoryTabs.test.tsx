@@ -157,6 +157,17 @@ describe("Weather", () => {
 });
 
 describe("Disease Risk", () => {
+  test("announces a coming high risk on a low-risk day", async () => {
+    const diseaseRisks = [
+      buildDiseaseRisk(),
+      buildDiseaseRisk({ date: "2027-05-14", level: "high" }),
+    ];
+
+    await openTab("disease", { diseaseRisks });
+
+    expect(await screen.findByText("Yarın yüksek risk bekleniyor")).toBeOnTheScreen();
+  });
+
   test.each([
     ["high", "Bugün risk yüksek"],
     [null, "Bugün için veri eksik"],
