@@ -38,7 +38,7 @@ async function searchPrices(text: string) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date("2027-05-13T09:00:00Z"), advanceTimers: true });
+  jest.useFakeTimers({ now: new Date("2027-05-13T09:00:00Z") });
   api = createFakeApi();
   servePrices(WHEAT, BARLEY, SPINACH);
 });

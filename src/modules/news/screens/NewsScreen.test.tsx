@@ -30,7 +30,7 @@ async function scrollToEnd() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date("2027-05-13T09:00:00Z"), advanceTimers: true });
+  jest.useFakeTimers({ now: new Date("2027-05-13T09:00:00Z") });
   api = createFakeApi();
   api.setResponse("get", "/news", ({ query }) => ({
     items: [ARTICLE, ANNOUNCEMENT].filter(({ kind }) => kind === (query.kind ?? kind)),
