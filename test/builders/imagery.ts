@@ -47,7 +47,7 @@ export function serveImagery(api: FakeApi, stubs: FieldImageryStub[]): void {
 
   api.setResponse("get", "/sync/changes", {
     items: stubs.map(({ field }) => ({
-      kind: "field",
+      kind: "field" as const,
       record: { ...field, updatedAt: field.createdAt },
     })),
     nextCursor: "1",
@@ -57,7 +57,7 @@ export function serveImagery(api: FakeApi, stubs: FieldImageryStub[]): void {
   api.setResponse("get", "/fields/{field_id}/analysis", (request) => {
     const { field, analysis } = findStub(request);
     const { id: fieldId, areaHa } = field;
-    return { fieldId, areaHa, status: "up_to_date", checkedAt: null, ...analysis };
+    return { fieldId, areaHa, status: "up_to_date" as const, checkedAt: null, ...analysis };
   });
   api.setResponse(
     "get",

@@ -40,7 +40,7 @@ def list_coordinates(geometry: BaseGeometry, to_geographic: FloatArray) -> list[
 def smooth_outline(patch: Polygon) -> BaseGeometry:
     """Join the midpoints of the outer pixel edges of `patch`, which removes its steps."""
     corners = shapely.get_coordinates(patch.exterior.segmentize(1))
-    outline = shapely.polygons((corners[:-1] + corners[1:]) / 2)
+    outline = Polygon((corners[:-1] + corners[1:]) / 2)
     tolerance = max(MIN_OUTLINE_TOLERANCE_PIXELS, outline.length * OUTLINE_TOLERANCE_RATIO)
     return outline.simplify(tolerance)
 
