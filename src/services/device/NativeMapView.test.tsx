@@ -1,13 +1,29 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { createRef } from "react";
-import { View } from "react-native";
+import { createRef, useImperativeHandle, type Ref } from "react";
+import { View, type ViewProps } from "react-native";
 
 import { toRegion } from "./mapCoordinates";
 import { NativeMapView } from "./NativeMapView";
-import { animateToRegion } from "../../../test/fakeNativeMaps";
 import type { MapHandle, MapMarker, MapViewProps } from "../../shared/device/map";
 
-jest.mock("react-native-maps", () => jest.requireActual("../../../test/fakeNativeMaps"));
+const animateToRegion = jest.fn();
+
+function mockComponent(testID: string) {
+  return function FakeComponent({ ref, ...props }: ViewProps & { ref?: Ref<unknown> }) {
+    useImperativeHandle(ref, () => ({ animateToRegion }));
+    return <View testID={testID} {...props} />;
+  };
+}
+
+jest.mock("react-native-maps", () => ({
+  __esModule: true,
+  PROVIDER_GOOGLE: "google",
+  default: mockComponent("MapView"),
+  Marker: mockComponent("Marker"),
+  Overlay: mockComponent("Overlay"),
+  Polygon: mockComponent("Polygon"),
+  Polyline: mockComponent("Polyline"),
+}));
 
 const BOUNDS = { south: 37.5, west: 32, north: 38, east: 33 };
 const POINT = { lat: 37.8, lng: 32.7 };
