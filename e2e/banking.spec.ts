@@ -74,3 +74,19 @@ test("an application is approved live, drawn, and becomes a liability", async ({
   await bank.openListItem("Sulama kredisi");
   await expect(app.getText("Sonraki taksit₺9.822,64")).toBeVisible();
 });
+
+test("a status change arrives as a notification that opens the applications", async ({
+  app,
+  bank,
+  login,
+  page,
+}) => {
+  await bank.applyForLoan("irrigation", "250.000");
+  await page.evaluate(() => localStorage.setItem("showNotifications", "1"));
+  await page.reload();
+
+  await bank.advanceApplications(login);
+  await page.locator(".system-banner").click();
+
+  await expect(app.getText("İnceleniyor")).toBeVisible();
+});

@@ -8,9 +8,11 @@ export const API_URL = `http://127.0.0.1:${API_PORT}`;
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 
 export function findChromium(): string {
-  const candidates = (process.env.PATH ?? "")
-    .split(path.delimiter)
-    .map((directory) => path.join(directory, "chromium"));
+  const directories = (process.env.PATH ?? "").split(path.delimiter);
+  // The headless shell is preferred because it starts no browser interface.
+  const candidates = ["chromium-headless-shell", "chromium"].flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) throw new Error("Install chromium on PATH or set CHROMIUM_PATH");
   return executablePath;

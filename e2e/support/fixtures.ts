@@ -10,6 +10,10 @@ export const test = base.extend<{ t: TFunction; app: AppDriver }>({
   async app({ page, t }, provide) {
     const uncaughtErrors: Error[] = [];
     page.on("pageerror", (error) => uncaughtErrors.push(error));
+    page.on("console", (message) => {
+      if (message.text().startsWith("screen_render_failed"))
+        uncaughtErrors.push(new Error(message.text()));
+    });
     await provide(new AppDriver(page, t, API_PORT));
     expect(uncaughtErrors).toEqual([]);
   },

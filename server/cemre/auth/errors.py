@@ -74,6 +74,6 @@ class CustomerBlockedError(ApiError):
     status = 403
     code = "customer_blocked"
     detail = LocalizedText(
-        tr="Hesabınız kullanıma kapalı. Lütfen iletişim merkezimizi arayın.",
+        tr="Hesabınız kullanıma kapalı. Lütfen çağrı merkezimizi arayın.",
         en="Your account is blocked. Please call our contact centre.",
     )

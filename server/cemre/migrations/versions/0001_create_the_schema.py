@@ -766,6 +766,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("rejection_reason", sa.Text(), nullable=True),
+        sa.Column("alert_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("review_started_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),

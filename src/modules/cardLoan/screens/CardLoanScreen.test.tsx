@@ -1,16 +1,9 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
+import { CARD_LOAN } from "../../../../test/builders/cardLoan";
 import { createFakeApi, type FakeApi } from "../../../../test/fakeApi";
 import { renderApp, signInFarmer } from "../../../../test/renderApp";
 import { logWarning } from "../../../shared/utils/logger";
-
-const CARD_LOAN = {
-  totalLimit: "100000.00",
-  usedAmount: "35000.00",
-  availableLimit: "65000.00",
-  currency: "TRY",
-  syncedAt: "2027-05-13T06:40:00Z",
-} as const;
 
 let api: FakeApi;
 

@@ -41,7 +41,7 @@ export const tr = {
   passwordHelp: {
     title: "Bizi arayın, yenileyelim",
     message:
-      "İletişim merkezimiz kimliğinizi doğrular ve size geçici bir şifre verir. İlk girişte kendi şifrenizi belirlersiniz.",
+      "Çağrı merkezimiz kimliğinizi doğrular ve size geçici bir şifre verir. İlk girişte kendi şifrenizi belirlersiniz.",
     warning: "Sizden asla şifrenizi ya da SMS kodunuzu istemeyiz.",
   },
 };

@@ -17,7 +17,7 @@ export const tr = {
   },
   rights: {
     title: "Haklarınız",
-    body: "6698 sayılı Kişisel Verilerin Korunması Kanunu kapsamında verilerinizi öğrenmeyi, düzeltilmesini ya da silinmesini isteyebilirsiniz. İletişim sayfasından yazmanız ya da iletişim merkezini aramanız yeterli.",
+    body: "6698 sayılı Kişisel Verilerin Korunması Kanunu kapsamında verilerinizi öğrenmeyi, düzeltilmesini ya da silinmesini isteyebilirsiniz. İletişim sayfasından yazmanız ya da çağrı merkezini aramanız yeterli.",
   },
 };
 
