@@ -22,7 +22,6 @@ function HealthMap({ field, observation }: ObservationProps) {
     ...ZONE_CALLOUT_SIZE,
     id: observation.overlay.id,
     coordinate: largestZone.center,
-    anchor: "bottom",
     content: <ZoneCallout text={text} zoneCenter={largestZone.center} fieldCenter={fieldCenter} />,
     contentKey: text,
     accessibilityLabel: text,
