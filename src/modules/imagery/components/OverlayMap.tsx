@@ -58,11 +58,11 @@ export function OverlayMap({ field, overlay, layer, shapes = [], markers }: Over
       style={{ height }}
     >
       {hasFailed && (
-        <View style={styles.notice}>
+        <View style={[styles.legend, styles.notice]}>
           <MapLabel icon="image-outline" text={t("imagery.map.imageUnavailable")} />
         </View>
       )}
-      {overlay && (
+      {overlay && !hasFailed && (
         <MapLegend
           ramp={LAYER_RAMPS[layer]}
           minLabel={t(`imagery.map.${layer}.min`)}
@@ -76,13 +76,5 @@ export function OverlayMap({ field, overlay, layer, shapes = [], markers }: Over
 
 const styles = StyleSheet.create({
   legend: { position: "absolute", left: spacing.lg, right: spacing.lg, bottom: spacing.md },
-  notice: {
-    position: "absolute",
-    ...PADDING,
-    left: spacing.lg,
-    right: spacing.lg,
-    alignItems: "center",
-    justifyContent: "center",
-    pointerEvents: "none",
-  },
+  notice: { alignItems: "center" },
 });
