@@ -73,6 +73,7 @@ export function createFakeAdapters(): DeviceAdapters {
       hasScreenLock: jest.fn().mockResolvedValue(true),
       authenticateOwner: jest.fn().mockResolvedValue(true),
     },
+    openSystemSettings: jest.fn().mockResolvedValue(undefined),
     screenCapture: { setCaptureBlocked: jest.fn().mockResolvedValue(undefined) },
   };
 }

@@ -38,6 +38,7 @@ export const browserAdapters: DeviceAdapters = {
     hasScreenLock: async () => true,
     authenticateOwner: async (promptMessage) => window.confirm(promptMessage),
   },
+  openSystemSettings: async () => window.alert("A phone opens its system settings here."),
   screenCapture: {
     async setCaptureBlocked(isBlocked) {
       document.body.dataset.captureBlocked = String(isBlocked);

@@ -8,7 +8,6 @@ from cemre.contact.tasks import TASKS as CONTACT_TASKS
 from cemre.core.logging import log_exception
 from cemre.core.tasks import TaskDefinition, get_task_name
 from cemre.imagery.tasks import TASKS as IMAGERY_TASKS
-from cemre.loans.tasks import TASKS as LOAN_TASKS
 from cemre.notes.tasks import TASKS as NOTE_TASKS
 from cemre.radar.tasks import TASKS as RADAR_TASKS
 from cemre.runtime import Runtime
@@ -19,7 +18,6 @@ TASKS = [
     *AUTH_TASKS,
     *CONTACT_TASKS,
     *IMAGERY_TASKS,
-    *LOAN_TASKS,
     *RADAR_TASKS,
     *NOTE_TASKS,
     *WEATHER_TASKS,

@@ -1,9 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
-import { Linking } from "react-native";
 
+import { deliverAlerts } from "./alertDelivery";
 import { getDeviceAdapters } from "../../shared/device/deviceAdapters";
 import { PUBLIC_SCOPE } from "../cache/queryClient";
-import { deliverAlerts } from "./alertDelivery";
 
 /** The permission is read again when the app returns from the system settings. */
 export function useNotificationPermission(): { isMissing: boolean; requestPermission: () => void } {
@@ -15,7 +14,7 @@ export function useNotificationPermission(): { isMissing: boolean; requestPermis
   });
 
   async function requestPermission() {
-    if (permission === "denied") return Linking.openSettings();
+    if (permission === "denied") return getDeviceAdapters().openSystemSettings();
     await notifications.requestPermission();
     await Promise.all([refetch(), deliverAlerts()]);
   }

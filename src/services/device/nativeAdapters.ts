@@ -1,4 +1,5 @@
 import Constants from "expo-constants";
+import { Linking } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { NativeDatePicker } from "./NativeDatePicker";
@@ -21,4 +22,5 @@ export const nativeAdapters: DeviceAdapters = {
   sharing: nativeSharing,
   deviceLock: nativeDeviceLock,
   screenCapture: nativeScreenCapture,
+  openSystemSettings: () => Linking.openSettings(),
 };

@@ -64,6 +64,7 @@ export interface DeviceAdapters {
   sharing: SharingAdapter;
   deviceLock: DeviceLockAdapter;
   screenCapture: ScreenCaptureAdapter;
+  openSystemSettings: () => Promise<void>;
 }
 
 let registeredAdapters: DeviceAdapters | null = null;

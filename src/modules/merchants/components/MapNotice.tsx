@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 
 import { MerchantsErrorBanner } from "./MerchantsErrorBanner";
 import type { MerchantsQuery } from "../../../domain/merchants/useMerchants";
 import { Banner } from "../../../shared/components/Banner";
 import { StaleDataBanner } from "../../../shared/components/StaleDataBanner";
+import { getDeviceAdapters } from "../../../shared/device/deviceAdapters";
 import { useIsOnline } from "../../../shared/hooks/useIsOnline";
 
 interface MapNoticeProps {
@@ -44,7 +44,10 @@ export function MapNotice({
       tone="info"
       icon="location"
       message={t("merchants.locationDenied")}
-      action={{ label: t("common.openSettings"), onPress: () => Linking.openSettings() }}
+      action={{
+        label: t("common.openSettings"),
+        onPress: () => getDeviceAdapters().openSystemSettings(),
+      }}
     />
   );
 }

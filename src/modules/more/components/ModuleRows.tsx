@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useCardLoan } from "../../../domain/cardLoan/useCardLoan";
+import { groupPolicies } from "../../../domain/insurance/groupPolicies";
 import { usePolicies } from "../../../domain/insurance/usePolicies";
 import { useHasAccess } from "../../../domain/session/sessionStore";
 import { useFormatBalance } from "../../../domain/settings/useFormatBalance";
@@ -11,6 +12,7 @@ import { ListItem } from "../../../shared/components/ListItem";
 import { LockBadge } from "../../../shared/components/LockBadge";
 import { APP_MODULES, type ModuleId } from "../../../shared/navigation/appModules";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
+import { getIstanbulDate } from "../../../shared/utils/dates";
 
 interface ModuleRowProps {
   moduleId: Exclude<ModuleId, "fields" | "budget" | "markets">;
@@ -57,7 +59,7 @@ export function CardLoanRow() {
 
 export function InsuranceRow() {
   const { t } = useTranslation();
-  const count = usePolicies().data?.filter((policy) => policy.status === "active").length;
+  const count = groupPolicies(usePolicies().data ?? [], getIstanbulDate()).inForce.length;
   return (
     <ModuleRow
       moduleId="insurance"

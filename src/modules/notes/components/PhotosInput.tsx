@@ -1,6 +1,6 @@
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Linking, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { PhotoRow } from "./PhotoRow";
 import { MAX_PHOTO_COUNT } from "../../../domain/notes/noteRules";
@@ -8,6 +8,7 @@ import type { NoteEditor } from "../../../domain/notes/useNoteEditor";
 import { Banner } from "../../../shared/components/Banner";
 import { Button } from "../../../shared/components/Button";
 import { FormField } from "../../../shared/components/form/FormField";
+import { getDeviceAdapters } from "../../../shared/device/deviceAdapters";
 import { spacing } from "../../../shared/styles/tokens";
 import { StorageError } from "../../../shared/utils/StorageError";
 
@@ -65,7 +66,10 @@ export function PhotosInput({ editor }: { editor: NoteEditor }) {
           tone="warning"
           icon="mci:camera-off"
           message={t("notes.photos.denied")}
-          action={{ label: t("common.openSettings"), onPress: () => Linking.openSettings() }}
+          action={{
+            label: t("common.openSettings"),
+            onPress: () => getDeviceAdapters().openSystemSettings(),
+          }}
         />
       )}
     </FormField>

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Linking, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { NotesMap } from "./NotesMap";
 import type { Field } from "../../../domain/fields/useFields";
@@ -8,6 +8,7 @@ import type { NotePin } from "../../../domain/notes/useNotePin";
 import { Banner } from "../../../shared/components/Banner";
 import { FormField } from "../../../shared/components/form/FormField";
 import { IconButton } from "../../../shared/components/IconButton";
+import { getDeviceAdapters } from "../../../shared/device/deviceAdapters";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { radii, spacing } from "../../../shared/styles/tokens";
 import { computeBounds, computeCenter, type Coordinate } from "../../../shared/utils/geometry";
@@ -74,7 +75,10 @@ export function PinInput({ field, tag, pin }: PinInputProps) {
           tone="warning"
           icon="mci:map-marker-off"
           message={t("notes.pin.denied")}
-          action={{ label: t("common.openSettings"), onPress: () => Linking.openSettings() }}
+          action={{
+            label: t("common.openSettings"),
+            onPress: () => getDeviceAdapters().openSystemSettings(),
+          }}
         />
       )}
       {gpsStatus === "unavailable" && (

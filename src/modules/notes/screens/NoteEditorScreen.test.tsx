@@ -1,6 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import * as Location from "expo-location";
-import { Linking } from "react-native";
 
 import { buildField, buildNote } from "../../../../test/builders/records";
 import {
@@ -15,6 +14,7 @@ import { expireSession } from "../../../domain/session/sessionLifecycle";
 import { getRecordStore } from "../../../domain/sync/activeRecords";
 import { deleteRecords, saveRecords } from "../../../domain/sync/recordActions";
 import { getVisibleData } from "../../../domain/sync/syncEntry";
+import { getDeviceAdapters } from "../../../shared/device/deviceAdapters";
 
 jest.mock("expo-location", () => ({
   ...jest.requireActual("expo-location"),
@@ -216,7 +216,7 @@ describe("with location denied", () => {
   test("the phone's settings can be opened", async () => {
     await pressButton("Ayarları aç");
 
-    expect(Linking.openSettings).toHaveBeenCalled();
+    expect(getDeviceAdapters().openSystemSettings).toHaveBeenCalled();
   });
 });
 

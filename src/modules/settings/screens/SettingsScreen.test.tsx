@@ -1,5 +1,4 @@
 import { screen, userEvent } from "@testing-library/react-native";
-import { Linking } from "react-native";
 
 import { buildProduct } from "../../../../test/builders/records";
 import { renderApp, signInFarmer } from "../../../../test/renderApp";
@@ -32,5 +31,5 @@ test("a denied notification permission leads to the system settings", async () =
 
   await userEvent.press(await screen.findByText("İzin ver"));
 
-  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(getDeviceAdapters().openSystemSettings).toHaveBeenCalled();
 });

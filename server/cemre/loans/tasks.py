@@ -1,3 +1,0 @@
-from cemre.core.tasks import TaskDefinition
-
-TASKS: list[TaskDefinition] = []
