@@ -54,7 +54,7 @@ export const tr = {
     too_few_points: "Sınır için en az 3 farklı köşe gerekir.",
     too_many_points: "Bir sınırda en çok 100 köşe olabilir.",
     self_intersecting: "Sınır çizgileri birbirini kesiyor.",
-    area_too_small: "Tarla en az 0.05\u00a0ha (500\u00a0m²) olmalı.",
+    area_too_small: "Tarla en az 0,05\u00a0ha (500\u00a0m²) olmalı.",
     area_too_large: "Tarla en çok 2.000 ha (20.000 dekar) olabilir.",
   },
   fixCrossing: "Köşeyi taşıyın ya da geri alın.",
