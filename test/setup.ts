@@ -15,6 +15,18 @@ import { i18n } from "../src/shared/i18n/i18n";
 Object.assign(globalThis, { WebSocket: FakeWebSocket });
 configure({ asyncUtilTimeout: 10_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
+// A pending garbage collection timer would keep Jest alive for five minutes.
+const defaultOptions = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  ...defaultOptions,
+  queries: { ...defaultOptions.queries, gcTime: Infinity },
+});
+
+// React Navigation's tab view sets state from a timer that no test can wrap in act().
+const logError = console.error;
+console.error = (message, componentName, ...details) => {
+  if (componentName !== "BottomTabView") logError(message, componentName, ...details);
+};
 
 beforeEach(async () => {
   registerDeviceAdapters(createFakeAdapters());
