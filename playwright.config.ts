@@ -19,6 +19,13 @@ export default defineConfig({
   projects: [
     { name: "e2e", testMatch: "*.spec.ts" },
     { name: "screenshots", testMatch: "*.screenshots.ts", timeout: 300_000 },
+    {
+      name: "benchmark",
+      testDir: "benchmarks",
+      testMatch: "screens.ts",
+      timeout: 900_000,
+      workers: 1,
+    },
   ],
   use: {
     baseURL: PREVIEW_URL,
