@@ -1,10 +1,17 @@
+import createIconSet from "@expo/vector-icons/createIconSet";
 import Ionicons from "@expo/vector-icons/Ionicons";
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 
+import materialGlyphs from "../../../assets/generated/materialIcons.json";
 import type { ColorName } from "../styles/colors";
 import { useTheme } from "../styles/ThemeProvider";
 
 const MATERIAL_PREFIX = "mci:";
+// Only the glyphs in use. After adding an `mci:` name, run `npm run generate:icons`.
+const MaterialCommunityIcons = createIconSet(
+  materialGlyphs,
+  "material-community",
+  require("../../../assets/generated/materialIcons.ttf"),
+);
 
 type IoniconName = keyof typeof Ionicons.glyphMap;
 type MaterialName = keyof typeof MaterialCommunityIcons.glyphMap;
