@@ -1,5 +1,5 @@
 import type { ExpoConfig } from "expo/config";
-import { withGradleProperties } from "expo/config-plugins";
+import { withEntitlementsPlist, withGradleProperties } from "expo/config-plugins";
 
 import { version } from "./package.json";
 
@@ -24,6 +24,7 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND_COLOR },
+    // WRITE_EXTERNAL_STORAGE stays: the image picker needs it for the camera before Android 10.
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.READ_MEDIA_IMAGES",
@@ -61,8 +62,14 @@ const config: ExpoConfig = {
   extra: { router: { root: "src/app" } },
 };
 
+// expo-notifications adds the push entitlement, but all notifications here are local.
+const configWithoutPush = withEntitlementsPlist(config, (entitlementsConfig) => {
+  delete entitlementsConfig.modResults["aps-environment"];
+  return entitlementsConfig;
+});
+
 // Android limits AsyncStorage to 6 MB by default, which a few seasons of records would fill.
-export default withGradleProperties(config, (gradleConfig) => {
+export default withGradleProperties(configWithoutPush, (gradleConfig) => {
   gradleConfig.modResults = [
     ...gradleConfig.modResults.filter(
       (item) => item.type !== "property" || item.key !== ASYNC_STORAGE_SIZE_KEY,

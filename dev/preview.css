@@ -71,7 +71,7 @@ textarea {
   padding: 12px 16px;
   border: 0;
   border-radius: 22px;
-  background: #fffffff5;
+  background: #fff;
   box-shadow: 0 8px 28px #0004;
   color: #14231b;
   font:

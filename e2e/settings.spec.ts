@@ -25,7 +25,7 @@ test("a notification toggle is stored on the server", async ({ app, page }) => {
 test("after a password change and sign-out, the new password signs in", async ({ app, page }) => {
   const login = await app.signInNewFarmer("minimal");
   await app.getButton("Ayarlar").click();
-  await app.getButton("Şifre değiştir").click();
+  await app.getButton("Şifre Değiştir").click();
   await app.getInput("Mevcut şifre").fill(login.password);
   await app.getInput("Yeni şifre").fill("Yağmurlu-gün-7");
   await app.getInput("Yeni şifre (tekrar)").fill("Yağmurlu-gün-7");

@@ -67,6 +67,7 @@ export function createFakeAdapters(): DeviceAdapters {
     sharing: {
       shareFile: jest.fn().mockResolvedValue(undefined),
       sharePdf: jest.fn().mockResolvedValue(undefined),
+      deleteSharedFiles: jest.fn().mockResolvedValue(undefined),
       shareText: jest.fn().mockResolvedValue(undefined),
     },
     deviceLock: {

@@ -16,6 +16,7 @@ interface Problem {
   code?: string;
   detail?: string;
   retryAfterSeconds?: number;
+  contentType?: string;
 }
 
 type Reply = Pick<AxiosResponse, "status" | "data" | "headers"> | "timeout";
@@ -63,7 +64,10 @@ export function createFakeApi() {
       routes.push({ method, path, getReply });
     },
     setProblem<Method extends HttpMethod>(method: Method, path: ApiPath<Method>, problem: Problem) {
-      const headers = { "retry-after": problem.retryAfterSeconds?.toString() };
+      const headers = {
+        "content-type": problem.contentType ?? "application/problem+json",
+        "retry-after": problem.retryAfterSeconds?.toString(),
+      };
       routes.push({
         method,
         path,

@@ -32,6 +32,7 @@ export const browserAdapters: DeviceAdapters = {
       downloadBlob(name, new Blob([content.slice()], { type: mimeType })),
     // A page cannot write a PDF, so the preview downloads the HTML that the phone would print.
     sharePdf: ({ name, html }) => downloadBlob(`${name}.html`, new Blob([html])),
+    deleteSharedFiles: async () => undefined,
     shareText: (text) => downloadBlob("shared.txt", new Blob([text])),
   },
   deviceLock: {

@@ -4,7 +4,7 @@ export function PhoneFrame() {
     <main className="desk">
       <iframe title="Cemre" src={window.location.href} allow="geolocation; clipboard-write" />
       <aside>
-        <h1>Cemre preview</h1>
+        <h1>Cemre</h1>
         <dl>
           <dt>National ID, full farm</dt>
           <dd>12345678950</dd>

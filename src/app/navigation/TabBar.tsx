@@ -58,6 +58,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps) {
         weight={isSelected ? "bold" : "medium"}
         color={color}
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={1.1}
       >
         {label}

@@ -9,6 +9,12 @@ const CREDENTIAL_ROUTES: RouteName[] = ["SignIn", "SignInCode", "TemporaryPasswo
 // Public routes that show the card limit to a signed-in farmer.
 const BALANCE_ROUTES: RouteName[] = ["Home", "More"];
 
+function setCaptureBlocked(isBlocked: boolean): void {
+  getDeviceAdapters()
+    .screenCapture.setCaptureBlocked(isBlocked)
+    .catch((error: unknown) => logWarning("capture_protection_failed", error));
+}
+
 /** Hides sign-in and banking screens from screenshots and the app switcher. */
 export function useCaptureProtection(routeName: RouteName | undefined): void {
   const isSignedIn = useHasAccess("signedIn");
@@ -19,8 +25,9 @@ export function useCaptureProtection(routeName: RouteName | undefined): void {
       (isSignedIn && BALANCE_ROUTES.includes(routeName)));
 
   useEffect(() => {
-    getDeviceAdapters()
-      .screenCapture.setCaptureBlocked(isBlocked)
-      .catch((error: unknown) => logWarning("capture_protection_failed", error));
+    if (!isBlocked) return;
+    setCaptureBlocked(true);
+    // Also on unmount: the library would otherwise skip the call for a recreated Android activity.
+    return () => setCaptureBlocked(false);
   }, [isBlocked]);
 }

@@ -20,9 +20,11 @@ export function ConnectivityProvider({ children }: PropsWithChildren) {
   }, []);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener("change", (state) =>
-      focusManager.setFocused(state === "active"),
-    );
+    const subscription = AppState.addEventListener("change", (state) => {
+      focusManager.setFocused(state !== "background");
+      // iOS does not deliver the network changes that happen in the background.
+      if (state === "active") void NetInfo.refresh();
+    });
     return () => subscription.remove();
   }, []);
 

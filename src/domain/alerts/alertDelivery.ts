@@ -30,6 +30,8 @@ async function reconcileNotifications(userId: string, alerts: Alert[]): Promise<
     if (showTime > now) await notifications.cancelNotification(id);
     if (showTime > now || showTime < now - SCHEDULE_RETENTION_MS) delete schedule[id];
   }
+  await writeAlertSchedule(userId, schedule);
+
   for (const { id, kind, fieldId, title, body, delaySeconds } of alerts) {
     if (id in schedule) continue;
     await notifications.scheduleNotification({
@@ -40,8 +42,8 @@ async function reconcileNotifications(userId: string, alerts: Alert[]): Promise<
       target: { kind, fieldId },
     });
     schedule[id] = now + delaySeconds * 1000;
+    await writeAlertSchedule(userId, schedule);
   }
-  await writeAlertSchedule(userId, schedule);
 }
 
 async function registerDevice(): Promise<DeviceRegistration | null> {

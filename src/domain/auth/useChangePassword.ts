@@ -18,5 +18,6 @@ export function useReplaceTemporaryPassword(): PasswordMutation {
   return useMutation({
     mutationFn: async (change: PasswordChange): Promise<unknown> =>
       startSession({ token, profile: await submitPasswordChange(change, token) }),
+    onSuccess: () => useSignInStore.setState({ restrictedToken: "" }),
   });
 }

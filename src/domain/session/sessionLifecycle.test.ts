@@ -3,6 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createFakeApi, type FakeApi } from "../../../test/fakeApi";
 import { signInFarmer } from "../../../test/renderApp";
 import { requestApi } from "../../services/api/apiClient";
+import { getDeviceAdapters } from "../../shared/device/deviceAdapters";
 import { emitUserActivity } from "../../shared/utils/userActivity";
 import { queryClient } from "../cache/queryClient";
 import { restoreSession, signOut } from "./sessionLifecycle";
@@ -83,6 +84,20 @@ test("the first 401 expires the session", async () => {
   await expect(requestApi("get", "/card-loan", {})).rejects.toMatchObject({ status: 401 });
 
   expect(getStatus()).toBe("expired");
+});
+
+test("the 401 page of a captive portal keeps the session", async () => {
+  api.setProblem("get", "/card-loan", { status: 401, contentType: "text/html" });
+
+  await expect(requestApi("get", "/card-loan", {})).rejects.toMatchObject({ status: null });
+
+  expect(getStatus()).toBe("signedIn");
+});
+
+test("sign-out deletes the last shared receipt or export", async () => {
+  await signOut();
+
+  expect(getDeviceAdapters().sharing.deleteSharedFiles).toHaveBeenCalled();
 });
 
 test("a request error holds no token", async () => {

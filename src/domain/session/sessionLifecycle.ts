@@ -9,6 +9,7 @@ import {
   writeStoredSession,
   writeStoredToken,
 } from "../../services/storage/sessionStorage";
+import { getDeviceAdapters } from "../../shared/device/deviceAdapters";
 import { logWarning } from "../../shared/utils/logger";
 import { disableAlerts, enableAlerts } from "../alerts/alertDelivery";
 import { deleteStoredQueries, removePrivateQueries } from "../cache/queryClient";
@@ -94,6 +95,7 @@ export async function signOut(): Promise<void> {
     deleteStoredSession(profile.id),
     deleteStoredQueries(profile.id),
     disableAlerts(profile.id),
+    getDeviceAdapters().sharing.deleteSharedFiles(),
   ]).catch(logStorageFailure);
 }
 

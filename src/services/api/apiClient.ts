@@ -58,6 +58,11 @@ function createApiError(response: AxiosResponse<Partial<Schemas["Problem"]> | nu
   });
 }
 
+/** True for the 4xx page of a proxy or captive portal, which says nothing about our server. */
+function isForeignRefusal({ status, headers }: AxiosResponse): boolean {
+  return status < 500 && !String(headers["content-type"]).includes("json");
+}
+
 async function sendRequest<Data>(
   pathTemplate: string,
   { path, query, body, signal, token = apiSession?.token }: UntypedOptions,
@@ -83,6 +88,7 @@ async function sendRequest<Data>(
     return response.data;
   } catch (error) {
     if (!isAxiosError(error)) throw error;
+    if (error.response && isForeignRefusal(error.response)) throw new ApiError({ status: null });
     // A 401 for an earlier session or a device token must not end the current session.
     if (error.response?.status === 401 && token === apiSession?.token) apiSession?.onUnauthorized();
     throw createApiError(error.response);

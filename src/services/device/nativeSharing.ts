@@ -5,12 +5,16 @@ import { Share } from "react-native";
 
 import type { SharingAdapter } from "../../shared/device/deviceAdapters";
 
-/** The receiving app may read the file after the sheet closes, so the next share deletes it. */
-function prepareSharedFile(name: string): File {
+function resetSharedDirectory(): Directory {
   const directory = new Directory(Paths.cache, "shared");
   if (directory.exists) directory.delete();
   directory.create();
-  return new File(directory, name);
+  return directory;
+}
+
+/** The receiving app may read the file after the sheet closes, so the next share deletes it. */
+function prepareSharedFile(name: string): File {
+  return new File(resetSharedDirectory(), name);
 }
 
 export const nativeSharing: SharingAdapter = {
@@ -24,6 +28,9 @@ export const nativeSharing: SharingAdapter = {
     const file = prepareSharedFile(name);
     await new File(uri).move(file);
     await shareAsync(file.uri, { mimeType: "application/pdf" });
+  },
+  async deleteSharedFiles() {
+    resetSharedDirectory();
   },
   async shareText(message) {
     await Share.share({ message });

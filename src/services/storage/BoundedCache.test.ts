@@ -1,3 +1,5 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
 import { BoundedCache } from "./BoundedCache";
 import { deviceStorage } from "./storage";
 
@@ -27,4 +29,13 @@ test("removing all entries keeps the other values of the storage", async () => {
   await cache.removeAllEntries();
 
   expect(await deviceStorage.listKeys("")).toEqual(["record/1"]);
+});
+
+test("an unreadable index does not stop later writes", async () => {
+  const cache = new BoundedCache(deviceStorage);
+  await AsyncStorage.setItem("cemre/v1/device/cacheIndex", "{");
+
+  await cache.writeEntry("a", "cached");
+
+  expect(await cache.readEntry("a")).toBe("cached");
 });

@@ -26,7 +26,7 @@ export class BoundedCache {
     if (text.length > MAX_ENTRY_LENGTH) return this.removeEntry(key);
 
     return this.runExclusively(async () => {
-      const storedIndex = (await this.storage.readValue<CacheIndex>(INDEX_KEY)) ?? [];
+      const storedIndex = await this.readIndex();
       const newestFirst = [
         { key, length: text.length },
         ...storedIndex.filter((entry) => entry.key !== key),
@@ -49,8 +49,20 @@ export class BoundedCache {
   }
 
   removeAllEntries(): Promise<void> {
-    return this.runExclusively(async () =>
-      this.storage.removeKeys([INDEX_KEY, ...(await this.storage.listKeys(KEY_PREFIX))]),
-    );
+    return this.runExclusively(() => this.removeAllKeys());
+  }
+
+  /** Entries that an unreadable index lists could never be evicted, so they are removed. */
+  private async readIndex(): Promise<CacheIndex> {
+    try {
+      return (await this.storage.readValue<CacheIndex>(INDEX_KEY)) ?? [];
+    } catch {
+      await this.removeAllKeys();
+      return [];
+    }
+  }
+
+  private async removeAllKeys(): Promise<void> {
+    await this.storage.removeKeys([INDEX_KEY, ...(await this.storage.listKeys(KEY_PREFIX))]);
   }
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import type { Tone } from "../styles/colors";
 import { useTheme } from "../styles/ThemeProvider";
 import { radii, sizes, spacing } from "../styles/tokens";
@@ -17,10 +18,10 @@ interface BannerProps {
 
 export function Banner({ tone, icon, title, message, action }: BannerProps) {
   const { colors } = useTheme();
+  useAnnouncement(tone === "danger" ? (title ?? message) : undefined);
   return (
     <View
       role={tone === "danger" ? "alert" : "status"}
-      aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}
     >
       <Icon name={icon} color={tone} />

@@ -29,6 +29,7 @@ export function ScrollContent({
     <KeyboardAwareScrollView
       tabIndex={0}
       bottomOffset={footerHeight + KEYBOARD_CLEARANCE}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
       style={styles.scrollView}

@@ -1,5 +1,6 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
 
@@ -43,7 +44,10 @@ export function ToastHost() {
 
   if (!message) return null;
   return (
-    <View style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView
+      pointerEvents="none"
+      style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
       <Icon
         name={message.kind === "success" ? "checkmark-circle" : "alert-circle"}
         color="background"
@@ -51,7 +55,7 @@ export function ToastHost() {
       <AppText color="background" style={styles.text}>
         {message.text}
       </AppText>
-    </View>
+    </KeyboardStickyView>
   );
 }
 
@@ -67,7 +71,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.control,
     backgroundColor: colors.text,
     boxShadow: shadows.floating,
-    pointerEvents: "none",
   },
   text: { flex: 1 },
 }));

@@ -39,6 +39,7 @@ export interface SharingAdapter {
   shareFile(file: { name: string; mimeType: string; content: Uint8Array }): Promise<void>;
   sharePdf(document: { name: string; html: string }): Promise<void>;
   shareText(text: string): Promise<void>;
+  deleteSharedFiles(): Promise<void>;
 }
 
 export interface DeviceLockAdapter {

@@ -10,9 +10,9 @@ export const tr = {
   passwordRequired: "Şifrenizi girin.",
   showPassword: "Göster",
   hidePassword: "Gizle",
-  forgotPassword: "Şifremi unuttum",
+  forgotPassword: "Şifremi Unuttum",
   continueAsGuest: "Misafir olarak devam et",
-  privacyNotice: "Aydınlatma metni",
+  privacyNotice: "Aydınlatma Metni",
   encryptionNotice: "Bilgileriniz şifrelenerek iletilir.",
   lockedTitle: "Hesabınız geçici olarak kilitlendi",
   lockedMessage: "5 hatalı deneme yapıldı. {{time}} sonra yeniden deneyebilirsiniz.",
@@ -20,7 +20,7 @@ export const tr = {
   verify: "Doğrula",
   passwordChange: {
     permanent: {
-      title: "Şifre değiştir",
+      title: "Şifre Değiştir",
       current: "Mevcut şifre",
       message: "Şifrenizi değiştirince diğer telefonlardaki oturumlarınız kapanır.",
     },
@@ -58,9 +58,9 @@ export const en: typeof tr = {
   passwordRequired: "Enter your password.",
   showPassword: "Show",
   hidePassword: "Hide",
-  forgotPassword: "Forgot password",
+  forgotPassword: "Forgot Password",
   continueAsGuest: "Continue as a guest",
-  privacyNotice: "Privacy notice",
+  privacyNotice: "Privacy Notice",
   encryptionNotice: "Your details are sent encrypted.",
   lockedTitle: "Your account is temporarily locked",
   lockedMessage: "There were 5 failed attempts. You can try again in {{time}}.",
@@ -68,7 +68,7 @@ export const en: typeof tr = {
   verify: "Verify",
   passwordChange: {
     permanent: {
-      title: "Change password",
+      title: "Change Password",
       current: "Current password",
       message: "Changing your password signs you out on other phones.",
     },
