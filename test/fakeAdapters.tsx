@@ -50,9 +50,6 @@ export function createFakeAdapters(): DeviceAdapters {
           .filter((path) => path.startsWith(`${directory}/`))
           .map((path) => path.slice(directory.length + 1)),
       deleteFile: async (path) => void filePaths.delete(path),
-      async deleteDirectory(directory) {
-        for (const path of filePaths) if (path.startsWith(`${directory}/`)) filePaths.delete(path);
-      },
       createUploadPart: async ({ uri }) => new Blob([uri]),
     },
     notifications: {

@@ -28,12 +28,6 @@ export const browserFiles: FileAdapter = {
   async deleteFile(path) {
     await (await openFileCache()).delete(`/${path}`);
   },
-  async deleteDirectory(path) {
-    const cache = await openFileCache();
-    for (const request of await cache.keys()) {
-      if (new URL(request.url).pathname.startsWith(`/${path}/`)) await cache.delete(request);
-    }
-  },
   createUploadPart: async ({ uri, name, mimeType }) =>
     new File([await readBlob(uri)], name, { type: mimeType }),
 };

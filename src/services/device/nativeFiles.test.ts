@@ -8,7 +8,7 @@ async function readBytes(path: string) {
   return [...(await new File((await nativeFiles.findFileUri(path))!).bytes())];
 }
 
-afterEach(() => nativeFiles.deleteDirectory("photos"));
+afterEach(() => nativeFiles.deleteFile(PATH));
 
 test("an imported file moves from the cache to the document directory", async () => {
   const source = new File(Paths.cache, "resized.jpg");
@@ -46,14 +46,6 @@ test("a deleted file has no URI, and deleting it again succeeds", async () => {
 
   await nativeFiles.deleteFile(PATH);
   await nativeFiles.deleteFile(PATH);
-
-  expect(await nativeFiles.findFileUri(PATH)).toBeNull();
-});
-
-test("deleting a directory deletes the files below it", async () => {
-  await nativeFiles.writeFile(PATH, new Uint8Array([1]));
-
-  await nativeFiles.deleteDirectory("photos");
 
   expect(await nativeFiles.findFileUri(PATH)).toBeNull();
 });

@@ -31,10 +31,6 @@ export const nativeFiles: FileAdapter = {
     const file = new File(Paths.document, path);
     if (file.exists) file.delete();
   },
-  async deleteDirectory(path) {
-    const directory = new Directory(Paths.document, path);
-    if (directory.exists) directory.delete();
-  },
   async createUploadPart({ uri, name, mimeType }) {
     // React Native's FormData streams a file from this descriptor; its type says Blob.
     return { uri, name, type: mimeType } as unknown as Blob;

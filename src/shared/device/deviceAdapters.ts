@@ -30,7 +30,6 @@ export interface FileAdapter {
   /** Returns the names in the directory `path`, or none when it does not exist. */
   listFileNames(path: string): Promise<string[]>;
   deleteFile(path: string): Promise<void>;
-  deleteDirectory(path: string): Promise<void>;
   /** Returns a value that `FormData` uploads as a file. */
   createUploadPart(file: { uri: string; name: string; mimeType: string }): Promise<Blob>;
 }
