@@ -34,17 +34,30 @@ class FieldGrid:
     is_low_confidence: bool
 
 
-def select_pixel_centers(geometry: BaseGeometry, candidates: Mask) -> Mask:
-    """Return the `candidates` whose centre is inside `geometry`."""
-    rows, columns = np.nonzero(candidates)
-    is_inside = np.zeros_like(candidates)
-    is_inside[rows, columns] = shapely.contains_xy(geometry, columns + 0.5, rows + 0.5)
+def select_pixel_centers(geometry: BaseGeometry, shape: tuple[int, ...]) -> Mask:
+    """Return the pixels of a window of `shape` whose centre is inside `geometry`.
+
+    An even-odd scanline fill. Testing each pixel in Shapely, or a GDAL call, costs far more.
+    """
+    height, width = shape
+    rings = shapely.get_parts(geometry.boundary)
+    vertices, ring_indices = shapely.get_coordinates(rings, return_index=True)
+    # After this shift, pixel centres have integer coordinates.
+    x, y = vertices.T - 0.5
+    is_below_row = y > np.arange(height)[:, None]
+    is_edge = ring_indices[:-1] == ring_indices[1:]
+    rows, starts = np.nonzero(is_edge & (is_below_row[:, :-1] != is_below_row[:, 1:]))
+    slopes = (x[1:] - x[:-1])[starts] / (y[1:] - y[:-1])[starts]
+    columns = np.ceil(x[starts] + (rows - y[starts]) * slopes).clip(0, width).astype(int)
+    is_crossing = np.zeros((height, width + 1), np.bool_)
+    np.logical_xor.at(is_crossing, (rows, columns), np.True_)
+    is_inside: Mask = np.logical_xor.accumulate(is_crossing[:, :width], axis=1)
     return is_inside
 
 
 def compute_pixel_coverage(outline: Polygon, candidates: Mask) -> FloatArray:
-    is_touched = select_pixel_centers(outline.buffer(HALF_PIXEL_DIAGONAL), candidates)
-    rows, columns = np.nonzero(is_touched)
+    is_touched = select_pixel_centers(outline.buffer(HALF_PIXEL_DIAGONAL), candidates.shape)
+    rows, columns = np.nonzero(candidates & is_touched)
     pixels = shapely.box(columns, rows, columns + 1, rows + 1)
     coverage = np.zeros(candidates.shape, np.float32)
     coverage[rows, columns] = shapely.area(shapely.intersection(pixels, outline))
@@ -68,13 +81,14 @@ def build_field_grid(geographic_vertices: FloatArray, scene_vertices: FloatArray
     """`scene_vertices` are `geographic_vertices` as column and row in the scene."""
     offset = np.floor(scene_vertices.min(axis=0))
     pixel_vertices = scene_vertices - offset
-    width, height = np.ceil(pixel_vertices.max(axis=0)).astype(int)
+    width, height = map(math.ceil, pixel_vertices.max(axis=0))
     outline = Polygon(pixel_vertices)
-    all_pixels = np.ones((height, width), np.bool_)
-    is_inside = select_pixel_centers(outline, all_pixels)
-    is_interior = select_pixel_centers(outline.buffer(-INTERIOR_BUFFER), is_inside)
+    is_inside = select_pixel_centers(outline, (height, width))
+    is_interior = select_pixel_centers(outline.buffer(-INTERIOR_BUFFER), (height, width))
     is_low_confidence = not is_reliable(outline, is_inside, is_interior)
-    weights = compute_pixel_coverage(outline, all_pixels) if is_low_confidence else is_inside
+    weights = (
+        compute_pixel_coverage(outline, np.ones_like(is_inside)) if is_low_confidence else is_inside
+    )
     return FieldGrid(
         row_offset=int(offset[1]),
         column_offset=int(offset[0]),

@@ -6,6 +6,7 @@ from functools import cache
 
 import numpy as np
 import rasterio
+from numpy.typing import NDArray
 from pyproj import Transformer
 from rasterio.io import DatasetReader
 from rasterio.windows import Window
@@ -34,6 +35,33 @@ def get_transformer(crs_wkt: str) -> Transformer:
     return Transformer.from_crs("EPSG:4326", crs_wkt, always_xy=True)
 
 
+class AxisMapping:
+    """The nearest row or column of a band for each row or column of the scene's grid."""
+
+    def __init__(self, grid_length: int, band_length: int, *, scale: float, shift: float) -> None:
+        band_indices = np.floor((np.arange(grid_length) + 0.5) * scale + shift).astype(int)
+        self._start, end = band_indices.searchsorted([0, band_length]).tolist()
+        self._band_indices = band_indices[self._start : end]
+
+    def map_window(self, offset: int, length: int) -> tuple[slice, NDArray[np.int_]]:
+        """Return the part of the window at `offset` that the band covers, and its band indices."""
+        start = offset - self._start
+        band_indices = self._band_indices[max(start, 0) : max(start + length, 0)]
+        padding = max(-start, 0)
+        return slice(padding, padding + len(band_indices)), band_indices
+
+
+def build_axis_mappings(
+    dataset: DatasetReader, red: DatasetReader
+) -> tuple[AxisMapping, AxisMapping]:
+    """Return the row and the column mapping from the grid of `red` to `dataset`."""
+    to_band = ~dataset.transform @ red.transform
+    return (
+        AxisMapping(red.height, dataset.height, scale=to_band.e, shift=to_band.f),
+        AxisMapping(red.width, dataset.width, scale=to_band.a, shift=to_band.c),
+    )
+
+
 class SceneReader:
     """Reads every band on the grid of the red band."""
 
@@ -46,8 +74,8 @@ class SceneReader:
         self.scene = scene
         self._datasets = datasets
         self._to_pixels = np.reshape(~red.transform, (3, 3))[:2]
-        self._band_transforms = {
-            band: ~dataset.transform @ red.transform for band, dataset in datasets.items()
+        self._axis_mappings = {
+            band: build_axis_mappings(dataset, red) for band, dataset in datasets.items()
         }
         self._block_shape: tuple[int, int] = red.block_shapes[0]
         self._transformer = get_transformer(red.crs.to_wkt())
@@ -64,23 +92,22 @@ class SceneReader:
 
     def read_band(self, band: Band, grid: FieldGrid) -> FloatArray:
         """Return physical values by nearest neighbour: NaN for nodata and outside the raster."""
-        dataset, to_band = self._datasets[band], self._band_transforms[band]
+        row_mapping, column_mapping = self._axis_mappings[band]
         height, width = grid.weights.shape
-        rows = np.floor((np.arange(height) + grid.row_offset + 0.5) * to_band.e + to_band.f)
-        columns = np.floor((np.arange(width) + grid.column_offset + 0.5) * to_band.a + to_band.c)
-        top, bottom = rows.searchsorted([0, dataset.height])
-        left, right = columns.searchsorted([0, dataset.width])
+        row_slice, rows = row_mapping.map_window(grid.row_offset, height)
+        column_slice, columns = column_mapping.map_window(grid.column_offset, width)
         values = np.full((height, width), np.nan, np.float32)
-        if top == bottom or left == right:
+        if rows.size == 0 or columns.size == 0:
             return values
 
-        row_indices = (rows[top:bottom] - rows[top]).astype(int)
-        column_indices = (columns[left:right] - columns[left]).astype(int)
-        window = Window(columns[left], rows[top], column_indices[-1] + 1, row_indices[-1] + 1)
-        stored = dataset.read(1, window=window)[row_indices][:, column_indices]
-        values[top:bottom, left:right] = np.where(
-            stored == band.nodata, np.nan, stored * band.scale + band.offset
-        )
+        top, left = int(rows[0]), int(columns[0])
+        window = Window(left, top, int(columns[-1]) - left + 1, int(rows[-1]) - top + 1)
+        stored = self._datasets[band].read(1, window=window, out_dtype=np.float64)
+        stored[stored == band.nodata] = np.nan
+        physical = stored * band.scale + band.offset
+        if physical.shape != (rows.size, columns.size):
+            physical = physical.take(columns - left, axis=1).take(rows - top, axis=0)
+        values[row_slice, column_slice] = physical
         return values
 
 

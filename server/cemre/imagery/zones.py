@@ -54,13 +54,15 @@ def build_zone(patch: Polygon, to_geographic: FloatArray) -> ProblemZone:
 
 
 def trace_zones(is_weak: Mask, grid: FieldGrid) -> list[ProblemZone]:
-    rows, columns = np.nonzero(is_weak)
-    if len(rows) < MIN_ZONE_PIXEL_COUNT:
+    if np.count_nonzero(is_weak) < MIN_ZONE_PIXEL_COUNT:
         return []
-    # The parts of the union are the groups of edge-connected pixels.
-    union = shapely.coverage_union_all(shapely.box(columns, rows, columns + 1, rows + 1))
     # A patch that lies only in the outermost ring of the interior is the field's edge.
     core_rows, core_columns = np.nonzero(is_weak & (sum_neighborhoods(~grid.is_interior) == 0))
+    if core_rows.size == 0:
+        return []
+    rows, columns = np.nonzero(is_weak)
+    # The parts of the union are the groups of edge-connected pixels.
+    union = shapely.coverage_union_all(shapely.box(columns, rows, columns + 1, rows + 1))
     patches = [
         patch
         for patch in shapely.get_parts(union)
@@ -72,6 +74,12 @@ def trace_zones(is_weak: Mask, grid: FieldGrid) -> list[ProblemZone]:
     return [build_zone(patch, to_geographic) for patch in patches[:MAX_ZONE_COUNT]]
 
 
+def compute_median(values: FloatArray) -> float:
+    """On the pixels of one field, `np.median` takes several times as long as a sort."""
+    ordered = np.sort(values)
+    return float(ordered[(values.size - 1) // 2] + ordered[values.size // 2]) / 2
+
+
 def detect_problem_zones(
     ndvi: FloatArray, grid: FieldGrid, *, is_clear: Mask, is_obscured: Mask
 ) -> ZoneDetection:
@@ -79,13 +87,15 @@ def detect_problem_zones(
         return ZoneDetection([], Limitation.SMALL_FIELD)
     # The rim of a cloud and the edge of the swath look weak, so two more pixels are left out.
     is_gap = is_obscured | ((grid.weights > 0) & ~is_clear)
-    is_assessed = grid.is_interior & (sum_neighborhoods(sum_neighborhoods(is_gap)) == 0)
+    is_assessed = grid.is_interior
+    if is_gap.any():
+        is_assessed = is_assessed & (sum_neighborhoods(sum_neighborhoods(is_gap)) == 0)
     assessed_ndvi = ndvi[is_assessed]
     if assessed_ndvi.size < MIN_ASSESSED_PIXEL_COUNT:
         return ZoneDetection([], Limitation.CLOUDS)
-    median = float(np.median(assessed_ndvi))
+    median = compute_median(assessed_ndvi)
     if median < MIN_MEDIAN_NDVI:
         return ZoneDetection([], Limitation.SPARSE_CANOPY)
-    deviation = float(np.median(np.abs(assessed_ndvi - median)))
+    deviation = compute_median(np.abs(assessed_ndvi - median))
     threshold = median - max(DEVIATION_FACTOR * deviation, MIN_NDVI_DEFICIT)
     return ZoneDetection(trace_zones(is_assessed & (ndvi < threshold), grid))
