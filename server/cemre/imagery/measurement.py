@@ -1,20 +1,20 @@
 """The indices, problem zones and overlays of the fields in one scene."""
 
-from collections import defaultdict
 from collections.abc import Mapping
 from dataclasses import dataclass
 from uuid import UUID
 
 import numpy as np
 from rasterio.errors import RasterioIOError
-from shapely import Polygon, get_coordinates
+from shapely import Polygon
 
 from cemre.core.logging import log_exception
-from cemre.imagery.field_grid import FieldGrid, build_field_grid
+from cemre.imagery.chunks import build_grid_chunks, isolate_field_failure, run_stage
+from cemre.imagery.field_grid import FieldGrid
 from cemre.imagery.geometry import FloatArray, Mask
 from cemre.imagery.models import OverlayLayer
-from cemre.imagery.overlays import OverlayRenderer
-from cemre.imagery.scene_reader import SceneReader, open_scene
+from cemre.imagery.overlays import IndexRaster, draw_overlays, encode_overlays
+from cemre.imagery.scene_reader import BlockIndex, SceneReader, open_scene
 from cemre.imagery.zones import ZoneDetection, detect_problem_zones
 from cemre.providers.scenes import Scene
 
@@ -25,6 +25,18 @@ MIN_CANOPY_NDVI = 0.4
 UNSTRESSED_NDMI = 0.4
 FULLY_STRESSED_NDMI = -0.2
 STORED_DECIMALS = 4
+
+
+@dataclass(frozen=True)
+class FieldIndices:
+    """The pixels of a clear field, from which its `Measurement` is derived."""
+
+    grid: FieldGrid
+    # Water stress is absent without enough canopy.
+    layers: dict[OverlayLayer, IndexRaster]
+    means: dict[OverlayLayer, float]
+    is_obscured: Mask
+    clear_share: float
 
 
 @dataclass(frozen=True)
@@ -55,7 +67,7 @@ def compute_field_share(grid: FieldGrid, is_included: Mask) -> float:
     return round(float(grid.weights[is_included].sum() / grid.weights.sum()), STORED_DECIMALS)
 
 
-def measure_field(reader: SceneReader, grid: FieldGrid) -> Measurement | None:
+def measure_field(reader: SceneReader, grid: FieldGrid) -> FieldIndices | None:
     """Return None when too little of the field is clear."""
     scene = reader.scene
     classes = reader.read_band(scene.classification, grid)
@@ -74,49 +86,70 @@ def measure_field(reader: SceneReader, grid: FieldGrid) -> Measurement | None:
     if clear_share < MIN_CLEAR_SHARE:
         return None
 
-    renderer = OverlayRenderer(grid)
-    health_index = compute_mean_index(ndvi, grid, is_clear)
-    overlays = {OverlayLayer.HEALTH: renderer.render_png(OverlayLayer.HEALTH, ndvi, is_clear)}
+    layers = {OverlayLayer.HEALTH: IndexRaster(ndvi, is_clear)}
+    means = {OverlayLayer.HEALTH: compute_mean_index(ndvi, grid, is_clear)}
     has_canopy = is_clear & (ndvi >= MIN_CANOPY_NDVI)
-    water_stress_index = None
-    if health_index >= MIN_CANOPY_NDVI and has_canopy.any():
-        layer = OverlayLayer.WATER_STRESS
+    if means[OverlayLayer.HEALTH] >= MIN_CANOPY_NDVI and has_canopy.any():
         stress = (UNSTRESSED_NDMI - ndmi) / (UNSTRESSED_NDMI - FULLY_STRESSED_NDMI)
-        water_stress_index = compute_mean_index(stress, grid, has_canopy)
-        overlays[layer] = renderer.render_png(layer, stress, has_canopy)
-    return Measurement(
-        health_index=health_index,
-        water_stress_index=water_stress_index,
-        zone_detection=detect_problem_zones(ndvi, grid, is_clear=is_clear, is_obscured=is_obscured),
-        clear_share=clear_share,
-        is_low_confidence=grid.is_low_confidence,
-        overlays=overlays,
+        layers[OverlayLayer.WATER_STRESS] = IndexRaster(stress, has_canopy)
+        means[OverlayLayer.WATER_STRESS] = compute_mean_index(stress, grid, has_canopy)
+    return FieldIndices(grid, layers, means, is_obscured, clear_share)
+
+
+def measure_chunk(
+    reader: SceneReader, grids: Mapping[UUID, FieldGrid], failed_blocks: set[BlockIndex]
+) -> dict[UUID, FieldIndices | None]:
+    """Run `measure_field` on `grids`, and add each unreadable block to `failed_blocks`."""
+    results = {}
+    for field_id, grid in grids.items():
+        block = reader.locate_block(grid.column_offset, grid.row_offset)
+        # The other fields of a failed block would each wait for the same timeout.
+        if block in failed_blocks:
+            continue
+        with isolate_field_failure(field_id):
+            try:
+                results[field_id] = measure_field(reader, grid)
+            except RasterioIOError as error:
+                log_exception("imagery_block_failed", error, scene_id=reader.scene.id)
+                failed_blocks.add(block)
+    return results
+
+
+def detect_field_zones(field: FieldIndices) -> ZoneDetection:
+    health = field.layers[OverlayLayer.HEALTH]
+    return detect_problem_zones(
+        health.values, field.grid, is_clear=health.is_measured, is_obscured=field.is_obscured
     )
+
+
+def build_measurements(fields: Mapping[UUID, FieldIndices]) -> dict[UUID, Measurement]:
+    zone_detections = run_stage(detect_field_zones, fields)
+    images = run_stage(lambda field: draw_overlays(field.grid, field.layers), fields)
+    overlays = run_stage(encode_overlays, images)
+    return {
+        field_id: Measurement(
+            health_index=field.means[OverlayLayer.HEALTH],
+            water_stress_index=field.means.get(OverlayLayer.WATER_STRESS),
+            zone_detection=zone_detections[field_id],
+            clear_share=field.clear_share,
+            is_low_confidence=field.grid.is_low_confidence,
+            overlays=overlays[field_id],
+        )
+        for field_id, field in fields.items()
+        if field_id in zone_detections and field_id in overlays
+    }
 
 
 def measure_fields(
     scene: Scene, polygons: Mapping[UUID, Polygon]
 ) -> dict[UUID, Measurement | None]:
-    """Return the result of `measure_field` by field id. A field that failed is omitted."""
-    measurements = {}
+    """Return the measurements by field id: None if not clear enough. A failed field is omitted."""
+    measurements: dict[UUID, Measurement | None] = {}
+    failed_blocks: set[BlockIndex] = set()
     with open_scene(scene) as reader:
-        # In block order, each block is downloaded and decoded once.
-        fields_by_block = defaultdict(list)
-        for field_id, polygon in polygons.items():
-            vertices = get_coordinates(polygon)
-            scene_vertices = reader.project_vertices(vertices)
-            block = reader.locate_block(scene_vertices)
-            fields_by_block[block].append((field_id, vertices, scene_vertices))
-
-        for block in sorted(fields_by_block):
-            for field_id, vertices, scene_vertices in fields_by_block[block]:
-                try:
-                    grid = build_field_grid(vertices, scene_vertices)
-                    measurements[field_id] = measure_field(reader, grid)
-                except RasterioIOError as error:
-                    log_exception("imagery_block_failed", error, scene_id=scene.id)
-                    # The block's other fields would each wait for the same timeout.
-                    break
-                except Exception as error:
-                    log_exception("imagery_field_failed", error, field_id=str(field_id))
+        for grids in build_grid_chunks(reader, polygons):
+            results = measure_chunk(reader, grids, failed_blocks)
+            clear_fields = {field_id: field for field_id, field in results.items() if field}
+            measurements |= dict.fromkeys(results.keys() - clear_fields.keys())
+            measurements |= build_measurements(clear_fields)
     return measurements

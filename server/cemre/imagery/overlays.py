@@ -1,6 +1,8 @@
 """Rendering of an index as a Web Mercator PNG that spans the field's bounding box."""
 
 import math
+from collections.abc import Mapping
+from dataclasses import dataclass
 from io import BytesIO
 
 import numpy as np
@@ -24,6 +26,14 @@ UNMEASURED_INDEX = COLOR_COUNT + 1
 # At this length of the longer side, the boundary line covers the steps of the image's edge.
 MIN_SIDE_LENGTH = 160
 MAX_SIDE_LENGTH = 512
+
+
+@dataclass(frozen=True)
+class IndexRaster:
+    # Coloured from 0 to 1.
+    values: FloatArray
+    # The field's other pixels are grey.
+    is_measured: Mask
 
 
 def build_palette(ramp: list[str]) -> bytes:
@@ -67,22 +77,37 @@ class OverlayRenderer:
         self._outside_mask = Image.new("1", self._size, 1)
         ImageDraw.Draw(self._outside_mask).polygon(image_vertices.ravel().tolist(), fill=0)
 
-    def render_png(self, layer: OverlayLayer, values: FloatArray, is_measured: Mask) -> bytes:
-        """Colour `values` from 0 to 1. Field pixels outside `is_measured` are grey."""
-        color_indices = extend_values(values, is_measured).clip(0, 1) * (COLOR_COUNT - 1) + 1
+    def draw_color_indices(self, raster: IndexRaster) -> Image.Image:
+        values = extend_values(raster.values, raster.is_measured)
+        color_indices = values.clip(0, 1) * (COLOR_COUNT - 1) + 1
         source = Image.fromarray(color_indices.round().astype(np.uint8))
         image = self._warp_image(source)
         image.paste(TRANSPARENT_INDEX, mask=self._outside_mask)
-        is_hidden = self._is_in_field & ~is_measured
+        is_hidden = self._is_in_field & ~raster.is_measured
         if is_hidden.any():
             image.paste(UNMEASURED_INDEX, mask=self._warp_image(Image.fromarray(is_hidden)))
-        image.putpalette(PALETTES[layer])
-        output = BytesIO()
-        image.save(output, "PNG", transparency=TRANSPARENT_INDEX, compress_level=2)
-        return output.getvalue()
+        return image
 
     def _warp_image(self, image: Image.Image) -> Image.Image:
         # A bilinear enlargement and a nearest-neighbour warp cost less than one bilinear warp.
         enlarged_size = (image.width * self._enlargement, image.height * self._enlargement)
         enlarged = image.resize(enlarged_size, Image.Resampling.BILINEAR)
         return enlarged.transform(self._size, Image.Transform.AFFINE, self._to_enlarged_grid)
+
+
+def draw_overlays(
+    grid: FieldGrid, layers: Mapping[OverlayLayer, IndexRaster]
+) -> dict[OverlayLayer, Image.Image]:
+    renderer = OverlayRenderer(grid)
+    return {layer: renderer.draw_color_indices(raster) for layer, raster in layers.items()}
+
+
+def encode_png(image: Image.Image, palette: bytes) -> bytes:
+    image.putpalette(palette)
+    output = BytesIO()
+    image.save(output, "PNG", transparency=TRANSPARENT_INDEX, compress_level=2)
+    return output.getvalue()
+
+
+def encode_overlays(images: Mapping[OverlayLayer, Image.Image]) -> dict[OverlayLayer, bytes]:
+    return {layer: encode_png(image, PALETTES[layer]) for layer, image in images.items()}

@@ -29,6 +29,9 @@ GDAL_OPTIONS = {
     "CPL_VSIL_CURL_NON_CACHED": "/vsicurl/",
 }
 
+# Row and column.
+BlockIndex = tuple[int, int]
+
 
 @cache
 def get_transformer(crs_wkt: str) -> Transformer:
@@ -85,10 +88,9 @@ class SceneReader:
         projected_vertices = np.column_stack(self._transformer.transform(*geographic_vertices.T))
         return apply_affine(self._to_pixels, projected_vertices)
 
-    def locate_block(self, scene_vertices: FloatArray) -> tuple[float, float]:
-        """Return the row and column of the first raster block under `scene_vertices`."""
-        column, row = scene_vertices.min(axis=0)
-        return row // self._block_shape[0], column // self._block_shape[1]
+    def locate_block(self, column: float, row: float) -> BlockIndex:
+        """Return the raster block under the scene's pixel at `column` and `row`."""
+        return int(row // self._block_shape[0]), int(column // self._block_shape[1])
 
     def read_band(self, band: Band, grid: FieldGrid) -> FloatArray:
         """Return physical values by nearest neighbour: NaN for nodata and outside the raster."""
