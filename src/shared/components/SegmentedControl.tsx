@@ -10,7 +10,8 @@ import { playHaptic } from "../utils/haptics";
 
 interface SegmentedControlProps<Value extends string> {
   accessibilityLabel: string;
-  options: { value: Value; label: string; icon?: IconName }[];
+  /** `iconColor` applies to the selected option in the light theme. */
+  options: { value: Value; label: string; icon?: IconName; iconColor?: ColorName }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -35,6 +36,7 @@ export function SegmentedControl<Value extends string>({
       {options.map((option) => {
         const isSelected = option.value === value;
         const color = isSelected ? selectedColor : "textSecondary";
+        const iconColor = isSelected && !isDark ? (option.iconColor ?? color) : color;
         return (
           <Touchable
             key={option.value}
@@ -49,7 +51,7 @@ export function SegmentedControl<Value extends string>({
                 isSelected && (isDark ? styles.selectedDark : styles.selectedLight),
               ]}
             >
-              {option.icon && <Icon name={option.icon} size={18} color={color} />}
+              {option.icon && <Icon name={option.icon} size={18} color={iconColor} />}
               <AppText
                 weight={isSelected ? "semibold" : "medium"}
                 color={color}
