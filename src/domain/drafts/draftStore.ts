@@ -26,6 +26,11 @@ export function readStoredDrafts(userId: string): Promise<StoredEntries<object>>
   return runInOrder(() => getUserStorage(userId).readEntries<object>(KEY_PREFIX));
 }
 
+export async function readStoredDraftKeys(userId: string): Promise<string[]> {
+  const storageKeys = await runInOrder(() => getUserStorage(userId).listKeys(KEY_PREFIX));
+  return storageKeys.map((key) => key.slice(KEY_PREFIX.length));
+}
+
 export async function loadDrafts(userId: string): Promise<void> {
   if (ownerId !== userId) unloadDrafts();
   ownerId = userId;
