@@ -18,7 +18,7 @@ import { setDraft, useDraftStore } from "../drafts/draftStore";
 export type { PhotoSource };
 
 // Holds the PhotoTarget while the picker is open, because Android may kill the app meanwhile.
-const TARGET_DRAFT_KEY = "note/photoTarget";
+const TARGET_DRAFT_KEY = "notePhotoTarget";
 
 export interface PhotoTarget {
   draftKey: string;

@@ -16,8 +16,8 @@ import { getRecordStore } from "../sync/activeRecords";
 import { deleteRecords, saveRecords } from "../sync/recordActions";
 
 const PHOTO_PATH = "/notes/{note_id}/photos/{photo_id}";
-const TARGET = { draftKey: "note/new/field", savedPhotoIds: [] };
 const field = buildField();
+const TARGET = { draftKey: `note/new/${field.id}`, savedPhotoIds: [] };
 
 let api: SyncApi;
 let picker: ReturnType<typeof createFakePhotoPicker>;
@@ -148,6 +148,38 @@ describe("cleanup", () => {
     await completeSync();
 
     expect(await listPhotoFiles()).toEqual([]);
+  });
+
+  test("deletes the draft of a deleted field and its file at the next start", async () => {
+    await completeSync();
+    await addDraftPhotos(userId, TARGET, "camera");
+    await deleteRecords("field", [field.id]);
+    await completeSync();
+
+    await restartApp();
+    await completeSync();
+
+    expect(getDraft()).toBeUndefined();
+    expect(await listPhotoFiles()).toEqual([]);
+  });
+
+  test("keeps the draft of an existing note at the next start", async () => {
+    const note = await saveNoteWithPhotos(1);
+    setDraft(userId, `note/${note.id}`, { text: "Süne" });
+
+    await restartApp();
+
+    expect(useDraftStore.getState()[`note/${note.id}`]).toEqual({ text: "Süne" });
+  });
+
+  test("keeps the draft of an unreadable field", async () => {
+    await completeSync();
+    await corruptStoredValue(field.id);
+    await addDraftPhotos(userId, TARGET, "camera");
+
+    await restartApp();
+
+    expect(getDraft().photos).toHaveLength(1);
   });
 
   test("keeps the file of a draft that could not be stored", async () => {

@@ -6,6 +6,7 @@ import { computeBounds, computeDistanceMeters, type Coordinate } from "../../sha
 
 export const MAX_TEXT_LENGTH = 1000;
 export const MAX_PHOTO_COUNT = 4;
+export const NOTE_DRAFT_KEY_PREFIX = "note/";
 
 export type NoteTag = RecordData["note"]["tag"];
 export const NOTE_TAGS = ["pest", "disease", "weed", "nutrient", "other"] satisfies NoteTag[];
@@ -43,8 +44,14 @@ export type NoteFormValues = z.input<ReturnType<typeof createNoteSchema>>;
 export type ValidNoteValues = z.output<ReturnType<typeof createNoteSchema>>;
 
 /** A field has one draft of a new note, and each stored note has its own. */
-export function getNoteDraftKey({ fieldId, noteId }: { fieldId: string; noteId?: string }): string {
-  return noteId ? `note/${noteId}` : `note/new/${fieldId}`;
+export function getNoteDraftKey({
+  fieldId,
+  noteId,
+}: {
+  fieldId?: string;
+  noteId?: string;
+}): string {
+  return NOTE_DRAFT_KEY_PREFIX + (noteId ?? `new/${fieldId}`);
 }
 
 /** Returns the distance from `pin` to the bounding box of `polygon`; 0 inside it. */

@@ -5,6 +5,7 @@ import { getVisibleData, type SyncEntry } from "./syncEntry";
 import { getUserStorage } from "../../services/storage/storage";
 import type { RecordData, RecordKind } from "../../services/sync/records";
 import type { SyncStatus } from "../../shared/components/SyncMark";
+import { deleteOrphanedNoteDrafts } from "../notes/draftCleanup";
 import { deleteSyncedPhotos } from "../notes/photoCleanup";
 
 export type LocalRecord<Kind extends RecordKind> = RecordData[Kind] & { syncStatus: SyncStatus };
@@ -97,13 +98,14 @@ export function getRecordStore(): RecordStore {
 
 export async function loadRecords(): Promise<void> {
   const store = getRecordStore();
+  const { userId, isLoaded: wasLoaded } = useActiveRecords.getState();
   const loadError = await store.loadEntries().then(
     () => null,
     (error: unknown) => error,
   );
-  if (useActiveRecords.getState().store === store) {
-    useActiveRecords.setState({ isLoaded: !loadError, loadError });
-  }
+  if (useActiveRecords.getState().store !== store) return;
+  useActiveRecords.setState({ isLoaded: !loadError, loadError });
+  if (userId && !wasLoaded && !loadError) await deleteOrphanedNoteDrafts(userId, store);
 }
 
 export function openRecords(userId: string): void {
