@@ -39,8 +39,6 @@ defineScreenshots("imagery tabs", async ({ app, page, t, captureScreen }) => {
 });
 
 defineScreenshots("imagery states", async ({ app, page, t, captureScreen }) => {
-  await app.signInNewFarmer("populated");
-
   async function captureHealthTab(name: string) {
     await app.openField("Kuyubaşı", "health");
     await captureScreen(`imagery-state-${name}`);
@@ -49,6 +47,7 @@ defineScreenshots("imagery states", async ({ app, page, t, captureScreen }) => {
   }
 
   await app.interceptApi(/\/analysis$/, "noResponse");
+  await app.signInNewFarmer("populated");
   await captureHealthTab("loading");
   await app.interceptApi(/\/analysis$/, "serverError");
   await captureHealthTab("error");

@@ -47,9 +47,9 @@ defineScreenshots("weather states", async ({ app, page, captureScreen }) => {
     await app.goBack();
     await app.restoreApi();
   }
-  await app.signInNewFarmer("populated");
 
   await app.interceptApi(ADVISORY_PATH, "noResponse");
+  await app.signInNewFarmer("populated");
   await captureTab("operations", "loading");
 
   await app.interceptApi(/\/advisory$|^\/radar/, "serverError");

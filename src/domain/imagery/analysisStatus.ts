@@ -1,7 +1,6 @@
 import type { FieldAnalysis } from "../../services/imagery/imageryApi";
 import type { Field } from "../fields/useFields";
 
-const POLL_INTERVAL_MS = 2000;
 const AREA_TOLERANCE_HA = 0.0001;
 
 /** `not_synced`: the server has not received the field's current boundary. */
@@ -19,6 +18,6 @@ export function getAnalysisStatus(field: Field, analysis?: FieldAnalysis): Analy
   return field.syncStatus === "synced" ? "analysing" : "not_synced";
 }
 
-export function getPollInterval(field: Field, analysis?: FieldAnalysis): number | false {
-  return getAnalysisStatus(field, analysis) === "analysing" && POLL_INTERVAL_MS;
+export function isBeingAnalysed(field: Field, analysis?: FieldAnalysis): boolean {
+  return getAnalysisStatus(field, analysis) === "analysing";
 }

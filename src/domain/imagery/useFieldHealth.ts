@@ -1,19 +1,17 @@
-import { useQuery } from "@tanstack/react-query";
+import { queryOptions, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import {
   getAnalysisStatus,
-  getPollInterval,
   isAnalysisOfBoundary,
+  isBeingAnalysed,
   type AnalysisStatus,
 } from "./analysisStatus";
-import { useOverlay } from "./useOverlay";
 import {
   fetchFieldHealth,
   type FieldAnalysis,
   type HealthReading,
-  type OverlayReference,
 } from "../../services/imagery/imageryApi";
-import type { MapImageOverlay } from "../../shared/device/map";
+import { getPollInterval } from "../cache/pollInterval";
 import type { Field } from "../fields/useFields";
 import { useProfile } from "../session/sessionStore";
 
@@ -29,18 +27,28 @@ interface FieldHealth {
   latest: HealthReading | null;
 }
 
+export function buildHealthQuery(userId: string) {
+  return queryOptions({
+    queryKey: [userId, "imagery", "health"],
+    queryFn: ({ signal }) => fetchFieldHealth(signal),
+    staleTime: STALE_TIME_MS,
+  });
+}
+
+export function useHealthQuery(): UseQueryResult<FieldAnalysis[]> {
+  return useQuery(buildHealthQuery(useProfile().id));
+}
+
 /** Returns the latest health of `field`. All fields share one request. */
 export function useFieldHealth(field: Field): FieldHealth {
   const userId = useProfile().id;
   const isOfField = (analysis: FieldAnalysis) => isAnalysisOfBoundary(analysis, field);
   const { data, isPending } = useQuery({
-    queryKey: [userId, "imagery", "health"],
-    queryFn: ({ signal }) => fetchFieldHealth(signal),
-    staleTime: STALE_TIME_MS,
+    ...buildHealthQuery(userId),
     refetchInterval: ({ state }) =>
       state.data !== undefined &&
-      !state.error &&
-      getPollInterval(field, state.data.find(isOfField)),
+      isBeingAnalysed(field, state.data.find(isOfField)) &&
+      getPollInterval(state),
   });
 
   if (!data && field.syncStatus === "synced") {
@@ -48,9 +56,4 @@ export function useFieldHealth(field: Field): FieldHealth {
   }
   const health = data?.find(isOfField);
   return { status: getAnalysisStatus(field, health), latest: health?.latest ?? null };
-}
-
-/** Returns the health map of `overlay` as a data URI with its bounds, or null until it is loaded. */
-export function useOverlayImage(overlay: OverlayReference | undefined): MapImageOverlay | null {
-  return useOverlay(overlay, "health").image;
 }

@@ -2,8 +2,8 @@ import { queryOptions, useQueries, useQuery, type UseQueryResult } from "@tansta
 
 import {
   getAnalysisStatus,
-  getPollInterval,
   isAnalysisOfBoundary,
+  isBeingAnalysed,
   type AnalysisStatus,
 } from "./analysisStatus";
 import { getWaterStressOverlay, type Observation } from "./observations";
@@ -11,6 +11,7 @@ import { useOverlay } from "./useOverlay";
 import { fetchFieldImagery, type FieldImagery } from "../../services/imagery/imageryApi";
 import type { QueryState } from "../../shared/components/StaleDataBanner";
 import { hasErrorCode } from "../../shared/utils/ApiError";
+import { getPollInterval } from "../cache/pollInterval";
 import { invalidateTopics } from "../cache/queryClient";
 import type { Field } from "../fields/useFields";
 import { useProfile } from "../session/sessionStore";
@@ -24,12 +25,14 @@ export interface ImageryState {
   observations: Observation[];
 }
 
-function buildQueryOptions(userId: string, field: Field) {
+export function buildImageryQuery(userId: string, field: Field) {
   return queryOptions({
     queryKey: [userId, "imagery", "observations", field.id],
     queryFn: ({ signal }) => fetchFieldImagery(field.id, signal),
     refetchInterval: ({ state }) =>
-      state.data !== undefined && !state.error && getPollInterval(field, state.data.analysis),
+      state.data !== undefined &&
+      isBeingAnalysed(field, state.data.analysis) &&
+      getPollInterval(state),
   });
 }
 
@@ -50,7 +53,7 @@ function buildImageryState(field: Field, query: UseQueryResult<FieldImagery>): I
 }
 
 export function useFieldImagery(field: Field): ImageryState {
-  const imagery = buildImageryState(field, useQuery(buildQueryOptions(useProfile().id, field)));
+  const imagery = buildImageryState(field, useQuery(buildImageryQuery(useProfile().id, field)));
   // Opening one imagery tab stores the latest maps of all of them for use offline.
   const latest = imagery.observations.at(-1);
   useOverlay(latest?.overlay, "health");
@@ -61,7 +64,7 @@ export function useFieldImagery(field: Field): ImageryState {
 /** Combines one read for each of `fields`. It has data as soon as any of them has. */
 export function useImageryOfFields(fields: Field[]): QueryState<ImageryState[]> {
   const userId = useProfile().id;
-  const queries = useQueries({ queries: fields.map((field) => buildQueryOptions(userId, field)) });
+  const queries = useQueries({ queries: fields.map((field) => buildImageryQuery(userId, field)) });
   const imageryStates = fields.flatMap((field, index) => {
     const query = queries[index];
     return query ? buildImageryState(field, query) : [];

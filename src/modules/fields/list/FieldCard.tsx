@@ -3,7 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { FieldHealthSummary } from "./FieldHealthSummary";
 import type { Field } from "../../../domain/fields/useFields";
-import { useFieldHealth, useOverlayImage } from "../../../domain/imagery/useFieldHealth";
+import { useFieldHealth } from "../../../domain/imagery/useFieldHealth";
+import { useOverlay } from "../../../domain/imagery/useOverlay";
 import { AppText } from "../../../shared/components/AppText";
 import { Card } from "../../../shared/components/Card";
 import { MapLabel } from "../../../shared/components/map/MapLabel";
@@ -58,7 +59,7 @@ export function FieldCard({ field, isDefault }: FieldCardProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const coverWidth = useWindowDimensions().width - 2 * spacing.lg;
-  const overlay = useOverlayImage(useFieldHealth(field).latest?.overlay);
+  const overlay = useOverlay(useFieldHealth(field).latest?.overlay, "health").image;
 
   return (
     <Touchable
