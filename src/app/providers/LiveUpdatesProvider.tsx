@@ -2,6 +2,7 @@ import { focusManager } from "@tanstack/react-query";
 import { useEffect, useSyncExternalStore, type PropsWithChildren } from "react";
 
 import { subscribeToChanges } from "../../domain/live/subscribeToChanges";
+import { useAdvicePrefetch } from "../../domain/prefetch/useAdvicePrefetch";
 import { useSessionStore } from "../../domain/session/sessionStore";
 import { useIsOnline } from "../../shared/hooks/useIsOnline";
 
@@ -18,6 +19,8 @@ export function LiveUpdatesProvider({ children }: PropsWithChildren) {
   useEffect(() => {
     if (isOnline && isInForeground) return subscribeToChanges();
   }, [isOnline, isInForeground, signedInUserId]);
+
+  useAdvicePrefetch(isOnline && isInForeground ? signedInUserId : null);
 
   return children;
 }
