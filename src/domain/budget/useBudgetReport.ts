@@ -1,7 +1,7 @@
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 
 import { computeBreakEvens } from "./breakEven";
-import { sortNewestFirst } from "./budgetRecords";
+import { sortNewestFirst, type BudgetEntry } from "./budgetRecords";
 import { filterByPeriod, getPeriod, type Period } from "./periods";
 import {
   computeFieldFigures,
@@ -11,12 +11,12 @@ import {
   sumExpensesByCategory,
 } from "./totals";
 import { useFields, type Field } from "../fields/useFields";
-import type { LocalRecord } from "../sync/activeRecords";
+import { hasSameContent } from "../sync/hasSameContent";
 import { useRecords } from "../sync/useRecords";
 
 export type BudgetReport = ReturnType<typeof buildReport>;
 
-function buildReport(allEntries: LocalRecord<"budget_entry">[], fields: Field[], period: Period) {
+function buildReport(allEntries: BudgetEntry[], fields: Field[], period: Period) {
   // A crop's costs and sales fall in different months, so unit figures of one month would mislead.
   const annualPeriod = period.kind === "month" ? getPeriod("season", period.start) : period;
   const annualEntries = filterByPeriod(allEntries, annualPeriod);
@@ -34,8 +34,23 @@ function buildReport(allEntries: LocalRecord<"budget_entry">[], fields: Field[],
   };
 }
 
-export function useBudgetReport(period: Period): BudgetReport {
+function isSameEntry(left: BudgetEntry, right: BudgetEntry | undefined): boolean {
+  return left === right || (left.fieldId === right?.fieldId && hasSameContent(left, right));
+}
+
+/** Returns the entries as an array that stays the same when only their `syncStatus` changes. */
+function useEntryContents(): BudgetEntry[] {
   const entries = useRecords("budget_entry");
+  const [contents, setContents] = useState(entries);
+  const isUnchanged =
+    entries.length === contents.length &&
+    entries.every((entry, index) => isSameEntry(entry, contents[index]));
+  if (!isUnchanged) setContents(entries);
+  return contents;
+}
+
+export function useBudgetReport(period: Period): BudgetReport {
+  const entries = useEntryContents();
   const fields = useFields();
   return useMemo(() => buildReport(entries, fields, period), [entries, fields, period]);
 }

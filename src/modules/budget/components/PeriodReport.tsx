@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AnnualReport } from "./AnnualReport";
@@ -9,7 +10,7 @@ import type { BudgetReport } from "../../../domain/budget/useBudgetReport";
 import { SectionHeader } from "../../../shared/components/SectionHeader";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 
-export function PeriodReport({ report }: { report: BudgetReport }) {
+export const PeriodReport = memo(function PeriodReport({ report }: { report: BudgetReport }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { period, entries, totals, productTotals, categoryTotals } = report;
@@ -32,4 +33,4 @@ export function PeriodReport({ report }: { report: BudgetReport }) {
       <AnnualReport report={report} />
     </>
   );
-}
+});

@@ -4,7 +4,9 @@ import { useTranslation } from "react-i18next";
 import { ChipRow } from "./ChipRow";
 import { ProductSheet } from "./ProductSheet";
 import type { Product } from "../../../domain/budget/budgetRecords";
+import { useProductSuggestions } from "../../../domain/budget/useProductSuggestions";
 import { Chip } from "../../../shared/components/Chip";
+import { ErrorBanner } from "../../../shared/components/ErrorBanner";
 import { FormField, type FormFieldProps } from "../../../shared/components/form/FormField";
 import { PRODUCT_TILES } from "../budgetIcons";
 
@@ -16,6 +18,7 @@ interface ProductPickerProps extends FormFieldProps {
 
 export function ProductPicker({ products, value, onChange, ...fieldProps }: ProductPickerProps) {
   const { t } = useTranslation();
+  const { names: suggestedNames, addMutation } = useProductSuggestions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   // The initial or newly added product comes first, where it is visible without scrolling.
   const [firstProductId, setFirstProductId] = useState(value);
@@ -42,7 +45,16 @@ export function ProductPicker({ products, value, onChange, ...fieldProps }: Prod
             onPress={() => onChange(id)}
           />
         ))}
+        {suggestedNames.map((name) => (
+          <Chip
+            key={name}
+            icon={PRODUCT_TILES.plant.icon}
+            label={name}
+            onPress={() => addMutation.mutate(name, { onSuccess: selectNewProduct })}
+          />
+        ))}
       </ChipRow>
+      <ErrorBanner error={addMutation.error} />
       {isSheetOpen && (
         <ProductSheet onSaved={selectNewProduct} onClose={() => setIsSheetOpen(false)} />
       )}

@@ -2,19 +2,24 @@ import { useMemo } from "react";
 
 import { EntryRow } from "./EntryRow";
 import { useBudgetLabels } from "../../../domain/budget/budgetLabels";
-import { listLastCreated } from "../../../domain/budget/budgetRecords";
-import type { LocalRecord } from "../../../domain/sync/activeRecords";
+import { listLastCreated, type BudgetEntry } from "../../../domain/budget/budgetRecords";
+import { useRecords } from "../../../domain/sync/useRecords";
 import { ListGroup } from "../../../shared/components/ListGroup";
 
 const RECENT_ENTRY_COUNT = 4;
 
 /** Lists by creation time, so that a backdated entry is visible right after it is saved. */
-export function RecentEntries({ entries }: { entries: LocalRecord<"budget_entry">[] }) {
+export function RecentEntries({ entries }: { entries: BudgetEntry[] }) {
   const labels = useBudgetLabels();
   const recentEntries = useMemo(() => listLastCreated(entries, RECENT_ENTRY_COUNT), [entries]);
+  // The report's entries do not follow the sync status.
+  const records = useRecords("budget_entry");
+  const recentRecords = recentEntries.flatMap(
+    ({ id }) => records.find((record) => record.id === id) ?? [],
+  );
   return (
     <ListGroup>
-      {recentEntries.map((entry) => (
+      {recentRecords.map((entry) => (
         <EntryRow key={entry.id} entry={entry} labels={labels} />
       ))}
     </ListGroup>

@@ -37,8 +37,13 @@ export function RequiredEntryFields({ form }: { form: EntryForm }) {
       <SegmentedControl
         accessibilityLabel={t("budget.form.type")}
         options={[
-          { value: "income", label: t("budget.income"), icon: "add-circle" },
-          { value: "expense", label: t("budget.expense"), icon: "remove-circle" },
+          { value: "income", label: t("budget.income"), icon: "add-circle", iconColor: "primary" },
+          {
+            value: "expense",
+            label: t("budget.expense"),
+            icon: "remove-circle",
+            iconColor: "danger",
+          },
         ]}
         value={type}
         onChange={selectType}

@@ -100,8 +100,8 @@ export const tr = {
     count_other: "{{count}} ürün",
     new: "Yeni",
     add: "Ürün ekle",
-    newTitle: "Yeni ürün",
-    editTitle: "Ürünü düzenle",
+    newTitle: "Yeni Ürün",
+    editTitle: "Ürünü Düzenle",
     kind: "Ürün türü",
     kinds: {
       plant: "Bitkisel",
@@ -280,8 +280,8 @@ export const en: typeof tr = {
     count_other: "{{count}} products",
     new: "New",
     add: "Add product",
-    newTitle: "New product",
-    editTitle: "Edit product",
+    newTitle: "New Product",
+    editTitle: "Edit Product",
     kind: "Product type",
     kinds: {
       plant: "Plant",
