@@ -14,6 +14,9 @@ defineScreenshots("notes", async ({ app, page, t, captureScreen }) => {
 
   await getNoteCard(page, "sarı pas").click();
   await captureScreen("note-editor-full");
+  await app.getButton(t("notes.pin.expand")).click();
+  await captureScreen("note-editor-map");
+  await app.getButton(t("common.done")).click();
   await app.getButton(t("notes.deletion.action")).click();
   await captureScreen("note-editor-deletion");
   await app.getButton(t("common.cancel")).click();

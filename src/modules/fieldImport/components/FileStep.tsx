@@ -35,7 +35,7 @@ export function FileStep({ isReading, error, onChooseFile }: FileStepProps) {
 
   return (
     <Screen
-      header={<AppBar navigationIcon="close" title={t("fields.importFile")} />}
+      header={<AppBar navigationIcon="close" title={t("fieldImport.title")} />}
       footer={
         <>
           {error instanceof FileTooLargeError ? (

@@ -61,7 +61,7 @@ export function FieldImportScreen({ navigation }: ScreenProps<"FieldImport">) {
   }, showFirstError);
 
   if (remainingFieldCount === 0 && !isSavingOrSaved) {
-    return <FieldLimitView title={t("fields.importFile")} />;
+    return <FieldLimitView title={t("fieldImport.title")} />;
   }
   if (candidates.length === 0) {
     return (

@@ -1,8 +1,12 @@
 import { Controller, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { IrrigationInput } from "./IrrigationInput";
-import { CROPS, type CultivationValues } from "../../../domain/fields/cultivation";
+import {
+  CROPS,
+  IRRIGATION_TYPES,
+  type CultivationValues,
+} from "../../../domain/fields/cultivation";
+import { ChoiceTiles } from "../../../shared/components/form/ChoiceTiles";
 import { DateField } from "../../../shared/components/form/DateField";
 import { SelectField } from "../../../shared/components/form/SelectField";
 import {
@@ -13,6 +17,12 @@ import {
 
 // An orchard's planting date can be generations back.
 const MIN_SOWING_DATE = "1900-01-01";
+const IRRIGATION_ICONS = {
+  none: "mci:water-off-outline",
+  drip: "mci:water-outline",
+  sprinkler: "mci:sprinkler-variant",
+  flood: "mci:waves",
+} as const;
 
 /** The crop, sowing date and irrigation of the surrounding `FormProvider`. */
 export function CultivationInputs() {
@@ -54,7 +64,14 @@ export function CultivationInputs() {
         control={control}
         name="irrigation"
         render={({ field, fieldState }) => (
-          <IrrigationInput
+          <ChoiceTiles
+            label={t("fields.details.irrigation")}
+            options={IRRIGATION_TYPES.map((value) => ({
+              value,
+              label: t(`fields.irrigationTypes.${value}`),
+              icon: IRRIGATION_ICONS[value],
+              tone: "info",
+            }))}
             value={field.value}
             error={fieldState.error?.message}
             onChange={field.onChange}

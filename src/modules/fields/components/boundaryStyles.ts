@@ -11,4 +11,6 @@ export const BOUNDARY_STYLES = {
   active: buildStyle(darkColors.accent, 3),
   invalid: buildStyle(darkColors.danger, 3),
   inactive: buildStyle(darkColors.onHero, 2),
+  /** Without a fill, which would tint an overlay. */
+  outline: { strokeColor: darkColors.onHero, strokeWidth: 3 },
 };

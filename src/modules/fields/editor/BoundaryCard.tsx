@@ -29,7 +29,7 @@ export function BoundaryCard({ onPress }: { onPress: () => void }) {
         tone="danger"
         icon="alert-circle"
         message={t(`fields.boundaryProblems.${problem}`)}
-        action={{ label: t("fields.boundary.editTitle"), onPress }}
+        action={{ label: t("fields.boundary.edit"), onPress }}
       />
     );
   }
@@ -43,7 +43,7 @@ export function BoundaryCard({ onPress }: { onPress: () => void }) {
           </AppText>
           <AppText variant="title3">{formatArea(computeAreaHa(polygon))}</AppText>
           <AppText weight="semibold" color="primary">
-            {t("fields.boundary.editTitle")}
+            {t("fields.boundary.edit")}
           </AppText>
         </View>
         <Icon name="chevron-forward" size={18} color="textSecondary" />

@@ -14,6 +14,7 @@ import { Button } from "../../../shared/components/Button";
 import { FocusedStatusBar } from "../../../shared/components/FocusedStatusBar";
 import { showToast } from "../../../shared/components/Toast";
 import { useAndroidBack } from "../../../shared/hooks/useAndroidBack";
+import { useIsShortWindow } from "../../../shared/hooks/useIsShortWindow";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
 import { radii, shadows, spacing } from "../../../shared/styles/tokens";
@@ -30,11 +31,13 @@ export function BoundaryStep({ field, onShowDetails }: BoundaryStepProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsShortWindow();
   const otherFields = useFields().filter(({ id }) => id !== field?.id);
   const { value: polygon, onChange } = useController<FieldFormValues, "polygon">({
     name: "polygon",
   }).field;
   const problem = findBoundaryProblem(polygon);
+  const isInvalid = getBoundaryStatus(problem) === "invalid";
   const editor = useBoundaryEditor({
     polygon,
     savedPolygon: field?.polygon ?? [],
@@ -71,18 +74,22 @@ export function BoundaryStep({ field, onShowDetails }: BoundaryStepProps) {
           />
         )}
       </View>
-      <BoundaryMap
-        editor={editor}
-        otherFields={otherFields}
-        isInvalid={getBoundaryStatus(problem) === "invalid"}
-      />
-      <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.sm }]}>
-        <BoundarySummary polygon={polygon} problem={problem} />
-        <Button
-          label={t("common.continue")}
-          isDisabled={problem !== null}
-          onPress={onShowDetails}
-        />
+      <BoundaryMap editor={editor} otherFields={otherFields} isInvalid={isInvalid} />
+      <View
+        style={[
+          styles.sheet,
+          isCompact && styles.compactSheet,
+          { paddingBottom: insets.bottom + spacing.sm },
+        ]}
+      >
+        <BoundarySummary polygon={polygon} problem={problem} isCompact={isCompact} />
+        {!(isCompact && isInvalid) && (
+          <Button
+            label={t("common.continue")}
+            isDisabled={problem !== null}
+            onPress={onShowDetails}
+          />
+        )}
       </View>
     </View>
   );
@@ -105,4 +112,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.sheet,
   },
+  compactSheet: { flexDirection: "row", alignItems: "center", paddingTop: spacing.md },
 }));

@@ -7,7 +7,7 @@ import { AppText } from "../../../shared/components/AppText";
 import { FieldError } from "../../../shared/components/form/FieldError";
 import { StatusBadge } from "../../../shared/components/StatusBadge";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
-import { spacing, typography } from "../../../shared/styles/tokens";
+import { sizes, spacing, typography } from "../../../shared/styles/tokens";
 import { computeAreaHa, type Coordinate } from "../../../shared/utils/geometry";
 
 const BADGES = {
@@ -24,15 +24,44 @@ export function getBoundaryStatus(problem: BoundaryProblem | null): keyof typeof
 interface BoundarySummaryProps {
   polygon: Coordinate[];
   problem: BoundaryProblem | null;
+  /** Fits beside the button, which leaves more of a short window to the map. */
+  isCompact: boolean;
 }
 
 /** The live area. A problem takes its line, so the map keeps its size while the farmer draws. */
-export function BoundarySummary({ polygon, problem }: BoundarySummaryProps) {
+export function BoundarySummary({ polygon, problem, isCompact }: BoundarySummaryProps) {
   const { t } = useTranslation();
   const { formatHectares, formatDecares } = useFormatters();
   const status = getBoundaryStatus(problem);
   const areaHa = computeAreaHa(polygon);
+  const problemMessage = problem && status === "invalid" && (
+    <FieldError
+      message={clsx(
+        t(`fields.boundaryProblems.${problem}`),
+        problem === "self_intersecting" && t("fields.fixCrossing"),
+      )}
+    />
+  );
 
+  if (isCompact) {
+    return (
+      <View aria-live="polite" style={styles.compactSummary}>
+        {problemMessage || (
+          <>
+            <AppText
+              variant="title2"
+              maxFontSizeMultiplier={1.4}
+            >{`${formatHectares(areaHa)} ha`}</AppText>
+            <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={1.4}>
+              {problem
+                ? t("fields.boundary.incomplete")
+                : t("fields.boundary.decares", { decares: formatDecares(areaHa) })}
+            </AppText>
+          </>
+        )}
+      </View>
+    );
+  }
   return (
     <View aria-live="polite" style={styles.summary}>
       <View style={styles.statusRow}>
@@ -42,14 +71,7 @@ export function BoundarySummary({ polygon, problem }: BoundarySummaryProps) {
         <StatusBadge {...BADGES[status]} label={t(`fields.boundary.${status}`)} />
       </View>
       <View style={styles.result}>
-        {problem && status === "invalid" ? (
-          <FieldError
-            message={clsx(
-              t(`fields.boundaryProblems.${problem}`),
-              problem === "self_intersecting" && t("fields.fixCrossing"),
-            )}
-          />
-        ) : (
+        {problemMessage || (
           <AppText variant="display">
             {formatHectares(areaHa)}
             <AppText variant="title2">{" ha "}</AppText>
@@ -65,6 +87,12 @@ export function BoundarySummary({ polygon, problem }: BoundarySummaryProps) {
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: spacing.xs },
+  compactSummary: {
+    flex: 1,
+    minHeight: sizes.control,
+    justifyContent: "center",
+    paddingHorizontal: spacing.xs,
+  },
   statusRow: {
     flexDirection: "row",
     flexWrap: "wrap",

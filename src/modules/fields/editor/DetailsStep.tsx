@@ -39,7 +39,7 @@ export function DetailsStep({
     <Screen
       header={
         field ? (
-          <AppBar navigationIcon="close" title={t("fieldDetail.editField")} />
+          <AppBar navigationIcon="close" title={t("fields.details.editTitle")} />
         ) : (
           <AppBar
             title={t("fields.details.title")}

@@ -7,6 +7,7 @@ import { AppBar } from "../../../shared/components/AppBar";
 import { Screen } from "../../../shared/components/Screen";
 import { ScrollableTabs } from "../../../shared/components/ScrollableTabs";
 import { StateView } from "../../../shared/components/StateView";
+import { useIsShortWindow } from "../../../shared/hooks/useIsShortWindow";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import type { FieldDetailTab, ScreenProps } from "../../../shared/navigation/routes";
 import { HealthTab } from "../../imagery/tabs/HealthTab";
@@ -31,7 +32,8 @@ const TABS = Object.keys(TAB_COMPONENTS) as FieldDetailTab[];
 
 export function FieldDetailScreen({ navigation, route }: ScreenProps<"FieldDetail">) {
   const { t } = useTranslation();
-  const { formatArea } = useFormatters();
+  const { formatArea, formatHectares } = useFormatters();
+  const isShortWindow = useIsShortWindow();
   const { fieldId, tab = "health" } = route.params;
   const field = useRecord("field", fieldId);
   const TabContent = TAB_COMPONENTS[tab];
@@ -47,13 +49,14 @@ export function FieldDetailScreen({ navigation, route }: ScreenProps<"FieldDetai
       </Screen>
     );
   }
+  const area = isShortWindow ? `${formatHectares(field.areaHa)} ha` : formatArea(field.areaHa);
   return (
     <Screen
       isScrollable={false}
       header={
         <AppBar
           title={field.name}
-          subtitle={`${t(`crops.names.${field.crop}`)} · ${formatArea(field.areaHa)}`}
+          subtitle={`${t(`crops.names.${field.crop}`)} · ${area}`}
           action={{
             icon: "mci:pencil-outline",
             label: t("fieldDetail.editField"),

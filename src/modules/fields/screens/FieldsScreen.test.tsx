@@ -1,4 +1,5 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { onlineManager } from "@tanstack/react-query";
+import { act, screen, userEvent } from "@testing-library/react-native";
 
 import { buildField } from "../../../../test/builders/records";
 import { createFakeApi, type FakeApi } from "../../../../test/fakeApi";
@@ -115,4 +116,14 @@ test("offers a retry when the health request fails", async () => {
   await userEvent.press(screen.getByRole("button", { name: "Yenile" }));
 
   expect(await screen.findByText("0,31")).toBeOnTheScreen();
+});
+
+test("shows when the health was last updated while offline", async () => {
+  setHealth({});
+  await openFieldList();
+  await screen.findByText("0,31");
+
+  act(() => onlineManager.setOnline(false));
+
+  expect(screen.getByText(/^Son güncelleme: /)).toBeOnTheScreen();
 });

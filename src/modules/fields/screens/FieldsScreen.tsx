@@ -13,10 +13,11 @@ import { Screen } from "../../../shared/components/Screen";
 import { TabHeader } from "../../../shared/components/TabHeader";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { sizes, spacing } from "../../../shared/styles/tokens";
+import { SyncBanner } from "../../sync/components/SyncBanner";
 import { FieldTotals } from "../components/FieldTotals";
 import { EmptyFields } from "../list/EmptyFields";
 import { FieldCard } from "../list/FieldCard";
-import { FieldListBanner } from "../list/FieldListBanner";
+import { HealthNotice } from "../list/HealthNotice";
 
 export function FieldsScreen() {
   const { t } = useTranslation();
@@ -49,7 +50,10 @@ export function FieldsScreen() {
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <>
-            <FieldListBanner defaultField={defaultField} />
+            <View style={styles.notices}>
+              <SyncBanner />
+              <HealthNotice />
+            </View>
             <View style={styles.summary}>
               <FieldTotals fields={fields} color="textSecondary" style={styles.totals} />
               {fields.length > 1 && (
@@ -82,6 +86,7 @@ export function FieldsScreen() {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  notices: { gap: spacing.sm },
   summary: {
     minHeight: sizes.touchTarget,
     flexDirection: "row",

@@ -30,6 +30,7 @@ export function ComparisonRow({ imagery, seriesIndex, observation }: ComparisonR
   function describeValue(): string {
     if (observation) return formatDate(observation.date, "short");
     if (observations.length > 0) return t("imagery.compare.noImage");
+    if (status === "not_synced") return t("fieldDetail.unsynced.pending.title");
     if (status) return t(`imagery.empty.${status}.title`);
     return t(query.isPending ? "common.loading" : "common.states.errorTitle");
   }

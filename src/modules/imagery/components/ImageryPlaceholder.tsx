@@ -6,11 +6,10 @@ import { QueryView } from "../../../shared/components/QueryView";
 import { ScrollContent } from "../../../shared/components/ScrollContent";
 import { Skeleton } from "../../../shared/components/Skeleton";
 import { StateView } from "../../../shared/components/StateView";
-import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { radii, sizes } from "../../../shared/styles/tokens";
+import { UnsyncedFieldView } from "../../fields/components/UnsyncedFieldView";
 
 const STATUS_STYLES = {
-  not_synced: { icon: "cloud-upload", tone: "warning" },
   analysing: { icon: "mci:satellite-variant", tone: "primary" },
   up_to_date: { icon: "cloudy", tone: "info" },
   delayed: { icon: "time", tone: "warning" },
@@ -20,19 +19,20 @@ const STATUS_STYLES = {
 /** What an imagery tab shows while the field has no observation. */
 export function ImageryPlaceholder({ imagery }: { imagery: ImageryState }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const mapHeight = useMapHeight();
   const { query, status } = imagery;
-  const syncAction = {
-    label: t("imagery.openSyncStatus"),
-    onPress: () => navigation.navigate("SyncStatus"),
-  };
+  if (status === "not_synced") {
+    return (
+      <ScrollContent>
+        <UnsyncedFieldView field={imagery.field} />
+      </ScrollContent>
+    );
+  }
   const statusView = status && (
     <StateView
       {...STATUS_STYLES[status]}
       title={t(`imagery.empty.${status}.title`)}
       message={t(`imagery.empty.${status}.message`)}
-      action={status === "not_synced" ? syncAction : undefined}
     />
   );
   const skeleton = (
@@ -42,7 +42,6 @@ export function ImageryPlaceholder({ imagery }: { imagery: ImageryState }) {
     </>
   );
 
-  if (status === "not_synced") return <ScrollContent>{statusView}</ScrollContent>;
   return (
     <ScrollContent
       hero={query.isPending && <Skeleton height={mapHeight} radius={0} />}

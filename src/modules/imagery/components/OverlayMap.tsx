@@ -11,9 +11,9 @@ import { AppMap } from "../../../shared/components/map/AppMap";
 import { MapLabel } from "../../../shared/components/map/MapLabel";
 import { MapLegend } from "../../../shared/components/map/MapLegend";
 import type { MapViewProps } from "../../../shared/device/map";
-import { useTheme } from "../../../shared/styles/ThemeProvider";
 import { spacing } from "../../../shared/styles/tokens";
 import { computeBounds } from "../../../shared/utils/geometry";
+import { BOUNDARY_STYLES } from "../../fields/components/boundaryStyles";
 
 const PADDING = { top: spacing.sm, bottom: 52 };
 const BOUNDS_MARGIN_RATIO = 0.09;
@@ -33,15 +33,9 @@ export function useMapHeight(): number {
 
 export function OverlayMap({ field, overlay, layer, shapes = [], markers }: OverlayMapProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const height = useMapHeight();
   const { image, hasFailed } = useOverlay(overlay, layer);
-  const boundary = {
-    id: "boundary",
-    points: field.polygon,
-    strokeColor: colors.onHero,
-    strokeWidth: 3,
-  };
+  const boundary = { id: "boundary", points: field.polygon, ...BOUNDARY_STYLES.outline };
 
   return (
     <AppMap

@@ -4,14 +4,15 @@ import { useTranslation } from "react-i18next";
 
 import { PhotosInput } from "./PhotosInput";
 import { PinInput } from "./PinInput";
-import { TagInput } from "./TagInput";
 import { useFields } from "../../../domain/fields/useFields";
-import { countCharacters, MAX_TEXT_LENGTH } from "../../../domain/notes/noteRules";
+import { countCharacters, MAX_TEXT_LENGTH, NOTE_TAGS } from "../../../domain/notes/noteRules";
 import type { NoteEditor } from "../../../domain/notes/useNoteEditor";
 import type { NotePin } from "../../../domain/notes/useNotePin";
+import { ChoiceTiles } from "../../../shared/components/form/ChoiceTiles";
 import { SelectField } from "../../../shared/components/form/SelectField";
 import { TextField } from "../../../shared/components/form/TextField";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
+import { TAG_STYLES } from "../tagStyles";
 
 interface NoteInputsProps {
   editor: NoteEditor;
@@ -47,7 +48,22 @@ export function NoteInputs({ editor, pin, isRefused }: NoteInputsProps) {
           )}
         />
       )}
-      <TagInput editor={editor} />
+      <Controller
+        control={control}
+        name="tag"
+        render={({ field: input }) => (
+          <ChoiceTiles
+            label={t("notes.tag")}
+            options={NOTE_TAGS.map((value) => ({
+              value,
+              label: t(`notes.tags.${value}`),
+              ...TAG_STYLES[value],
+            }))}
+            value={input.value}
+            onChange={input.onChange}
+          />
+        )}
+      />
       <Controller
         control={control}
         name="text"

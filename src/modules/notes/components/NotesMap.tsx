@@ -9,6 +9,7 @@ import type { MapMarker } from "../../../shared/device/map";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
 import { sizes, spacing } from "../../../shared/styles/tokens";
 import { computeBounds, type Coordinate } from "../../../shared/utils/geometry";
+import { BOUNDARY_STYLES } from "../../fields/components/boundaryStyles";
 import { TAG_STYLES } from "../tagStyles";
 
 const PIN_SIZE = sizes.touchTarget;
@@ -21,10 +22,11 @@ type Pin = Pick<MapMarker, "id" | "coordinate" | "accessibilityLabel" | "onPress
   tag: NoteTag;
 };
 
-interface NotesMapProps {
+export interface NotesMapProps {
   field: Field;
   pins: Pin[];
   accessibilityLabel: string;
+  isInteractive?: boolean;
   onPress?: (coordinate: Coordinate) => void;
   style: StyleProp<ViewStyle>;
 }
@@ -43,9 +45,14 @@ function PinGraphic({ tag }: { tag: NoteTag }) {
   );
 }
 
-/** A fixed view of the field with a pin for each note. */
-export function NotesMap({ field, pins, ...mapProps }: PropsWithChildren<NotesMapProps>) {
-  const { colors, isDark } = useTheme();
+/** The field with a pin for each note. */
+export function NotesMap({
+  field,
+  pins,
+  isInteractive = false,
+  ...mapProps
+}: PropsWithChildren<NotesMapProps>) {
+  const { isDark } = useTheme();
   const bounds = useMemo(() => computeBounds(field.polygon, BOUNDS_MARGIN_RATIO), [field.polygon]);
   return (
     <AppMap
@@ -53,17 +60,9 @@ export function NotesMap({ field, pins, ...mapProps }: PropsWithChildren<NotesMa
       key={JSON.stringify(bounds)}
       mapType="satellite"
       initialBounds={bounds}
-      isInteractive={false}
+      isInteractive={isInteractive}
       padding={MAP_PADDING}
-      shapes={[
-        {
-          id: field.id,
-          points: field.polygon,
-          strokeColor: colors.accent,
-          strokeWidth: 2.5,
-          fillColor: colors.heroControl,
-        },
-      ]}
+      shapes={[{ id: field.id, points: field.polygon, ...BOUNDARY_STYLES.active }]}
       markers={pins.map(({ tag, ...pin }) => ({
         ...pin,
         content: <PinGraphic tag={tag} />,

@@ -1,6 +1,8 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
+import { FullScreenPinMap } from "./FullScreenPinMap";
 import { NotesMap } from "./NotesMap";
 import type { Field } from "../../../domain/fields/useFields";
 import { computePinDistanceMeters, type NoteTag } from "../../../domain/notes/noteRules";
@@ -26,6 +28,7 @@ interface PinInputProps {
 export function PinInput({ field, tag, pin }: PinInputProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const [isFullScreen, setIsFullScreen] = useState(false);
   const { coordinate, gpsStatus } = pin;
   const distanceMeters = coordinate ? computePinDistanceMeters(coordinate, field.polygon) : 0;
   const isLocating = gpsStatus === "locating";
@@ -39,24 +42,37 @@ export function PinInput({ field, tag, pin }: PinInputProps) {
     placePin(computeCenter(computeBounds(field.polygon)));
   }
 
+  function openFullScreenMap() {
+    Keyboard.dismiss();
+    setIsFullScreen(true);
+  }
+
   const pinProps = { id: "pin", tag, accessibilityLabel: t("notes.pin.name"), onDragEnd: placePin };
+  const mapProps = {
+    field,
+    accessibilityLabel: t("notes.pin.label"),
+    pins: coordinate ? [{ ...pinProps, coordinate }] : [],
+    onPress: placePin,
+  };
   return (
     <>
       <FormField
         label={t("notes.pin.label")}
         hint={t(isLocating ? "notes.pin.locating" : "notes.pin.hint")}
       >
-        <NotesMap
-          field={field}
-          accessibilityLabel={t("notes.pin.label")}
-          pins={coordinate ? [{ ...pinProps, coordinate }] : []}
-          onPress={placePin}
-          style={styles.map}
-        >
+        <NotesMap {...mapProps} style={styles.map}>
+          <View style={styles.expandControl}>
+            <IconButton
+              variant="floating"
+              icon="expand"
+              label={t("notes.pin.expand")}
+              onPress={openFullScreenMap}
+            />
+          </View>
           <View style={styles.controls}>
             <IconButton
               variant="floating"
-              icon="mci:image-filter-center-focus"
+              icon="mci:map-marker-radius-outline"
               label={t("notes.pin.useCenter")}
               onPress={placePinAtCenter}
             />
@@ -70,6 +86,7 @@ export function PinInput({ field, tag, pin }: PinInputProps) {
           </View>
         </NotesMap>
       </FormField>
+      {isFullScreen && <FullScreenPinMap {...mapProps} onClose={() => setIsFullScreen(false)} />}
       {gpsStatus === "denied" && (
         <Banner
           tone="warning"
@@ -100,5 +117,6 @@ export function PinInput({ field, tag, pin }: PinInputProps) {
 
 const styles = StyleSheet.create({
   map: { aspectRatio: 1.5, borderRadius: radii.card },
-  controls: { position: "absolute", right: spacing.sm, bottom: spacing.xxl, gap: spacing.sm },
+  expandControl: { position: "absolute", left: spacing.sm, bottom: spacing.xxxl },
+  controls: { position: "absolute", right: spacing.sm, bottom: spacing.xxxl, gap: spacing.sm },
 });

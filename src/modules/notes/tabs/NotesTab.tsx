@@ -9,6 +9,7 @@ import { useFieldNotes, useHasNewNoteDraft } from "../../../domain/notes/useNote
 import { Button, type ButtonProps } from "../../../shared/components/Button";
 import { ScrollContent } from "../../../shared/components/ScrollContent";
 import { StateView } from "../../../shared/components/StateView";
+import { useIsShortWindow } from "../../../shared/hooks/useIsShortWindow";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { spacing } from "../../../shared/styles/tokens";
@@ -23,6 +24,7 @@ export function NotesTab({ field }: { field: Field }) {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormatters();
   const navigation = useAppNavigation();
+  const isShortWindow = useIsShortWindow();
   const notes = useFieldNotes(field.id);
   const hasDraft = useHasNewNoteDraft(field.id);
   const [selectedTag, setSelectedTag] = useState<NoteTag | null>(null);
@@ -53,6 +55,20 @@ export function NotesTab({ field }: { field: Field }) {
       </ScrollContent>
     );
   }
+  const map = (
+    <NotesMap
+      field={field}
+      accessibilityLabel={t("notes.mapLabel")}
+      pins={visibleNotes.slice(0, MAX_PIN_COUNT).map(({ id, tag, lat, lng, createdAt }) => ({
+        id,
+        tag,
+        coordinate: { lat, lng },
+        accessibilityLabel: `${t(`notes.tags.${tag}`)}, ${formatTimestamp(createdAt)}`,
+        onPress: () => openEditor(id),
+      }))}
+      style={styles.map}
+    />
+  );
   return (
     <>
       <FlashList
@@ -62,23 +78,12 @@ export function NotesTab({ field }: { field: Field }) {
         renderItem={({ item }) => <NoteCard note={item} onPress={() => openEditor(item.id)} />}
         ListHeaderComponent={
           <>
-            <NotesMap
-              field={field}
-              accessibilityLabel={t("notes.mapLabel")}
-              pins={visibleNotes
-                .slice(0, MAX_PIN_COUNT)
-                .map(({ id, tag, lat, lng, createdAt }) => ({
-                  id,
-                  tag,
-                  coordinate: { lat, lng },
-                  accessibilityLabel: `${t(`notes.tags.${tag}`)}, ${formatTimestamp(createdAt)}`,
-                  onPress: () => openEditor(id),
-                }))}
-              style={styles.map}
-            />
+            {!isShortWindow && map}
             <TagFilter notes={notes} value={activeTag} onChange={setSelectedTag} />
           </>
         }
+        // Above the list, the map would leave a short window no room for a note.
+        ListFooterComponent={isShortWindow ? map : null}
       />
       <View style={styles.footer}>
         <Button {...addAction} />

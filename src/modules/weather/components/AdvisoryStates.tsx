@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { Card } from "../../../shared/components/Card";
 import { Skeleton } from "../../../shared/components/Skeleton";
 import { StateView } from "../../../shared/components/StateView";
-import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 
 export function CardSkeleton({ height }: { height: number }) {
   return (
@@ -12,33 +11,6 @@ export function CardSkeleton({ height }: { height: number }) {
       <Skeleton height={height} />
       <Skeleton width="80%" />
     </Card>
-  );
-}
-
-export function UnsyncedFieldView({ isRefused }: { isRefused: boolean }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  if (isRefused) {
-    return (
-      <StateView
-        icon="alert-circle"
-        tone="danger"
-        title={t("weather.states.refusedTitle")}
-        message={t("weather.states.refusedMessage")}
-        action={{
-          label: t("weather.states.refusedAction"),
-          onPress: () => navigation.navigate("SyncStatus"),
-        }}
-      />
-    );
-  }
-  return (
-    <StateView
-      icon="cloud-upload"
-      tone="info"
-      title={t("weather.states.unsyncedTitle")}
-      message={t("weather.states.unsyncedMessage")}
-    />
   );
 }
 

@@ -1,12 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  CardSkeleton,
-  ExpiredWeatherView,
-  PendingWeatherView,
-  UnsyncedFieldView,
-} from "./AdvisoryStates";
+import { CardSkeleton, ExpiredWeatherView, PendingWeatherView } from "./AdvisoryStates";
 import { WeatherSourceFooter } from "./WeatherSourceFooter";
 import { invalidateTopics } from "../../../domain/cache/queryClient";
 import type { Field } from "../../../domain/fields/useFields";
@@ -23,6 +18,7 @@ import { ScrollContent } from "../../../shared/components/ScrollContent";
 import { useCurrentTime } from "../../../shared/hooks/useCurrentTime";
 import { useIsOnline } from "../../../shared/hooks/useIsOnline";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
+import { UnsyncedFieldView } from "../../fields/components/UnsyncedFieldView";
 
 interface AdvisoryViewProps {
   field: Field;
@@ -42,7 +38,7 @@ export function AdvisoryView({ field, hero, skeletonHeights, children }: Advisor
 
   function renderContent(): ReactNode {
     if (data === null && field.syncStatus !== "synced") {
-      return <UnsyncedFieldView isRefused={field.syncStatus === "refused"} />;
+      return <UnsyncedFieldView field={field} />;
     }
     const updatedAt = data?.weatherUpdatedAt;
     if (data !== undefined && !updatedAt) {

@@ -77,6 +77,7 @@ export function RadarTimeline({ frames, playback }: RadarTimelineProps) {
         onLayout={onLayout}
         onStartShouldSetResponder={() => true}
         onResponderGrant={selectTouchedFrame}
+        onResponderTerminationRequest={() => false}
         onResponderMove={selectTouchedFrame}
         style={styles.slider}
       >

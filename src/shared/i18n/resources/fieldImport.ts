@@ -1,6 +1,7 @@
 import * as fields from "./fields";
 
 export const tr = {
+  title: "Dosyadan Aktar",
   introTitle: "Parsellerinizi çizmeden ekleyin",
   introMessage: "Sınırları tapu kaydından ya da Google Earth dosyanızdan alalım.",
   instructions: {
@@ -38,7 +39,7 @@ export const tr = {
     duplicate: "“{{name}}” adıyla zaten kayıtlı.",
     distant: "{{province}} merkezine {{distance}} km uzakta.",
   },
-  detailsTitle: "Ürün ve sulama",
+  detailsTitle: "Ürün ve Sulama",
   detailsHint: "Seçtiğiniz tüm tarlalara uygulanır. Sonra her birini ayrı düzenleyebilirsiniz.",
   save_one: "Tarlayı kaydet",
   save_other: "{{count}} tarlayı kaydet",
@@ -47,6 +48,7 @@ export const tr = {
 };
 
 export const en: typeof tr = {
+  title: "Import from a File",
   introTitle: "Add parcels without drawing",
   introMessage: "We take the boundaries from the land registry or your Google Earth file.",
   instructions: {
@@ -84,7 +86,7 @@ export const en: typeof tr = {
     duplicate: "Already saved as “{{name}}”.",
     distant: "{{distance}} km from {{province}}.",
   },
-  detailsTitle: "Crop and irrigation",
+  detailsTitle: "Crop and Irrigation",
   detailsHint: "These apply to every field you chose. You can edit each one later.",
   save_one: "Save field",
   save_other: "Save {{count}} fields",

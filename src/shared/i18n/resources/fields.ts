@@ -9,12 +9,7 @@ export const tr = {
   health: "Sağlık",
   analysing: "İnceleniyor",
   noClearImage: "Görüntü yok",
-  banners: {
-    offline: "Tarla ekleyip düzenleyebilirsiniz. Sağlık değerleri eski olabilir.",
-    healthFailed: "Sağlık değerleri yüklenemedi",
-    refused: "Eşitlenemeyen tarla var",
-    review: "İncele",
-  },
+  healthFailed: "Sağlık değerleri yüklenemedi",
   empty: {
     title: "İlk tarlanızı ekleyin",
     message: "Sınırını haritada çizin, ürününüzün gelişimini uydudan takip edin.",
@@ -30,9 +25,10 @@ export const tr = {
   step: "Adım {{step}} / 2",
   boundary: {
     drawTitle: "Tarla sınırını çizin",
-    editTitle: "Sınırı düzenle",
+    editTitle: "Sınırı Düzenle",
+    edit: "Sınırı düzenle",
     map: "Tarla sınırının çizildiği uydu haritası",
-    tilesUnavailable: "Harita yüklenemedi; yine de çizebilirsiniz",
+    tilesUnavailable: "Harita yok; yine de çizebilirsiniz",
     hints: {
       add: "Köşelere sırayla dokunun",
       move: "Taşımak için köşeyi basılı tutun",
@@ -54,12 +50,13 @@ export const tr = {
     too_few_points: "Sınır için en az 3 farklı köşe gerekir.",
     too_many_points: "Bir sınırda en çok 100 köşe olabilir.",
     self_intersecting: "Sınır çizgileri birbirini kesiyor.",
-    area_too_small: "Tarla en az 0.05\u00a0ha (500\u00a0m²) olmalı.",
+    area_too_small: "Tarla en az 0,05\u00a0ha (500\u00a0m²) olmalı.",
     area_too_large: "Tarla en çok 2.000 ha (20.000 dekar) olabilir.",
   },
   fixCrossing: "Köşeyi taşıyın ya da geri alın.",
   details: {
-    title: "Tarla bilgileri",
+    title: "Tarla Bilgileri",
+    editTitle: "Tarlayı Düzenle",
     name: "Tarla adı",
     namePlaceholder: "Örneğin Dere Kenarı",
     crop: "Ürün",
@@ -96,12 +93,7 @@ export const en: typeof tr = {
   health: "Health",
   analysing: "Analysing",
   noClearImage: "No image",
-  banners: {
-    offline: "You can still add and edit fields. Health values may be out of date.",
-    healthFailed: "Could not load health values",
-    refused: "A field was not synced",
-    review: "Review",
-  },
+  healthFailed: "Could not load health values",
   empty: {
     title: "Add your first field",
     message: "Draw its boundary on the map and follow your crop by satellite.",
@@ -117,9 +109,10 @@ export const en: typeof tr = {
   step: "Step {{step}} of 2",
   boundary: {
     drawTitle: "Draw the boundary",
-    editTitle: "Edit boundary",
+    editTitle: "Edit Boundary",
+    edit: "Edit boundary",
     map: "Satellite map for drawing the field boundary",
-    tilesUnavailable: "No map loaded; you can still draw",
+    tilesUnavailable: "No map; you can still draw",
     hints: {
       add: "Tap the corners in order",
       move: "Press and hold a corner to move it",
@@ -135,7 +128,7 @@ export const en: typeof tr = {
     decares: "({{decares}} decares)",
     valid: "Valid",
     invalid: "Not valid",
-    incomplete: "3 needed",
+    incomplete: "3+ corners",
   },
   boundaryProblems: {
     too_few_points: "A boundary needs at least 3 different corners.",
@@ -146,7 +139,8 @@ export const en: typeof tr = {
   },
   fixCrossing: "Move a corner or undo.",
   details: {
-    title: "Field details",
+    title: "Field Details",
+    editTitle: "Edit Field",
     name: "Field name",
     namePlaceholder: "For example, Creek Side",
     crop: "Crop",

@@ -4,7 +4,6 @@ export const tr = {
   chartSummary: "{{label}}: {{firstDate}} günü {{firstValue}}, {{lastDate}} günü {{lastValue}}.",
   meaning: "Ne anlama geliyor?",
   notAssessable: "Değerlendirilemiyor",
-  openSyncStatus: "Eşitleme durumu",
   limitations: {
     sparse_canopy: "Bu tarihte toprak çıplak ya da bitki örtüsü ölçüm için çok seyrek.",
     emerging: "Bitkiler yeni çıkıyor; uydu yapraktan çok toprağı görüyor.",
@@ -13,10 +12,6 @@ export const tr = {
     clouds: "Bu tarihte bulutlar tarlaya çok yakın. Başka bir tarih seçin.",
   },
   empty: {
-    not_synced: {
-      title: "Tarla henüz eşitlenmedi",
-      message: "Sınır telefonunuzda kayıtlı. Eşitlenince uydu görüntülerini incelemeye başlarız.",
-    },
     analysing: {
       title: "Görüntüler inceleniyor",
       message: "Son 12 ayın uydu görüntülerini tarıyoruz. Sonuçlar burada kendiliğinden açılır.",
@@ -104,7 +99,7 @@ export const tr = {
     },
   },
   compare: {
-    title: "Tarlaları karşılaştır",
+    title: "Tarlaları Karşılaştır",
     fields: "Tarlalar ({{selectedCount}}/{{maxCount}})",
     dateRange: "Tarih aralığı",
     presets: { quarter: "3 ay", halfYear: "6 ay", year: "1 yıl", custom: "Özel" },
@@ -127,7 +122,6 @@ export const en: typeof tr = {
   chartSummary: "{{label}}: {{firstValue}} on {{firstDate}}, {{lastValue}} on {{lastDate}}.",
   meaning: "What does it mean?",
   notAssessable: "Not assessable",
-  openSyncStatus: "Sync status",
   limitations: {
     sparse_canopy: "On this date the soil is bare, or the crop is too sparse to measure.",
     emerging: "The crop is only emerging, so the satellite sees more soil than leaves.",
@@ -136,10 +130,6 @@ export const en: typeof tr = {
     clouds: "On this date clouds are too close to the field. Choose another date.",
   },
   empty: {
-    not_synced: {
-      title: "Field not synced yet",
-      message: "The boundary is saved on your phone. We start on its images once it syncs.",
-    },
     analysing: {
       title: "Being analysed",
       message:
@@ -228,7 +218,7 @@ export const en: typeof tr = {
     },
   },
   compare: {
-    title: "Compare fields",
+    title: "Compare Fields",
     fields: "Fields ({{selectedCount}}/{{maxCount}})",
     dateRange: "Date range",
     presets: { quarter: "3 mo", halfYear: "6 mo", year: "1 yr", custom: "Custom" },

@@ -1,5 +1,5 @@
 export const tr = {
-  title: "Eşitleme durumu",
+  title: "Eşitleme Durumu",
   review: "İncele",
   syncNow: "Şimdi eşitle",
   signInToSync: "Eşitlemek için giriş yap",
@@ -63,7 +63,7 @@ export const tr = {
 };
 
 export const en: typeof tr = {
-  title: "Sync status",
+  title: "Sync Status",
   review: "Review",
   syncNow: "Sync now",
   signInToSync: "Sign in to sync",

@@ -27,11 +27,6 @@ export const tr = {
   openFailed: "Sayfa açılamadı.",
   attribution: "Hava verisi: Open-Meteo.com (CC BY 4.0)",
   states: {
-    unsyncedTitle: "Tarla henüz eşitlenmedi",
-    unsyncedMessage: "Tarla telefonunuzda kayıtlı. Bankaya ulaşınca tavsiyeler burada görünür.",
-    refusedTitle: "Tarla eşitlenemedi",
-    refusedMessage: "Tavsiye alabilmek için tarlanın kaydını düzeltin.",
-    refusedAction: "Nedenini gör",
     pendingTitle: "Hava tahmini bekleniyor",
     pendingMessage: "Bu tarlanın ilk tahmini gelince sayfa kendiliğinden yenilenir.",
     expiredTitle: "Güncel hava verisi yok",
@@ -102,11 +97,6 @@ export const en: typeof tr = {
   openFailed: "The page could not be opened.",
   attribution: "Weather data: Open-Meteo.com (CC BY 4.0)",
   states: {
-    unsyncedTitle: "This field has not synced yet",
-    unsyncedMessage: "It is saved on your phone. Advice appears here once it reaches the bank.",
-    refusedTitle: "This field could not sync",
-    refusedMessage: "Correct the field to get advice for it.",
-    refusedAction: "See why",
     pendingTitle: "Waiting for the forecast",
     pendingMessage: "This page updates by itself when the field’s first forecast arrives.",
     expiredTitle: "No current weather data",
