@@ -9,6 +9,7 @@ interface EntryInput {
   amount: string;
   date?: string;
   newProduct?: string;
+  tonnes?: string;
   note?: string;
 }
 
@@ -32,7 +33,7 @@ export class BudgetDriver {
   }
 
   /** Saves a sale or a fertilizer expense, starting and ending on Budget. */
-  async addEntry({ type, amount, date, newProduct, note }: EntryInput): Promise<void> {
+  async addEntry({ type, amount, date, newProduct, tonnes, note }: EntryInput): Promise<void> {
     const { app, page, t } = this;
     await app.getButton(t("budget.addEntry")).click();
     await page.getByRole("radio", { name: t(`budget.${type}`) }).click();
@@ -45,6 +46,10 @@ export class BudgetDriver {
       await page.getByRole("button", { name: `${t("budget.form.date")}:` }).click();
       await page.locator("input[type=date]").fill(date);
       await app.getButton(t("common.done")).click();
+    }
+    if (tonnes) {
+      await app.getInput(t("budget.form.quantity")).pressSequentially(tonnes);
+      await selectOption(page, t("budget.form.unit"), t("budget.units.tonne"));
     }
     if (note) await app.getInput(t("budget.form.note")).fill(note);
     await app.getButton(t(`budget.form.save.${type}`)).click();
