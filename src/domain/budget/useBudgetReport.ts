@@ -11,9 +11,11 @@ import {
   sumExpensesByCategory,
 } from "./totals";
 import { useFields, type Field } from "../fields/useFields";
+import type { LocalRecord } from "../sync/activeRecords";
 import { hasSameContent } from "../sync/hasSameContent";
 import { useRecords } from "../sync/useRecords";
 
+type EntryRecord = LocalRecord<"budget_entry">;
 export type BudgetReport = ReturnType<typeof buildReport>;
 
 function buildReport(allEntries: BudgetEntry[], fields: Field[], period: Period) {
@@ -34,8 +36,11 @@ function buildReport(allEntries: BudgetEntry[], fields: Field[], period: Period)
   };
 }
 
-function isSameEntry(left: BudgetEntry, right: BudgetEntry | undefined): boolean {
-  return left === right || (left.fieldId === right?.fieldId && hasSameContent(left, right));
+function isSameEntry(left: EntryRecord, right: EntryRecord | undefined): boolean {
+  if (left === right) return true;
+  if (!right || left.fieldId !== right.fieldId) return false;
+  const rightWithSameStatus = { ...right, syncStatus: left.syncStatus };
+  return hasSameContent(left, rightWithSameStatus);
 }
 
 /** Returns the entries as an array that stays the same when only their `syncStatus` changes. */
