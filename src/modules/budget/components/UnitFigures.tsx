@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { SplitRow } from "./SplitRow";
 import { AmountText } from "../../../shared/components/AmountText";
@@ -6,6 +6,8 @@ import { AppText } from "../../../shared/components/AppText";
 import { Divider } from "../../../shared/components/Divider";
 import type { ColorName } from "../../../shared/styles/colors";
 import { spacing } from "../../../shared/styles/tokens";
+
+const MIN_FIGURE_WIDTH = 110;
 
 interface UnitFiguresProps {
   name: string;
@@ -15,6 +17,7 @@ interface UnitFiguresProps {
 
 /** A row of a report card: a field or a product with its per-unit amounts side by side. */
 export function UnitFigures({ name, detail, figures }: UnitFiguresProps) {
+  const flexBasis = MIN_FIGURE_WIDTH * useWindowDimensions().fontScale;
   return (
     <>
       <Divider />
@@ -27,7 +30,7 @@ export function UnitFigures({ name, detail, figures }: UnitFiguresProps) {
         </SplitRow>
         <View style={styles.figures}>
           {figures.map(({ label, value, color }) => (
-            <View key={label} style={styles.figure}>
+            <View key={label} style={[styles.figure, { flexBasis }]}>
               <AppText variant="label" color="textSecondary">
                 {label}
               </AppText>
@@ -42,6 +45,6 @@ export function UnitFigures({ name, detail, figures }: UnitFiguresProps) {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs },
-  figures: { flexDirection: "row", gap: spacing.md },
-  figure: { flex: 1, justifyContent: "space-between" },
+  figures: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
+  figure: { flexGrow: 1, flexShrink: 1, justifyContent: "space-between" },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { WeatherIcon } from "./WeatherIcon";
 import type { CurrentAdvice } from "../../../domain/weather/advisory";
@@ -10,9 +10,11 @@ import { useWeatherFormatters } from "../useWeatherFormatters";
 
 // Short enough that a time without a day is unambiguous.
 const RAIN_NOTICE_HOUR_COUNT = 12;
+const MIN_TEXT_WIDTH = 130;
 
 export function CurrentConditions({ advice }: { advice: CurrentAdvice }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { formatTime } = useFormatters();
   const { formatTemperature, formatWind, formatHumidity, formatCondition } = useWeatherFormatters();
   const { condition, isDay, tempC, windMs, humidity } = advice.conditions;
@@ -22,7 +24,7 @@ export function CurrentConditions({ advice }: { advice: CurrentAdvice }) {
     <View accessible style={styles.row}>
       <WeatherIcon condition={condition} isDay={isDay} size={52} />
       <AppText variant="display">{formatTemperature(tempC)}</AppText>
-      <View style={styles.texts}>
+      <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText weight="semibold">{formatCondition(condition)}</AppText>
         {firstRainHour && (
           <AppText variant="label" weight="semibold" color="info">
@@ -44,5 +46,5 @@ export function CurrentConditions({ advice }: { advice: CurrentAdvice }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.md },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });
