@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "./AppText";
 import type { ColorName } from "../styles/colors";
 import { sizes, spacing } from "../styles/tokens";
+import { AppText } from "./AppText";
 
 interface KeyValueRowProps {
   label: string;
@@ -11,9 +11,18 @@ interface KeyValueRowProps {
   valueColor?: ColorName;
   leading?: ReactNode;
   isEmphasized?: boolean;
+  /** For a reference or policy number: it can be copied, and has proportional digits. */
+  isIdentifier?: boolean;
 }
 
-export function KeyValueRow({ label, value, valueColor, leading, isEmphasized }: KeyValueRowProps) {
+export function KeyValueRow({
+  label,
+  value,
+  valueColor,
+  leading,
+  isEmphasized,
+  isIdentifier,
+}: KeyValueRowProps) {
   return (
     <View accessible style={styles.row}>
       <View style={styles.labelGroup}>
@@ -26,7 +35,14 @@ export function KeyValueRow({ label, value, valueColor, leading, isEmphasized }:
           {label}
         </AppText>
       </View>
-      <AppText weight="semibold" color={valueColor} align="right" isTabular style={styles.value}>
+      <AppText
+        weight="semibold"
+        color={valueColor}
+        align="right"
+        isTabular={!isIdentifier}
+        selectable={isIdentifier}
+        style={styles.value}
+      >
         {value}
       </AppText>
     </View>
