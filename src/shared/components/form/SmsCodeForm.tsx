@@ -1,6 +1,6 @@
 import { useState, type PropsWithChildren } from "react";
 import { Trans, useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useCountdown } from "../../hooks/useCountdown";
 import { useFormatters } from "../../i18n/useFormatters";
@@ -14,6 +14,9 @@ import { Footnote } from "../Footnote";
 import { IconTile } from "../IconTile";
 import { CodeInput, SMS_CODE_LENGTH } from "./CodeInput";
 import { FieldError } from "./FieldError";
+
+// Below this window height, the full introduction pushes the code under the keyboard.
+const SHORT_WINDOW_HEIGHT = 700;
 
 export interface SmsChallenge {
   challengeId: string;
@@ -44,6 +47,7 @@ export function SmsCodeForm({
 }: PropsWithChildren<SmsCodeFormProps>) {
   const { t } = useTranslation();
   const { formatCountdown } = useFormatters();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const [code, setCode] = useState("");
   const [error, setError] = useState<unknown>(null);
   const [pendingAction, setPendingAction] = useState<"submit" | "resend" | null>(null);
@@ -74,9 +78,9 @@ export function SmsCodeForm({
 
   return (
     <>
-      <View style={styles.introduction}>
-        <IconTile icon="mci:message-lock" size={64} />
-        <AppText role="heading" variant="title1" align="center">
+      <View style={!isShortWindow && styles.introduction}>
+        {!isShortWindow && <IconTile icon="mci:message-lock" size={64} />}
+        <AppText role="heading" variant={isShortWindow ? "title2" : "title1"} align="center">
           {t("common.smsCode.title")}
         </AppText>
         <AppText color="textSecondary" align="center">
