@@ -6,6 +6,9 @@ import { IconButton, type IconButtonProps } from "./IconButton";
 import { useAppNavigation } from "../navigation/useAppNavigation";
 import { sizes, spacing } from "../styles/tokens";
 
+// The bar does not scroll, and larger titles would break inside a word between its buttons.
+const MAX_FONT_SCALE = 1.3;
+
 interface AppBarProps {
   title: string;
   subtitle?: string;
@@ -44,6 +47,7 @@ export function AppBar({
           align="center"
           color={isHero ? "onHero" : "text"}
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {title}
         </AppText>
@@ -53,6 +57,7 @@ export function AppBar({
             align="center"
             color={isHero ? "onHeroSecondary" : "textSecondary"}
             numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {subtitle}
           </AppText>

@@ -66,5 +66,10 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: 10 },
-  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: "center" },
+  action: {
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    justifyContent: "center",
+  },
 });

@@ -74,7 +74,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.control,
     backgroundColor: colors.surfaceMuted,
   },
-  target: { flex: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+  // A long label takes width from short ones, instead of overflowing an equal share.
+  target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
   segment: {
     flexGrow: 1,
     flexDirection: "row",
