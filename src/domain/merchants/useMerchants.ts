@@ -1,28 +1,25 @@
 import { useQueries, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useMemo } from "react";
 
+import type {
+  Merchant,
+  MerchantCategory,
+  MerchantCoverage,
+  MerchantPage,
+} from "../../services/merchants/merchantsApi";
+import type { QueryState } from "../../shared/components/StaleDataBanner";
+import type { Bounds } from "../../shared/utils/geometry";
+import { invalidateTopics } from "../cache/queryClient";
+import { useProfile } from "../session/sessionStore";
+import { buildCoverageQuery, listPageQueries } from "./merchantQueries";
 import {
   selectNearbyProvinces,
   selectSearchedProvinces,
   selectVisibleProvinces,
 } from "./selectProvinces";
 import type { Origin } from "./useOrigin";
-import {
-  fetchMerchantCoverage,
-  fetchProvinceMerchants,
-  type Merchant,
-  type MerchantCategory,
-  type MerchantCoverage,
-} from "../../services/merchants/merchantsApi";
-import type { QueryState } from "../../shared/components/StaleDataBanner";
-import type { Bounds } from "../../shared/utils/geometry";
-import { invalidateTopics } from "../cache/queryClient";
-import { useProfile } from "../session/sessionStore";
 
 export type { Merchant, MerchantCategory };
-
-// Panning back to a province within this time does not download it again.
-const STALE_TIME_MS = 30 * 60_000;
 
 interface MerchantFilter {
   origin: Origin;
@@ -45,10 +42,10 @@ function filterByCategory<Item extends { category: MerchantCategory }>(
   return category ? items.filter((item) => item.category === category) : items;
 }
 
-function combineProvinceQueries(queries: UseQueryResult<Merchant[]>[]) {
+function combinePageQueries(queries: UseQueryResult<MerchantPage>[]) {
   const loadedQueries = queries.filter((query) => query.data);
   return {
-    merchants: queries.flatMap((query) => query.data ?? []),
+    merchants: queries.flatMap((query) => query.data?.items ?? []),
     isComplete: loadedQueries.length === queries.length,
     dataUpdatedAt: Math.min(...loadedQueries.map((query) => query.dataUpdatedAt)),
     error: queries.find((query) => query.error)?.error,
@@ -63,11 +60,7 @@ export function useMerchants({
   search = "",
 }: MerchantFilter): MerchantsQuery {
   const userId = useProfile().id;
-  const coverageQuery = useQuery({
-    queryKey: [userId, "merchants", "coverage"],
-    queryFn: ({ signal }) => fetchMerchantCoverage(signal),
-    staleTime: STALE_TIME_MS,
-  });
+  const coverageQuery = useQuery(buildCoverageQuery(userId));
   const coverage = useMemo(
     () => filterByCategory(coverageQuery.data ?? [], category),
     [coverageQuery.data, category],
@@ -85,12 +78,8 @@ export function useMerchants({
 
   const loaded = useQueries({
     // Sorted by name: the request order must not reveal which province is nearest.
-    queries: [...provinces].sort().map((province) => ({
-      queryKey: [userId, "merchants", "province", province] as const,
-      queryFn: ({ signal }: { signal: AbortSignal }) => fetchProvinceMerchants(province, signal),
-      staleTime: STALE_TIME_MS,
-    })),
-    combine: combineProvinceQueries,
+    queries: [...provinces].sort().flatMap((province) => listPageQueries(userId, province)),
+    combine: combinePageQueries,
   });
   const merchants = useMemo(
     () => filterByCategory(loaded.merchants, category),

@@ -1,22 +1,17 @@
 import { requestApi } from "../api/apiClient";
-import type { Schemas } from "../api/apiTypes";
+import type { ResponseBody, Schemas } from "../api/apiTypes";
 
 export type Merchant = Schemas["MerchantRead"];
 export type MerchantCategory = Schemas["MerchantCategory"];
 export type MerchantCoverage = Schemas["MerchantCoverage"];
+export type MerchantPage = ResponseBody<"get", "/merchants">;
 
-export async function fetchProvinceMerchants(
+export function fetchMerchantPage(
   province: string,
+  cursor: string | null,
   signal: AbortSignal,
-): Promise<Merchant[]> {
-  const merchants: Merchant[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await requestApi("get", "/merchants", { query: { province, cursor }, signal });
-    merchants.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return merchants;
+): Promise<MerchantPage> {
+  return requestApi("get", "/merchants", { query: { province, cursor }, signal });
 }
 
 export function fetchMerchantCoverage(signal: AbortSignal): Promise<MerchantCoverage[]> {

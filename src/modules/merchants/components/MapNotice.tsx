@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
-import { MerchantsErrorBanner } from "./MerchantsErrorBanner";
 import type { MerchantsQuery } from "../../../domain/merchants/useMerchants";
 import { Banner } from "../../../shared/components/Banner";
 import { StaleDataBanner } from "../../../shared/components/StaleDataBanner";
 import { getDeviceAdapters } from "../../../shared/device/deviceAdapters";
 import { useIsOnline } from "../../../shared/hooks/useIsOnline";
+import { MerchantsErrorBanner } from "./MerchantsErrorBanner";
 
 interface MapNoticeProps {
   query: MerchantsQuery;
@@ -26,7 +26,8 @@ export function MapNotice({
 
   if (!query.data && query.error) return <MerchantsErrorBanner onRetry={query.refetch} />;
   if (!query.data) return <Banner tone="info" icon="hourglass" message={t("merchants.loading")} />;
-  if (query.error || !isOnline) return <StaleDataBanner query={query} />;
+  // Offline, the map has its own notice, and the list shows the time of the last update.
+  if (isOnline && query.error) return <StaleDataBanner query={query} />;
   if (isViewportEmpty) {
     const action = { label: t("merchants.showNearest"), onPress: onShowNearest };
     return (
@@ -38,7 +39,7 @@ export function MapNotice({
       />
     );
   }
-  if (!isLocationDenied) return null;
+  if (!isLocationDenied || !isOnline) return null;
   return (
     <Banner
       tone="info"

@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -32,11 +32,19 @@ export interface MerchantSelection {
 interface MerchantSheetProps {
   selection: MerchantSelection;
   origin: Origin;
+  /** Taller content, as with large text, scrolls. */
+  maxHeight: number;
   onSelect: (selection: MerchantSelection | null) => void;
   onHeightChange: (height: number) => void;
 }
 
-export function MerchantSheet({ selection, origin, onSelect, onHeightChange }: MerchantSheetProps) {
+export function MerchantSheet({
+  selection,
+  origin,
+  maxHeight,
+  onSelect,
+  onHeightChange,
+}: MerchantSheetProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -58,14 +66,15 @@ export function MerchantSheet({ selection, origin, onSelect, onHeightChange }: M
       handleComponent={null}
       backgroundComponent={null}
       enablePanDownToClose
+      maxDynamicContentSize={maxHeight}
       enableOverDrag={false}
       animationConfigs={ANIMATION_CONFIG}
       onClose={closeSheet}
       style={styles.sheet}
     >
-      <BottomSheetView
-        onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
-        style={[styles.content, { paddingBottom: insets.bottom + spacing.sm }]}
+      <BottomSheetScrollView
+        onContentSizeChange={(_, height) => onHeightChange(Math.min(height, maxHeight))}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.sm }]}
       >
         <View style={styles.handle} />
         <View style={styles.header}>
@@ -75,7 +84,6 @@ export function MerchantSheet({ selection, origin, onSelect, onHeightChange }: M
               role="heading"
               variant={merchant.name.length > LONG_NAME_LENGTH ? "body" : "title2"}
               weight="bold"
-              numberOfLines={3}
             >
               {merchant.name}
             </AppText>
@@ -107,7 +115,7 @@ export function MerchantSheet({ selection, origin, onSelect, onHeightChange }: M
             onPress={() => onSelect({ merchant: nextMerchant, siteMerchants })}
           />
         )}
-      </BottomSheetView>
+      </BottomSheetScrollView>
     </BottomSheet>
   );
 }

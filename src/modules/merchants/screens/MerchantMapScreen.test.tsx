@@ -9,6 +9,7 @@ import {
 } from "../../../../test/builders/merchants";
 import { createFakeApi, type FakeApi } from "../../../../test/fakeApi";
 import { renderApp, signInFarmer } from "../../../../test/renderApp";
+import { queryClient } from "../../../domain/cache/queryClient";
 import { MAX_CLUSTER_COUNT } from "../../../domain/merchants/MerchantIndex";
 import type { Merchant } from "../../../domain/merchants/useMerchants";
 import { locateDevice } from "../../../services/device/locateDevice";
@@ -132,6 +133,27 @@ test("every page of a province is loaded", async () => {
   await renderApp("MerchantMap");
 
   expect(await findPin(SEED_MERCHANT)).toBeOnTheScreen();
+});
+
+test("a province that exceeds one cache entry is restored while offline", async () => {
+  const merchants = buildMerchantGrid(computeTownBounds(PROVINCE_CENTER)).slice(0, 5000);
+  serveMerchants(merchants);
+  api.setResponse("get", "/merchants", ({ query }) => {
+    const endIndex = Number(query.cursor) + 1000;
+    const nextCursor = endIndex < merchants.length ? String(endIndex) : null;
+    return { items: merchants.slice(endIndex - 1000, endIndex), nextCursor };
+  });
+  await renderApp("MerchantMap");
+  await showList();
+  await screen.findByText(/·\s5\.000$/);
+  screen.unmount();
+  queryClient.clear();
+
+  api.simulateTimeout("get", "/merchants");
+  await renderApp("MerchantMap");
+  await showList();
+
+  expect(await screen.findByText(/·\s5\.000$/)).toBeOnTheScreen();
 });
 
 test("20,000 merchants in view render a bounded number of markers", async () => {

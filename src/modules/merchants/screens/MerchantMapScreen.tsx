@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MerchantIndex } from "../../../domain/merchants/MerchantIndex";
-import { useMerchants, type MerchantCategory } from "../../../domain/merchants/useMerchants";
+import { useMerchants } from "../../../domain/merchants/useMerchants";
 import { useOrigin } from "../../../domain/merchants/useOrigin";
 import { FocusedStatusBar } from "../../../shared/components/FocusedStatusBar";
 import { SearchField } from "../../../shared/components/form/SearchField";
@@ -15,24 +15,19 @@ import { spacing } from "../../../shared/styles/tokens";
 import { CategoryChips } from "../components/CategoryChips";
 import { MerchantList } from "../components/MerchantList";
 import { MerchantMap } from "../components/MerchantMap";
-import type { MerchantSelection } from "../components/MerchantSheet";
 import { MerchantTitleBar } from "../components/MerchantTitleBar";
 import { useMapCamera } from "../useMapCamera";
 import { useMerchantSearch } from "../useMerchantSearch";
-
-// The title bar and the chips, which keep this height at every text size.
-const HEADER_HEIGHT = 124;
+import { useMerchantView } from "../useMerchantView";
 
 export function MerchantMapScreen({ route }: ScreenProps<"MerchantMap">) {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const mapRef = useRef<MapHandle>(null);
-  const [showsMap, setShowsMap] = useState(true);
-  const [category, setCategory] = useState<MerchantCategory>();
-  const [search, setSearch] = useState("");
-  const [linkedMerchantId, setLinkedMerchantId] = useState(route.params?.merchantId);
-  const [selection, setSelection] = useState<MerchantSelection | null>(null);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const view = useMerchantView(route.params?.merchantId);
+  const { showsMap, category, search, selection, linkedMerchantId } = view;
 
   const origin = useOrigin();
   const hasSelection = Boolean(selection ?? linkedMerchantId);
@@ -48,32 +43,19 @@ export function MerchantMapScreen({ route }: ScreenProps<"MerchantMap">) {
   const linkedMerchant = data?.find(({ id }) => id === linkedMerchantId);
   const visibleCount = clusters.reduce((total, cluster) => total + cluster.merchantCount, 0);
 
-  function changeSelection(nextSelection: MerchantSelection | null) {
-    setLinkedMerchantId(undefined);
-    setSelection(nextSelection);
-    if (nextSelection) setShowsMap(true);
-  }
-
-  function changeCategory(nextCategory: MerchantCategory | undefined) {
-    changeSelection(null);
-    setCategory(nextCategory);
-  }
-
-  function clearFilters() {
-    setSearch("");
-    setCategory(undefined);
-  }
-
   return (
     <View style={styles.screen}>
       <FocusedStatusBar />
-      <View style={[styles.header, { paddingTop: insets.top }]}>
+      <View
+        onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+        style={[styles.header, { paddingTop: insets.top }]}
+      >
         <MerchantTitleBar
           merchantCount={data && (showsMap ? visibleCount : matches.length)}
           isOverMap={showsMap}
-          onToggleView={() => setShowsMap(!showsMap)}
+          onToggleView={view.toggleView}
         />
-        <CategoryChips value={category} isFloating={showsMap} onChange={changeCategory} />
+        <CategoryChips value={category} isFloating={showsMap} onChange={view.setCategory} />
       </View>
       {showsMap ? (
         <MerchantMap
@@ -82,9 +64,9 @@ export function MerchantMapScreen({ route }: ScreenProps<"MerchantMap">) {
           query={query}
           clusters={clusters}
           origin={origin}
-          headerHeight={insets.top + HEADER_HEIGHT}
+          headerHeight={headerHeight}
           selection={linkedMerchant ? { merchant: linkedMerchant } : selection}
-          onSelect={changeSelection}
+          onSelect={view.setSelection}
         />
       ) : (
         <View style={[styles.list, { paddingBottom: insets.bottom }]}>
@@ -92,7 +74,7 @@ export function MerchantMapScreen({ route }: ScreenProps<"MerchantMap">) {
             <SearchField
               placeholder={t("merchants.searchPlaceholder")}
               value={search}
-              onChangeText={setSearch}
+              onChangeText={view.setSearch}
             />
           </View>
           <MerchantList
@@ -102,8 +84,8 @@ export function MerchantMapScreen({ route }: ScreenProps<"MerchantMap">) {
             merchants={matches}
             origin={origin}
             isFiltered={Boolean(category || search)}
-            onClearFilters={clearFilters}
-            onSelect={(merchant) => changeSelection({ merchant })}
+            onClearFilters={view.clearFilters}
+            onSelect={(merchant) => view.setSelection({ merchant })}
           />
         </View>
       )}
