@@ -2,17 +2,19 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { PriceChange } from "./PriceChange";
 import { computePriceHistory } from "../../../domain/markets/priceHistory";
 import { useFormatPrice } from "../../../domain/markets/useFormatPrice";
 import type { PriceItem } from "../../../domain/markets/usePrices";
 import { AppText } from "../../../shared/components/AppText";
-import { Banner } from "../../../shared/components/Banner";
 import { Card } from "../../../shared/components/Card";
 import { LineChart } from "../../../shared/components/chart/LineChart";
+import { IconTile } from "../../../shared/components/IconTile";
+import { ListGroup } from "../../../shared/components/ListGroup";
+import { ListItem } from "../../../shared/components/ListItem";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { spacing } from "../../../shared/styles/tokens";
 import type { CalendarDate } from "../../../shared/utils/dates";
+import { PriceChange } from "./PriceChange";
 
 const CHART_HEIGHT = 260;
 // From this price range in lira, the axis ticks are whole numbers.
@@ -27,7 +29,15 @@ export function PriceChartCard({ item, isStale }: { item: PriceItem; isStale: bo
   const fractionDigits = highPrice - lowPrice >= MIN_RANGE_FOR_INTEGER_TICKS ? 0 : 2;
 
   if (points.length < 2) {
-    return <Banner tone="info" icon="analytics" message={t("markets.detail.singleQuote")} />;
+    return (
+      <ListGroup>
+        <ListItem
+          leading={<IconTile icon="analytics" tone="neutral" />}
+          title={t("markets.detail.noChartTitle")}
+          subtitle={t("markets.detail.singleQuote")}
+        />
+      </ListGroup>
+    );
   }
   return (
     <Card style={styles.card}>

@@ -12,6 +12,7 @@ import { Screen } from "../../../shared/components/Screen";
 import { ScrollableTabs } from "../../../shared/components/ScrollableTabs";
 import { TabHeader } from "../../../shared/components/TabHeader";
 import { useAndroidBack } from "../../../shared/hooks/useAndroidBack";
+import { useRefreshAction } from "../../../shared/hooks/useRefreshAction";
 import { CategoryPrices } from "../components/CategoryPrices";
 import { PriceSearch } from "../components/PriceSearch";
 
@@ -20,20 +21,14 @@ export function MarketsScreen() {
   const [category, setCategory] = useState<MarketCategory>("exchange");
   const [isSearching, setIsSearching] = useState(false);
   const query = usePrices(category);
+  const refreshAction = useRefreshAction(query);
   usePrefetchPrices();
   useAndroidBack(isSearching ? () => setIsSearching(false) : undefined);
 
   const header = (
     <>
       <TabHeader title={t("common.modules.markets")}>
-        {!isSearching && (
-          <IconButton
-            icon="refresh"
-            label={t("common.refresh")}
-            isLoading={query.isRefetching}
-            onPress={query.refetch}
-          />
-        )}
+        {!isSearching && <IconButton {...refreshAction} />}
         <IconButton
           icon={isSearching ? "close" : "search"}
           label={t(isSearching ? "markets.search.close" : "markets.search.open")}

@@ -1,8 +1,10 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { useFavoriteIds, useToggleFavorite } from "../../../domain/markets/useFavorites";
 import { usePrices, type MarketCategory, type PriceItem } from "../../../domain/markets/usePrices";
 import { AppBar } from "../../../shared/components/AppBar";
+import { AppText } from "../../../shared/components/AppText";
 import { Banner } from "../../../shared/components/Banner";
 import { Footnote } from "../../../shared/components/Footnote";
 import { QueryView } from "../../../shared/components/QueryView";
@@ -12,7 +14,7 @@ import { StateView } from "../../../shared/components/StateView";
 import { showToast } from "../../../shared/components/Toast";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import type { ScreenProps } from "../../../shared/navigation/routes";
-import { radii } from "../../../shared/styles/tokens";
+import { radii, spacing } from "../../../shared/styles/tokens";
 import { getErrorMessage } from "../../../shared/utils/getErrorMessage";
 import { playHaptic } from "../../../shared/utils/haptics";
 import { PriceChartCard } from "../components/PriceChartCard";
@@ -20,10 +22,21 @@ import { PriceHeadline } from "../components/PriceHeadline";
 import { PriceStatistics } from "../components/PriceStatistics";
 import { usePriceLabels } from "../usePriceLabels";
 
+// The app bar would truncate a longer name or source, so both then head the content instead.
+const MAX_APP_BAR_TEXT_LENGTH = 28;
+
+function hasLongTitle({ name, source }: PriceItem): boolean {
+  return Math.max(name.length, source.length) > MAX_APP_BAR_TEXT_LENGTH;
+}
+
 function PriceAppBar({ item }: { item: PriceItem }) {
   const { t } = useTranslation();
   const isFavorite = useFavoriteIds().includes(item.id);
   const toggleFavorite = useToggleFavorite();
+  const categoryLabel = t(`markets.categories.${item.category}`);
+  const titles = hasLongTitle(item)
+    ? { title: categoryLabel }
+    : { title: item.name, subtitle: `${categoryLabel} · ${item.source}` };
 
   function handleToggle() {
     playHaptic("selection");
@@ -34,8 +47,7 @@ function PriceAppBar({ item }: { item: PriceItem }) {
 
   return (
     <AppBar
-      title={item.name}
-      subtitle={`${t(`markets.categories.${item.category}`)} · ${item.source}`}
+      {...titles}
       action={{
         icon: isFavorite ? "star" : "star-outline",
         label: t(isFavorite ? "markets.favorite.remove" : "markets.favorite.add"),
@@ -51,6 +63,16 @@ function PriceDetails({ item }: { item: PriceItem }) {
   const { ageDays, isStale, updateTime } = usePriceLabels(item);
   return (
     <>
+      {hasLongTitle(item) && (
+        <View style={styles.titles}>
+          <AppText role="heading" variant="title3">
+            {item.name}
+          </AppText>
+          <AppText variant="label" color="textSecondary">
+            {item.source}
+          </AppText>
+        </View>
+      )}
       {isStale && (
         <Banner
           tone="warning"
@@ -106,3 +128,7 @@ export function PriceDetailScreen({ navigation, route }: ScreenProps<"PriceDetai
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  titles: { paddingHorizontal: spacing.xs },
+});

@@ -43,6 +43,7 @@ export const tr = {
     last30Days: "Son 30 gün",
     chartSummary:
       "{{firstDate}} – {{lastDate}} fiyat grafiği. İlk fiyat {{firstPrice}}, son fiyat {{lastPrice}}, en düşük {{lowPrice}}, en yüksek {{highPrice}}.",
+    noChartTitle: "Henüz grafik yok",
     singleQuote: "Grafik için en az iki günün fiyatı gerekir.",
     dayMinimum: "Günün en düşüğü",
     dayMaximum: "Günün en yükseği",
@@ -100,6 +101,7 @@ export const en: typeof tr = {
     last30Days: "Last 30 days",
     chartSummary:
       "Price chart from {{firstDate}} to {{lastDate}}. First price {{firstPrice}}, last price {{lastPrice}}, low {{lowPrice}}, high {{highPrice}}.",
+    noChartTitle: "No chart yet",
     singleQuote: "The chart needs the prices of at least two days.",
     dayMinimum: "Day’s low",
     dayMaximum: "Day’s high",
