@@ -6,11 +6,11 @@ import {
   fetchArticle,
   type Article,
   type NewsKind,
-  type NewsPage,
   type NewsSummary,
 } from "../../services/news/newsApi";
 import { hasErrorCode } from "../../shared/utils/ApiError";
 import { PUBLIC_SCOPE, queryClient } from "../cache/queryClient";
+import { findListedArticle } from "./useNewsFeed";
 
 export type { Article, NewsKind, NewsSummary };
 export { resolveApiUrl as resolveImageUrl };
@@ -25,19 +25,6 @@ function buildArticleQuery(newsId: string) {
         throw error;
       }),
   });
-}
-
-function findListedArticle(newsId: string) {
-  const queries = queryClient.getQueryCache().findAll({ queryKey: [PUBLIC_SCOPE, "news", "list"] });
-  return queries
-    .map(({ state }) => {
-      const data = state.data as NewsPage | { pages: NewsPage[] } | undefined;
-      const pages = data && "pages" in data ? data.pages : [data];
-      const article = pages.flatMap((page) => page?.items ?? []).find(({ id }) => id === newsId);
-      return { article, updatedAt: state.dataUpdatedAt };
-    })
-    .sort((first, second) => second.updatedAt - first.updatedAt)
-    .find(({ article }) => article);
 }
 
 /** Reads an article, starting from its copy in a loaded list. The data is null once withdrawn. */

@@ -2,14 +2,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import type { NewsFilter } from "../../../domain/news/useNewsFeed";
+import { NEWS_FILTERS, type NewsFilter } from "../../../domain/news/useNewsFeed";
 import { AppBar } from "../../../shared/components/AppBar";
 import { Screen } from "../../../shared/components/Screen";
 import { SegmentedControl } from "../../../shared/components/SegmentedControl";
 import { spacing } from "../../../shared/styles/tokens";
 import { NewsFeed } from "../components/NewsFeed";
-
-const FILTERS: NewsFilter[] = ["all", "news", "announcement"];
 
 export function NewsScreen() {
   const { t } = useTranslation();
@@ -20,7 +18,7 @@ export function NewsScreen() {
       <View style={styles.filter}>
         <SegmentedControl
           accessibilityLabel={t("news.filterLabel")}
-          options={FILTERS.map((value) => ({ value, label: t(`news.filters.${value}`) }))}
+          options={NEWS_FILTERS.map((value) => ({ value, label: t(`news.filters.${value}`) }))}
           value={filter}
           onChange={setFilter}
         />
