@@ -1,6 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useMutation } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
 import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
@@ -8,6 +7,7 @@ import { z } from "zod";
 import { createTicket } from "../../services/contact/ticketApi";
 import { MODULE_IDS } from "../../shared/navigation/appModules";
 import { invalidateTopics } from "../cache/queryClient";
+import { prepareAttempt, requestAttemptSchema } from "../drafts/requestAttempt";
 import { useDraftForm } from "../drafts/useDraftForm";
 
 const MIN_MESSAGE_LENGTH = 10;
@@ -45,8 +45,7 @@ function createTicketSchema(t: TFunction) {
         (message) => countMessageCharacters(message) <= MAX_MESSAGE_LENGTH,
         t("contact.form.messageTooLong", { length: MAX_MESSAGE_LENGTH }),
       ),
-    // Part of the draft, so that resending the same content after a restart reuses its id.
-    lastAttempt: z.object({ clientRequestId: z.string(), fingerprint: z.string() }).nullable(),
+    lastAttempt: requestAttemptSchema.nullable(),
   });
 }
 
@@ -59,13 +58,11 @@ export function useTicketForm() {
   });
   const { form, discardDraft } = draftForm;
 
-  const sendMutation = useMutation({
+  const submission = useMutation({
     mutationFn({ lastAttempt, ...content }: z.output<TicketSchema>) {
-      const fingerprint = JSON.stringify(content);
-      const isRetry = lastAttempt?.fingerprint === fingerprint;
-      const clientRequestId = isRetry ? lastAttempt.clientRequestId : randomUUID();
-      form.setValue("lastAttempt", { clientRequestId, fingerprint });
-      return createTicket({ clientRequestId, ...content });
+      const attempt = prepareAttempt(content, lastAttempt);
+      form.setValue("lastAttempt", attempt);
+      return createTicket({ ...content, clientRequestId: attempt.clientRequestId });
     },
     onSuccess() {
       form.reset(EMPTY_VALUES);
@@ -74,5 +71,5 @@ export function useTicketForm() {
     },
   });
 
-  return { ...draftForm, sendMutation };
+  return { ...draftForm, submission };
 }

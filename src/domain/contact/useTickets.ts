@@ -1,6 +1,7 @@
-import { useInfiniteQuery, type UseInfiniteQueryResult } from "@tanstack/react-query";
+import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 
-import { fetchTickets, type Ticket } from "../../services/contact/ticketApi";
+import { fetchTicketPage, type Ticket } from "../../services/contact/ticketApi";
+import { usePagedQuery } from "../cache/usePagedQuery";
 import { useProfile } from "../session/sessionStore";
 
 export type { Ticket };
@@ -8,11 +9,5 @@ export type { Ticket };
 /** Returns the farmer's tickets of all loaded pages, newest first. */
 export function useTickets(): UseInfiniteQueryResult<Ticket[]> {
   const userId = useProfile().id;
-  return useInfiniteQuery({
-    queryKey: [userId, "contact"],
-    queryFn: ({ pageParam, signal }) => fetchTickets(pageParam, signal),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-  });
+  return usePagedQuery([userId, "contact"], fetchTicketPage);
 }

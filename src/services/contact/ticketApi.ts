@@ -7,7 +7,7 @@ export function createTicket(body: Schemas["TicketCreate"]): Promise<Ticket> {
   return requestApi("post", "/tickets", { body });
 }
 
-export function fetchTickets(
+export function fetchTicketPage(
   cursor: string | null,
   signal: AbortSignal,
 ): Promise<ResponseBody<"get", "/tickets">> {

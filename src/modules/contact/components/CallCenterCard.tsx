@@ -5,7 +5,6 @@ import { useContactInfo } from "../../../domain/contact/useContactInfo";
 import { AppText } from "../../../shared/components/AppText";
 import { Button } from "../../../shared/components/Button";
 import { Card } from "../../../shared/components/Card";
-import { IconTile } from "../../../shared/components/IconTile";
 import { Skeleton } from "../../../shared/components/Skeleton";
 import { sizes, spacing } from "../../../shared/styles/tokens";
 import { dialPhoneNumber } from "../dialPhoneNumber";
@@ -19,19 +18,16 @@ export function CallCenterCard() {
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <IconTile icon="headset" tone="tertiary" />
-        <View style={styles.texts}>
-          <AppText variant="label" color="textSecondary">
-            {t("contact.callCenter.title")}
-          </AppText>
-          {phone ? <AppText variant="title3">{phone}</AppText> : null}
-          {hasFailed && <AppText weight="semibold">{t("contact.callCenter.loadFailed")}</AppText>}
-          {query.isPending && (
-            <View accessible role="progressbar" aria-label={t("common.loading")}>
-              <Skeleton width={132} height={24} />
-            </View>
-          )}
-        </View>
+        <AppText variant="label" color="textSecondary">
+          {t("contact.callCenter.title")}
+        </AppText>
+        {phone ? <AppText variant="title3">{phone}</AppText> : null}
+        {hasFailed && <AppText weight="semibold">{t("contact.callCenter.loadFailed")}</AppText>}
+        {query.isPending && (
+          <View accessible role="progressbar" aria-label={t("common.loading")}>
+            <Skeleton width={132} height={24} />
+          </View>
+        )}
       </View>
       {phone ? (
         <Button
@@ -59,16 +55,14 @@ export function CallCenterCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
-  // The summary takes nearly all free width, so the button only stretches on a line of its own.
-  summary: {
-    minHeight: sizes.touchTarget,
-    flexGrow: 100,
-    flexBasis: 200,
+  card: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.md,
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
   },
-  texts: { flex: 1 },
+  // The summary takes nearly all free width, so the button only stretches on a line of its own.
+  summary: { minHeight: sizes.touchTarget, flexGrow: 100, flexShrink: 1, justifyContent: "center" },
   button: { flexGrow: 1 },
 });

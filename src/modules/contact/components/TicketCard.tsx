@@ -57,7 +57,7 @@ export function TicketCard({ ticket }: { ticket: Ticket }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { gap: spacing.xs, paddingTop: spacing.xs, marginBottom: spacing.md },
+  card: { gap: spacing.xs, paddingTop: spacing.xs },
   reply: {
     gap: spacing.xs,
     marginTop: spacing.sm,

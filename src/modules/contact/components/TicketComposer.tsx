@@ -2,7 +2,6 @@ import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
-import { CallCenterCard } from "./CallCenterCard";
 import {
   countMessageCharacters,
   MAX_MESSAGE_LENGTH,
@@ -28,6 +27,7 @@ import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { APP_MODULES, MODULE_IDS } from "../../../shared/navigation/appModules";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { playHaptic } from "../../../shared/utils/haptics";
+import { CallCenterCard } from "./CallCenterCard";
 
 /** The Contact screen of a signed-in farmer. */
 export function TicketComposer() {
@@ -35,11 +35,11 @@ export function TicketComposer() {
   const { formatNumber } = useFormatters();
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
-  const { form, hasDraft, discardDraft, sendMutation } = useTicketForm();
+  const { form, hasDraft, discardDraft, submission } = useTicketForm();
 
   const submitForm = form.handleSubmit((values) => {
     Keyboard.dismiss();
-    sendMutation.mutate(values, {
+    submission.mutate(values, {
       onSuccess() {
         showToast("success", t("contact.form.sent"));
         navigation.navigate("Tickets");
@@ -54,7 +54,7 @@ export function TicketComposer() {
       footer={
         <>
           {isOnline ? (
-            <ErrorBanner error={sendMutation.error} />
+            <ErrorBanner error={submission.error} />
           ) : (
             <Footnote icon="information-circle-outline">{t("contact.form.offline")}</Footnote>
           )}
@@ -62,21 +62,13 @@ export function TicketComposer() {
             icon={isOnline ? "send" : "cloud-offline-outline"}
             label={t("contact.form.send")}
             isDisabled={!isOnline}
-            isLoading={sendMutation.isPending}
+            isLoading={submission.isPending}
             onPress={submitForm}
           />
         </>
       }
     >
       <CallCenterCard />
-      <ListGroup>
-        <ListItem
-          leading={<IconTile icon="chatbubbles" tone="info" />}
-          title={t("contact.tickets.title")}
-          subtitle={t("contact.tickets.subtitle")}
-          onPress={() => navigation.navigate("Tickets")}
-        />
-      </ListGroup>
       <SectionHeader title={t("contact.form.title")} />
       <Controller
         control={form.control}
@@ -121,12 +113,20 @@ export function TicketComposer() {
             placeholder={t("contact.form.messagePlaceholder")}
             hint={`${formatNumber(countMessageCharacters(field.value))} / ${formatNumber(MAX_MESSAGE_LENGTH)}`}
             error={fieldState.error?.message}
-            readOnly={sendMutation.isPending}
+            readOnly={submission.isPending}
             value={field.value}
             onChangeText={field.onChange}
           />
         )}
       />
+      <ListGroup>
+        <ListItem
+          leading={<IconTile icon="chatbubbles" tone="info" />}
+          title={t("contact.tickets.title")}
+          subtitle={t("contact.tickets.subtitle")}
+          onPress={() => navigation.navigate("Tickets")}
+        />
+      </ListGroup>
       <DiscardDraftGuard hasDraft={hasDraft} onDiscard={discardDraft} />
     </Screen>
   );

@@ -71,7 +71,7 @@ export const en: typeof tr = {
     sent: "We received your message",
   },
   tickets: {
-    title: "My requests",
+    title: "My Requests",
     subtitle: "Your messages and our replies",
     statuses: {
       open: "Open",
