@@ -23,6 +23,9 @@ defineScreenshots("my bank", async (context) => {
   await app.getButton(t("common.retry")).click();
   await bank.getDrawButton().waitFor();
   await captureScreen("my-bank-assets");
+  await bank.openListItem("Vadesiz hesap");
+  await captureScreen("my-bank-account");
+  await app.getButton(t("common.close")).click();
   await app.getButton(t("banking.maskBalances")).click();
   await captureScreen("my-bank-masked");
   await app.getButton(t("banking.unmaskBalances")).click();

@@ -19,6 +19,7 @@ test("acceptance 6: 25,000 of a 20,000 offer is rejected, and 20,000 makes it us
   app,
   bank,
   login,
+  page,
 }) => {
   await bank.getDrawButton().click();
 
@@ -33,6 +34,12 @@ test("acceptance 6: 25,000 of a 20,000 offer is rejected, and 20,000 makes it us
   await app.getButton("Bankam’a dön").click();
   await expect(app.getText("Hazır krediniz yok")).toBeVisible();
   await expect(app.getText("Toplam varlık₺68.250,751 hesap")).toBeVisible();
+
+  const offersResponse = page.waitForResponse("**/offers");
+  await app.getButton("Yenile").click();
+  expect(await (await offersResponse).json()).toMatchObject([
+    { status: "used", remainingAmount: "0.00" },
+  ]);
 });
 
 test("a drawdown whose response is lost is found after a restart, and drawn once", async ({
@@ -48,7 +55,6 @@ test("a drawdown whose response is lost is found after a restart, and drawn once
 
   await page.reload();
   await app.restoreApi();
-  await app.openModule("banking");
   await app.getButton("Dekontu gör").click();
 
   await expect(app.getText("Kalan hazır kredi₺15.000,00")).toBeVisible();

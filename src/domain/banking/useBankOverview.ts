@@ -11,7 +11,7 @@ import { useProfile } from "../session/sessionStore";
 
 export type { Account, Liability, Offer };
 
-interface BankOverview extends Ledger {
+export interface BankOverview extends Ledger {
   readyOffers: Offer[];
 }
 

@@ -1,12 +1,12 @@
 import type { TFunction } from "i18next";
 
-import { formatRate } from "./formatRate";
-import type { Drawdown } from "./useDrawdowns";
 import type { Formatters } from "../../shared/i18n/formatters";
 import { lightColors } from "../../shared/styles/colors";
 import { getIstanbulDate } from "../../shared/utils/dates";
 import { formatIban } from "../banking/accounts";
 import type { Profile } from "../session/sessionStore";
+import { formatRate } from "./formatRate";
+import type { Drawdown } from "./useDrawdowns";
 
 const STYLE_SHEET = `
   @page { margin: 16mm; }
@@ -70,7 +70,7 @@ export function buildReceiptHtml(
     [t("loans.result.product"), t(`loans.products.${drawdown.purpose}`)],
     [t("loans.cost.amount"), formatters.formatAmount(drawdown.amount)],
     [t("loans.result.account"), drawdown.accountName],
-    ...(accountIban ? [[t("loans.receipt.iban"), formatIban(accountIban)]] : []),
+    ...(accountIban ? [[t("banking.iban"), formatIban(accountIban)]] : []),
     [t("loans.cost.term"), t("loans.monthCount", { months: quote.termMonths })],
     [t("loans.cost.monthlyRate"), formatRate(quote.rate, formatters)],
     [t("loans.cost.bsmv"), formatRate(quote.bsmvRate, formatters)],

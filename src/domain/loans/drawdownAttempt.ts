@@ -1,5 +1,3 @@
-import { getDrawdownDraftKey } from "./useDrawdownForm";
-import { getDrawdownQueryKey } from "./useDrawdowns";
 import {
   resolveDrawdown,
   sendDrawdown,
@@ -12,6 +10,8 @@ import { createSerialQueue } from "../../shared/utils/createSerialQueue";
 import { logWarning } from "../../shared/utils/logger";
 import { queryClient } from "../cache/queryClient";
 import { setDraft } from "../drafts/draftStore";
+import { getDrawdownDraftKey } from "./useDrawdownForm";
+import { getDrawdownQueryKey } from "./useDrawdowns";
 
 const ATTEMPT_KEY = "drawdownAttempt";
 
@@ -65,6 +65,14 @@ async function recordOutcome(
   return attempt;
 }
 
+/**
+ * True when the server has judged the drawdown and refused it. A 4xx without a problem `code` can
+ * come from a proxy after the commit, and a 401 can answer a retransmission of a committed request.
+ */
+function isDrawdownRefusal(error: unknown): boolean {
+  return isRefusal(error) && error.code !== undefined && error.status !== 401;
+}
+
 /** Sends `request`, unless an earlier attempt exists. Rejects only when nothing was drawn. */
 export function submitAttempt(
   userId: string,
@@ -79,7 +87,7 @@ export function submitAttempt(
     try {
       return await recordOutcome(userId, request, await sendDrawdown(request, code));
     } catch (error) {
-      if (!isRefusal(error)) return pendingAttempt;
+      if (!isDrawdownRefusal(error)) return pendingAttempt;
       await deleteAttempt(userId);
       throw error;
     }

@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation, type UseInfiniteQueryResult } from "@tanstack/react-query";
+import { useMutation, type UseInfiniteQueryResult } from "@tanstack/react-query";
 
 import {
   cancelApplication,
@@ -8,6 +8,7 @@ import {
 } from "../../services/loans/applicationApi";
 import { isRefusal } from "../../shared/utils/ApiError";
 import { invalidateTopics } from "../cache/queryClient";
+import { usePagedQuery } from "../cache/usePagedQuery";
 import { useProfile } from "../session/sessionStore";
 
 export type { ApplicationStatus, LoanApplication };
@@ -18,13 +19,7 @@ export function isApplicationOpen({ status }: LoanApplication): boolean {
 
 export function useApplications(): UseInfiniteQueryResult<LoanApplication[]> {
   const userId = useProfile().id;
-  return useInfiniteQuery({
-    queryKey: [userId, "banking", "applications"],
-    queryFn: ({ pageParam, signal }) => fetchApplicationPage(pageParam, signal),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-  });
+  return usePagedQuery([userId, "banking", "applications"], fetchApplicationPage);
 }
 
 export function useCancelApplication() {

@@ -1,5 +1,4 @@
 import {
-  useInfiniteQuery,
   useMutation,
   useQuery,
   type UseInfiniteQueryResult,
@@ -14,6 +13,7 @@ import {
   type DrawdownDetails,
   type DrawdownSummary,
 } from "../../services/loans/drawdownApi";
+import { usePagedQuery } from "../cache/usePagedQuery";
 import { useProfile } from "../session/sessionStore";
 
 export type { Drawdown, DrawdownDetails, DrawdownSummary };
@@ -32,13 +32,7 @@ export function useDrawdown(drawdownId: string): UseQueryResult<Drawdown> {
 
 export function useDrawdowns(): UseInfiniteQueryResult<DrawdownSummary[]> {
   const userId = useProfile().id;
-  return useInfiniteQuery({
-    queryKey: [userId, "banking", "drawdowns"],
-    queryFn: ({ pageParam, signal }) => fetchDrawdownPage(pageParam, signal),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-  });
+  return usePagedQuery([userId, "banking", "drawdowns"], fetchDrawdownPage);
 }
 
 export function useRequestDrawdownCode(details: DrawdownDetails) {

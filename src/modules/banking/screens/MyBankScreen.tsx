@@ -1,44 +1,31 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useBankOverview } from "../../../domain/banking/useBankOverview";
 import { useIsBankReachable } from "../../../domain/banking/useIsBankReachable";
-import { useDrawdownAttempt } from "../../../domain/loans/useDrawdownAttempt";
 import { AppBar } from "../../../shared/components/AppBar";
 import { QueryView } from "../../../shared/components/QueryView";
 import { Screen } from "../../../shared/components/Screen";
-import { SegmentedControl } from "../../../shared/components/SegmentedControl";
 import { Skeleton } from "../../../shared/components/Skeleton";
+import { useRefreshAction } from "../../../shared/hooks/useRefreshAction";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import type { ScreenProps } from "../../../shared/navigation/routes";
 import { radii, sizes } from "../../../shared/styles/tokens";
 import { getIstanbulDate } from "../../../shared/utils/dates";
-import { DrawdownAttemptNotice } from "../../loans/components/DrawdownAttemptNotice";
+import { DrawdownAttemptBanner } from "../../loans/components/DrawdownAttemptNotice";
 import { HeroAmountSkeleton } from "../../loans/components/HeroAmountCard";
 import { OnlineOnlyButton } from "../../loans/components/OnlineOnlyButton";
-import { AssetsSection } from "../components/AssetsSection";
-import { LiabilitiesSection } from "../components/LiabilitiesSection";
-import { LoansSection } from "../components/LoansSection";
-
-const TABS = ["assets", "liabilities"] as const;
+import { BankOverviewContent } from "../components/BankOverviewContent";
 
 export function MyBankScreen({ navigation }: ScreenProps<"MyBank">) {
   const { t } = useTranslation();
   const { formatTime, formatTimestamp } = useFormatters();
-  const [selectedTab, setSelectedTab] = useState<(typeof TABS)[number]>("assets");
   const query = useBankOverview();
-  const attempt = useDrawdownAttempt().data;
+  const refreshAction = useRefreshAction(query);
   const isBankReachable = useIsBankReachable(query);
   // Otherwise the content has the time of the last update and its own refresh action.
   const isCurrent = isBankReachable && query.isSuccess;
   const formatUpdateTime =
     getIstanbulDate(query.dataUpdatedAt) === getIstanbulDate() ? formatTime : formatTimestamp;
-  const refreshAction = {
-    icon: "refresh",
-    label: t("common.refresh"),
-    isLoading: query.isRefetching,
-    onPress: query.refetch,
-  } as const;
 
   return (
     <Screen
@@ -63,7 +50,7 @@ export function MyBankScreen({ navigation }: ScreenProps<"MyBank">) {
         />
       }
     >
-      {attempt && <DrawdownAttemptNotice attempt={attempt} layout="banner" />}
+      <DrawdownAttemptBanner />
       <QueryView
         query={query}
         skeleton={
@@ -73,21 +60,8 @@ export function MyBankScreen({ navigation }: ScreenProps<"MyBank">) {
           </>
         }
       >
-        {({ accounts, liabilities, readyOffers }) => (
-          <>
-            <SegmentedControl
-              accessibilityLabel={t("banking.tabsLabel")}
-              options={TABS.map((tab) => ({ value: tab, label: t(`banking.${tab}`) }))}
-              value={selectedTab}
-              onChange={setSelectedTab}
-            />
-            {selectedTab === "assets" ? (
-              <AssetsSection accounts={accounts} />
-            ) : (
-              <LiabilitiesSection liabilities={liabilities} />
-            )}
-            <LoansSection readyOffers={readyOffers} isBankReachable={isBankReachable} />
-          </>
+        {(overview) => (
+          <BankOverviewContent overview={overview} isBankReachable={isBankReachable} />
         )}
       </QueryView>
     </Screen>

@@ -9,6 +9,7 @@ import { QueryView } from "../../../shared/components/QueryView";
 import { Screen } from "../../../shared/components/Screen";
 import { ListSkeleton, Skeleton } from "../../../shared/components/Skeleton";
 import { StateView } from "../../../shared/components/StateView";
+import { useRefreshAction } from "../../../shared/hooks/useRefreshAction";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import type { ScreenProps } from "../../../shared/navigation/routes";
 import { radii } from "../../../shared/styles/tokens";
@@ -22,6 +23,7 @@ export function CardLoanScreen({ navigation }: ScreenProps<"CardLoan">) {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormatters();
   const query = useCardLoan();
+  const refreshAction = useRefreshAction(query);
   const showsCard = query.isPending || Boolean(query.data);
 
   return (
@@ -29,16 +31,7 @@ export function CardLoanScreen({ navigation }: ScreenProps<"CardLoan">) {
       onRefresh={query.refetch}
       hero={
         <HeroHeader overlap={showsCard ? CARD_OVERLAP : 0}>
-          <AppBar
-            variant="hero"
-            title={t("common.modules.card_loan")}
-            action={{
-              icon: "refresh",
-              label: t("common.refresh"),
-              isLoading: query.isRefetching,
-              onPress: query.refetch,
-            }}
-          />
+          <AppBar variant="hero" title={t("common.modules.card_loan")} action={refreshAction} />
         </HeroHeader>
       }
       footer={

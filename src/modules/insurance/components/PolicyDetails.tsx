@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { PolicyStatus } from "./PolicyStatus";
 import { computePolicyTerm } from "../../../domain/insurance/computePolicyTerm";
 import type { Policy } from "../../../domain/insurance/usePolicies";
 import { useFormatBalance } from "../../../domain/settings/useFormatBalance";
@@ -16,6 +15,7 @@ import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { spacing } from "../../../shared/styles/tokens";
 import { getIstanbulDate } from "../../../shared/utils/dates";
 import { CallCenterCard } from "../../contact/components/CallCenterCard";
+import { PolicyStatus } from "./PolicyStatus";
 
 export function PolicyDetails({ policy }: { policy: Policy }) {
   const { t } = useTranslation();
@@ -42,7 +42,7 @@ export function PolicyDetails({ policy }: { policy: Policy }) {
         <View style={styles.status}>
           <PolicyStatus term={term} />
         </View>
-        <KeyValueRow label={t("insurance.policyNo")} value={policy.policyNo} />
+        <KeyValueRow isIdentifier label={t("insurance.policyNo")} value={policy.policyNo} />
         <KeyValueRow label={t("insurance.type")} value={t(`insurance.types.${policy.type}`)} />
         {policy.insurer !== null && (
           <KeyValueRow label={t("insurance.insurer")} value={policy.insurer} />

@@ -9,6 +9,7 @@ import { Screen } from "../../../shared/components/Screen";
 import { SectionHeader } from "../../../shared/components/SectionHeader";
 import { Skeleton } from "../../../shared/components/Skeleton";
 import { StateView } from "../../../shared/components/StateView";
+import { useRefreshAction } from "../../../shared/hooks/useRefreshAction";
 import type { ScreenProps } from "../../../shared/navigation/routes";
 import { radii } from "../../../shared/styles/tokens";
 import { getIstanbulDate } from "../../../shared/utils/dates";
@@ -18,6 +19,7 @@ import { PolicySummary } from "../components/PolicySummary";
 export function InsuranceScreen({ navigation }: ScreenProps<"Insurance">) {
   const { t } = useTranslation();
   const query = usePolicies();
+  const refreshAction = useRefreshAction(query);
 
   function renderPolicies(policies: Policy[]) {
     const groups = groupPolicies(policies, getIstanbulDate());
@@ -43,17 +45,7 @@ export function InsuranceScreen({ navigation }: ScreenProps<"Insurance">) {
   return (
     <Screen
       onRefresh={query.refetch}
-      header={
-        <AppBar
-          title={t("common.modules.insurance")}
-          action={{
-            icon: "refresh",
-            label: t("common.refresh"),
-            isLoading: query.isRefetching,
-            onPress: query.refetch,
-          }}
-        />
-      }
+      header={<AppBar title={t("common.modules.insurance")} action={refreshAction} />}
     >
       <QueryView
         query={query}

@@ -35,7 +35,7 @@ export function AmountListItem({ amount, detail, onPress, ...itemProps }: Amount
           <AppText variant="label" color={detail.color ?? "textSecondary"}>
             {detail.label}
           </AppText>
-          <AppText variant="label" weight="semibold" isTabular>
+          <AppText variant="label" weight="semibold">
             {detail.value}
           </AppText>
         </View>

@@ -56,3 +56,9 @@ export function DrawdownAttemptNotice({ attempt, layout }: DrawdownAttemptNotice
     />
   );
 }
+
+/** Resolves a pending attempt while mounted. Renders nothing when there is no attempt. */
+export function DrawdownAttemptBanner() {
+  const attempt = useDrawdownAttempt().data;
+  return attempt ? <DrawdownAttemptNotice attempt={attempt} layout="banner" /> : null;
+}

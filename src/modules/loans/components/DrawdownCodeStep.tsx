@@ -1,14 +1,13 @@
 import { useTranslation } from "react-i18next";
 
-import { DrawdownStepBar } from "./DrawdownStepBar";
 import { useSubmitDrawdown } from "../../../domain/loans/useDrawdownAttempt";
 import { useRequestDrawdownCode, type DrawdownDetails } from "../../../domain/loans/useDrawdowns";
-import { AppText } from "../../../shared/components/AppText";
 import { Banner } from "../../../shared/components/Banner";
 import { SmsCodeForm, type SmsChallenge } from "../../../shared/components/form/SmsCodeForm";
 import { Screen } from "../../../shared/components/Screen";
 import { useIsOnline } from "../../../shared/hooks/useIsOnline";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
+import { DrawdownStepBar } from "./DrawdownStepBar";
 
 interface DrawdownCodeStepProps {
   clientRequestId: string;
@@ -47,10 +46,14 @@ export function DrawdownCodeStep({
           })
         }
       >
-        <AppText variant="title3" color="primary" align="center">
-          {formatAmount(details.amount)} · {accountName}
-        </AppText>
-        {!isOnline && (
+        {isOnline ? (
+          <Banner
+            tone="primary"
+            icon="wallet"
+            title={formatAmount(details.amount)}
+            message={accountName}
+          />
+        ) : (
           <Banner tone="warning" icon="cloud-offline" message={t("loans.connectionRequired")} />
         )}
       </SmsCodeForm>

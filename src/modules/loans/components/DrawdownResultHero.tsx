@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import Svg, { Circle, Path } from "react-native-svg";
 
 import { formatDrawdownTime } from "../../../domain/loans/buildReceiptHtml";
 import type { Drawdown } from "../../../domain/loans/useDrawdowns";
+import { useFormatBalance } from "../../../domain/settings/useFormatBalance";
 import { AmountText } from "../../../shared/components/AmountText";
 import { AppText } from "../../../shared/components/AppText";
 import { HeroHeader } from "../../../shared/components/HeroHeader";
@@ -13,6 +13,8 @@ import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
 import { spacing } from "../../../shared/styles/tokens";
 
+import Svg, { Circle, Path } from "react-native-svg";
+
 const CARD_OVERLAP = 32;
 const MARK_HEIGHT_RATIO = 0.2;
 
@@ -20,6 +22,7 @@ export function DrawdownResultHero({ drawdown }: { drawdown: Drawdown }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const formatters = useFormatters();
+  const formatBalance = useFormatBalance();
   const navigation = useAppNavigation();
   const markSize = useWindowDimensions().height * MARK_HEIGHT_RATIO;
 
@@ -56,7 +59,7 @@ export function DrawdownResultHero({ drawdown }: { drawdown: Drawdown }) {
         <AppText role="heading" variant="title2" color="onHero" align="center">
           {t("loans.result.title")}
         </AppText>
-        <AmountText text={formatters.formatAmount(drawdown.amount)} color="onHero" align="center" />
+        <AmountText text={formatBalance(drawdown.amount)} color="onHero" align="center" />
         <AppText color="onHeroSecondary" align="center">
           {formatDrawdownTime(drawdown.createdAt, formatters)}
         </AppText>

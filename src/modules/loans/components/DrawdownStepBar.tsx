@@ -1,7 +1,9 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppBar } from "../../../shared/components/AppBar";
 import { useAndroidBack } from "../../../shared/hooks/useAndroidBack";
+import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 
 /** The app bar of one step. Without `onBack`, going back leaves the screen. */
 export function DrawdownStepBar({
@@ -12,7 +14,17 @@ export function DrawdownStepBar({
   onBack?: () => void;
 }) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const hasPreviousStep = onBack !== undefined;
   useAndroidBack(onBack);
+
+  // The iOS back swipe would leave the screen instead of returning to the previous step.
+  useEffect(() => {
+    if (!hasPreviousStep) return;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation, hasPreviousStep]);
+
   return (
     <AppBar
       title={t("loans.draw.title")}

@@ -1,18 +1,15 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { DrawdownAmountStep } from "./DrawdownAmountStep";
-import { DrawdownCodeStep } from "./DrawdownCodeStep";
-import { DrawdownReviewStep } from "./DrawdownReviewStep";
-import { HeroAmountSkeleton } from "./HeroAmountCard";
 import { useDrawdownOptions } from "../../../domain/banking/useBankOverview";
 import type { DrawdownDetails } from "../../../domain/loans/useDrawdowns";
 import { AppBar } from "../../../shared/components/AppBar";
 import type { SmsChallenge } from "../../../shared/components/form/SmsCodeForm";
-import { LoadErrorView } from "../../../shared/components/LoadErrorView";
 import { Screen } from "../../../shared/components/Screen";
-import { StateView } from "../../../shared/components/StateView";
-import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
+import { DrawdownAmountStep } from "./DrawdownAmountStep";
+import { DrawdownCodeStep } from "./DrawdownCodeStep";
+import { DrawdownReviewStep } from "./DrawdownReviewStep";
+import { DrawdownUnavailableView } from "./DrawdownUnavailableView";
 
 interface DrawdownStepsProps {
   offerId: string;
@@ -22,7 +19,6 @@ interface DrawdownStepsProps {
 /** Amount and account, then the schedule, then the SMS code. */
 export function DrawdownSteps({ offerId, clientRequestId }: DrawdownStepsProps) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const query = useDrawdownOptions(offerId);
   const [details, setDetails] = useState<DrawdownDetails | null>(null);
   const [challenge, setChallenge] = useState<SmsChallenge | null>(null);
@@ -52,35 +48,9 @@ export function DrawdownSteps({ offerId, clientRequestId }: DrawdownStepsProps) 
     return <DrawdownAmountStep offer={offer} accounts={accounts} onContinue={setDetails} />;
   }
 
-  function renderUnavailableState() {
-    // A newly approved offer is missing from the cache until the refetch ends.
-    if (query.isFetching) return <HeroAmountSkeleton />;
-    if (query.error) return <LoadErrorView error={query.error} onRetry={query.refetch} />;
-    if (!offer) {
-      return (
-        <StateView
-          icon="hourglass"
-          tone="neutral"
-          title={t("loans.draw.unavailableTitle")}
-          message={t("loans.draw.unavailableMessage")}
-          action={{
-            label: t("loans.result.backToBank"),
-            onPress: () => navigation.popTo("MyBank"),
-          }}
-        />
-      );
-    }
-    return (
-      <StateView
-        icon="wallet"
-        title={t("loans.draw.noAccountTitle")}
-        message={t("loans.draw.noAccountMessage")}
-        action={{ label: t("loans.draw.contactUs"), onPress: () => navigation.navigate("Contact") }}
-      />
-    );
-  }
-
   return (
-    <Screen header={<AppBar title={t("loans.draw.title")} />}>{renderUnavailableState()}</Screen>
+    <Screen header={<AppBar title={t("loans.draw.title")} />}>
+      <DrawdownUnavailableView query={query} />
+    </Screen>
   );
 }

@@ -90,7 +90,11 @@ test("sends a Turkish amount as an exact decimal string", async () => {
 });
 
 test("accepts the right code after a wrong one", async () => {
-  api.setProblem("post", DRAWDOWNS_PATH, { status: 422, detail: "Kod hatalı." });
+  api.setProblem("post", DRAWDOWNS_PATH, {
+    status: 422,
+    code: "invalid_code",
+    detail: "Kod hatalı.",
+  });
   await drawLoan();
   await screen.findByText("Kod hatalı.");
 
@@ -101,8 +105,8 @@ test("accepts the right code after a wrong one", async () => {
   expect(await screen.findByText(DRAWDOWN.reference)).toBeOnTheScreen();
 });
 
-test("resolves a server error by the request's id", async () => {
-  api.setProblem("post", DRAWDOWNS_PATH, { status: 502 });
+test.each([502, 408])("resolves a proxy's %i by the request's id", async (status) => {
+  api.setProblem("post", DRAWDOWNS_PATH, { status });
   api.setResponse("post", RESOLUTIONS_PATH, { status: "completed", drawdown: DRAWDOWN });
 
   await drawLoan();
@@ -112,6 +116,19 @@ test("resolves a server error by the request's id", async () => {
     clientRequestId: api.listRequests("post", DRAWDOWNS_PATH)[0]?.body.clientRequestId,
     challengeId: "challenge-1",
   });
+});
+
+test("resolves a request that got a 401 on Home, after the next sign-in", async () => {
+  api.setProblem("post", DRAWDOWNS_PATH, { status: 401, code: "invalid_session" });
+  await drawLoan();
+  await screen.findByLabelText("Şifre");
+  cleanup();
+  api.setResponse("post", RESOLUTIONS_PATH, { status: "completed", drawdown: DRAWDOWN });
+
+  await signInFarmer({ id: userId });
+  await renderApp("Tabs");
+
+  expect(await screen.findByText("₺10.000,00 hesabınıza geçti.")).toBeOnTheScreen();
 });
 
 test("offers no second drawdown while an outcome is unknown, even after a new sign-in", async () => {

@@ -62,7 +62,7 @@ export function DrawdownResultScreen({ navigation, route }: ScreenProps<"Drawdow
       }
     >
       <ListGroup>
-        <KeyValueRow label={t("loans.result.reference")} value={drawdown.reference} />
+        <KeyValueRow isIdentifier label={t("loans.result.reference")} value={drawdown.reference} />
         <KeyValueRow
           label={t("loans.result.product")}
           value={t(`loans.products.${drawdown.purpose}`)}

@@ -4,13 +4,13 @@ import { useDrawdowns } from "../../../domain/loans/useDrawdowns";
 import { useFormatBalance } from "../../../domain/settings/useFormatBalance";
 import { AppBar } from "../../../shared/components/AppBar";
 import { ListGroup } from "../../../shared/components/ListGroup";
+import { PagedList } from "../../../shared/components/PagedList";
 import { Screen } from "../../../shared/components/Screen";
 import { StateView } from "../../../shared/components/StateView";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import type { ScreenProps } from "../../../shared/navigation/routes";
 import { AmountListItem } from "../components/AmountListItem";
 import { LoanIcon } from "../components/LoanIcon";
-import { PagedCardList } from "../components/PagedCardList";
 
 export function DrawdownsScreen({ navigation }: ScreenProps<"Drawdowns">) {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function DrawdownsScreen({ navigation }: ScreenProps<"Drawdowns">) {
 
   return (
     <Screen isScrollable={false} header={<AppBar title={t("loans.drawdowns.title")} />}>
-      <PagedCardList
+      <PagedList
         query={query}
         empty={
           <StateView
@@ -35,7 +35,7 @@ export function DrawdownsScreen({ navigation }: ScreenProps<"Drawdowns">) {
             }}
           />
         }
-        renderCard={(drawdown) => (
+        renderItem={(drawdown) => (
           <ListGroup>
             <AmountListItem
               leading={<LoanIcon purpose={drawdown.purpose} />}

@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 import { useIsBankReachable } from "../../../domain/banking/useIsBankReachable";
 import { useApplications, type LoanApplication } from "../../../domain/loans/useApplications";
 import { AppBar } from "../../../shared/components/AppBar";
+import { PagedList } from "../../../shared/components/PagedList";
 import { Screen } from "../../../shared/components/Screen";
 import { StateView } from "../../../shared/components/StateView";
 import type { ScreenProps } from "../../../shared/navigation/routes";
 import { ApplicationCard } from "../components/ApplicationCard";
 import { CancelApplicationDialog } from "../components/CancelApplicationDialog";
 import { OnlineOnlyButton } from "../components/OnlineOnlyButton";
-import { PagedCardList } from "../components/PagedCardList";
 
 export function LoanApplicationsScreen({ navigation }: ScreenProps<"LoanApplications">) {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ export function LoanApplicationsScreen({ navigation }: ScreenProps<"LoanApplicat
         />
       }
     >
-      <PagedCardList
+      <PagedList
         query={query}
         empty={
           <StateView
@@ -41,7 +41,7 @@ export function LoanApplicationsScreen({ navigation }: ScreenProps<"LoanApplicat
             message={t("loans.applications.emptyMessage")}
           />
         }
-        renderCard={(application) => (
+        renderItem={(application) => (
           <ApplicationCard
             application={application}
             isBankReachable={isBankReachable}

@@ -99,7 +99,7 @@ export const tr = {
   },
   draw: {
     title: "Kredi Kullan",
-    step: "Adım {{number}}/3",
+    step: "Adım {{number}} / 3",
     amount: "Kullanılacak tutar",
     drawAll: "Tamamını kullan",
     amountHint: "Faiz yalnızca kullandığınız tutara işler.",
@@ -147,7 +147,6 @@ export const tr = {
     customer: "Müşteri",
     customerNo: "Müşteri no",
     time: "İşlem zamanı",
-    iban: "IBAN",
     total: "Toplam",
   },
   drawdowns: {
@@ -305,7 +304,6 @@ export const en: typeof tr = {
     customer: "Customer",
     customerNo: "Customer number",
     time: "Time",
-    iban: "IBAN",
     total: "Total",
   },
   drawdowns: {
