@@ -7,6 +7,7 @@ import { Screen } from "../../../shared/components/Screen";
 import { ListSkeleton } from "../../../shared/components/Skeleton";
 import { StaleDataBanner } from "../../../shared/components/StaleDataBanner";
 import { useIsOnline } from "../../../shared/hooks/useIsOnline";
+import { DrawdownAttemptBanner } from "../../loans/components/DrawdownAttemptNotice";
 import { SyncBanner } from "../../sync/components/SyncBanner";
 import { WeatherAttribution } from "../../weather/components/WeatherSourceFooter";
 import { GreetingBar } from "./GreetingBar";
@@ -42,6 +43,7 @@ export function FarmerHome() {
       {showsBanking && <StaleDataBanner query={query} />}
       {showsBanking && home?.cardLoan && <LimitCard cardLoan={home.cardLoan} />}
       {query.isPending && <SummarySkeleton />}
+      {showsBanking && <DrawdownAttemptBanner />}
       <SyncBanner />
       {home && <WeatherCard weather={home.weather} />}
       {home && (
