@@ -86,7 +86,7 @@ export function SmsCodeForm({
         <AppText color="textSecondary" align="center">
           <Trans
             i18nKey="common.smsCode.sent"
-            values={{ phone: challenge.maskedPhone }}
+            values={{ phone: challenge.maskedPhone.replace(/ /g, "\u00a0") }}
             components={{ strong: <AppText weight="semibold" /> }}
           />
         </AppText>
