@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import Svg, { Circle, Path } from "react-native-svg";
 
 import { formatDrawdownTime } from "../../../domain/loans/buildReceiptHtml";
 import type { Drawdown } from "../../../domain/loans/useDrawdowns";
@@ -13,7 +14,6 @@ import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
 import { spacing } from "../../../shared/styles/tokens";
 
-import Svg, { Circle, Path } from "react-native-svg";
 
 const CARD_OVERLAP = 32;
 const MARK_HEIGHT_RATIO = 0.2;
