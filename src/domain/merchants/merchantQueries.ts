@@ -14,7 +14,7 @@ export function buildCoverageQuery(userId: string) {
   });
 }
 
-function buildPageQuery(userId: string, province: string, cursor: string | null) {
+function buildPageQuery(userId: string, province: string, cursor: string | undefined) {
   return queryOptions({
     queryKey: [userId, "merchants", "province", province, cursor],
     queryFn: ({ signal }) => fetchMerchantPage(province, cursor, signal),
@@ -29,7 +29,7 @@ function buildPageQuery(userId: string, province: string, cursor: string | null)
 export function listPageQueries(
   userId: string,
   province: string,
-  cursor: string | null = null,
+  cursor?: string,
 ): ReturnType<typeof buildPageQuery>[] {
   const query = buildPageQuery(userId, province, cursor);
   const nextCursor = queryClient.getQueryData(query.queryKey)?.nextCursor;

@@ -8,7 +8,7 @@ export type MerchantPage = ResponseBody<"get", "/merchants">;
 
 export function fetchMerchantPage(
   province: string,
-  cursor: string | null,
+  cursor: string | undefined,
   signal: AbortSignal,
 ): Promise<MerchantPage> {
   return requestApi("get", "/merchants", { query: { province, cursor }, signal });

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MapNotice } from "./MapNotice";
@@ -13,7 +13,7 @@ import { IconButton } from "../../../shared/components/IconButton";
 import { AppMap } from "../../../shared/components/map/AppMap";
 import type { MapHandle } from "../../../shared/device/map";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
-import { sizes, spacing } from "../../../shared/styles/tokens";
+import { spacing } from "../../../shared/styles/tokens";
 import { computeCenter } from "../../../shared/utils/geometry";
 import { playHaptic } from "../../../shared/utils/haptics";
 import { computeExpansionBounds, computePannedBounds, computeStreetBounds } from "../cameraTargets";
@@ -21,8 +21,6 @@ import type { MapCamera } from "../useMapCamera";
 import { useMerchantMarkers } from "../useMerchantMarkers";
 
 const ATTRIBUTION_HEIGHT = 32;
-// Room for the attribution and the locate button between the header and the sheet.
-const MIN_MAP_HEIGHT = ATTRIBUTION_HEIGHT + sizes.touchTarget;
 
 interface MerchantMapProps {
   mapRef: RefObject<MapHandle | null>;
@@ -48,7 +46,6 @@ export function MerchantMap({
   const { t } = useTranslation();
   const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
-  const windowHeight = useWindowDimensions().height;
   const [sheetHeight, setSheetHeight] = useState(0);
   const bottomPadding = selection ? sheetHeight : insets.bottom;
   const selectedId = selection?.merchant.id;
@@ -126,7 +123,6 @@ export function MerchantMap({
           selection={selection}
           origin={origin}
           onSelect={onSelect}
-          maxHeight={windowHeight - headerHeight - MIN_MAP_HEIGHT}
           onHeightChange={setSheetHeight}
         />
       )}

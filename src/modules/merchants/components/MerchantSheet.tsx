@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -22,6 +22,8 @@ import { useDescribeMerchant } from "../useDescribeMerchant";
 
 const ANIMATION_CONFIG = { duration: durations.sheet };
 const LONG_NAME_LENGTH = 24;
+// The sheet does not scroll, and larger titles would push it under the map's header.
+const MAX_TITLE_FONT_SCALE = 1.3;
 
 export interface MerchantSelection {
   merchant: Merchant;
@@ -32,19 +34,11 @@ export interface MerchantSelection {
 interface MerchantSheetProps {
   selection: MerchantSelection;
   origin: Origin;
-  /** Taller content, as with large text, scrolls. */
-  maxHeight: number;
   onSelect: (selection: MerchantSelection | null) => void;
   onHeightChange: (height: number) => void;
 }
 
-export function MerchantSheet({
-  selection,
-  origin,
-  maxHeight,
-  onSelect,
-  onHeightChange,
-}: MerchantSheetProps) {
+export function MerchantSheet({ selection, origin, onSelect, onHeightChange }: MerchantSheetProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -66,15 +60,14 @@ export function MerchantSheet({
       handleComponent={null}
       backgroundComponent={null}
       enablePanDownToClose
-      maxDynamicContentSize={maxHeight}
       enableOverDrag={false}
       animationConfigs={ANIMATION_CONFIG}
       onClose={closeSheet}
       style={styles.sheet}
     >
-      <BottomSheetScrollView
-        onContentSizeChange={(_, height) => onHeightChange(Math.min(height, maxHeight))}
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.sm }]}
+      <BottomSheetView
+        onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+        style={[styles.content, { paddingBottom: insets.bottom + spacing.sm }]}
       >
         <View style={styles.handle} />
         <View style={styles.header}>
@@ -84,10 +77,16 @@ export function MerchantSheet({
               role="heading"
               variant={merchant.name.length > LONG_NAME_LENGTH ? "body" : "title2"}
               weight="bold"
+              numberOfLines={3}
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
             >
               {merchant.name}
             </AppText>
-            <AppText variant="label" color="textSecondary">
+            <AppText
+              variant="label"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            >
               {describeMerchant(merchant)}
             </AppText>
           </View>
@@ -115,7 +114,7 @@ export function MerchantSheet({
             onPress={() => onSelect({ merchant: nextMerchant, siteMerchants })}
           />
         )}
-      </BottomSheetScrollView>
+      </BottomSheetView>
     </BottomSheet>
   );
 }
