@@ -70,7 +70,7 @@ export function buildReceiptHtml(
     [t("loans.result.product"), t(`loans.products.${drawdown.purpose}`)],
     [t("loans.cost.amount"), formatters.formatAmount(drawdown.amount)],
     [t("loans.result.account"), drawdown.accountName],
-    ...(accountIban ? [[t("loans.receipt.iban"), formatIban(accountIban)]] : []),
+    ...(accountIban ? [[t("banking.iban"), formatIban(accountIban)]] : []),
     [t("loans.cost.term"), t("loans.monthCount", { months: quote.termMonths })],
     [t("loans.cost.monthlyRate"), formatRate(quote.rate, formatters)],
     [t("loans.cost.bsmv"), formatRate(quote.bsmvRate, formatters)],

@@ -1,3 +1,10 @@
+import { GreetingBar } from "./GreetingBar";
+import { LatestNews } from "./LatestNews";
+import { LimitCard } from "./LimitCard";
+import { ModuleGrid } from "./ModuleGrid";
+import { SummarySkeleton } from "./SummarySkeleton";
+import { TodayCard } from "./TodayCard";
+import { WeatherCard } from "./WeatherCard";
 import { useHome } from "../../../domain/home/useHome";
 import { useHasAccess } from "../../../domain/session/sessionStore";
 import { requestSync } from "../../../domain/sync/syncScheduler";
@@ -7,15 +14,9 @@ import { Screen } from "../../../shared/components/Screen";
 import { ListSkeleton } from "../../../shared/components/Skeleton";
 import { StaleDataBanner } from "../../../shared/components/StaleDataBanner";
 import { useIsOnline } from "../../../shared/hooks/useIsOnline";
+import { DrawdownAttemptBanner } from "../../loans/components/DrawdownAttemptNotice";
 import { SyncBanner } from "../../sync/components/SyncBanner";
 import { WeatherAttribution } from "../../weather/components/WeatherSourceFooter";
-import { GreetingBar } from "./GreetingBar";
-import { LatestNews } from "./LatestNews";
-import { LimitCard } from "./LimitCard";
-import { ModuleGrid } from "./ModuleGrid";
-import { SummarySkeleton } from "./SummarySkeleton";
-import { TodayCard } from "./TodayCard";
-import { WeatherCard } from "./WeatherCard";
 
 const CARD_OVERLAP = 76;
 
@@ -42,6 +43,7 @@ export function FarmerHome() {
       {showsBanking && <StaleDataBanner query={query} />}
       {showsBanking && home?.cardLoan && <LimitCard cardLoan={home.cardLoan} />}
       {query.isPending && <SummarySkeleton />}
+      {showsBanking && <DrawdownAttemptBanner />}
       <SyncBanner />
       {home && <WeatherCard weather={home.weather} />}
       {home && (

@@ -42,7 +42,7 @@ export function PolicyDetails({ policy }: { policy: Policy }) {
         <View style={styles.status}>
           <PolicyStatus term={term} />
         </View>
-        <KeyValueRow label={t("insurance.policyNo")} value={policy.policyNo} />
+        <KeyValueRow isIdentifier label={t("insurance.policyNo")} value={policy.policyNo} />
         <KeyValueRow label={t("insurance.type")} value={t(`insurance.types.${policy.type}`)} />
         {policy.insurer !== null && (
           <KeyValueRow label={t("insurance.insurer")} value={policy.insurer} />

@@ -22,6 +22,8 @@ import { useDescribeMerchant } from "../useDescribeMerchant";
 
 const ANIMATION_CONFIG = { duration: durations.sheet };
 const LONG_NAME_LENGTH = 24;
+// The sheet does not scroll, and larger titles would push it under the map's header.
+const MAX_TITLE_FONT_SCALE = 1.3;
 
 export interface MerchantSelection {
   merchant: Merchant;
@@ -76,10 +78,15 @@ export function MerchantSheet({ selection, origin, onSelect, onHeightChange }: M
               variant={merchant.name.length > LONG_NAME_LENGTH ? "body" : "title2"}
               weight="bold"
               numberOfLines={3}
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
             >
               {merchant.name}
             </AppText>
-            <AppText variant="label" color="textSecondary">
+            <AppText
+              variant="label"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            >
               {describeMerchant(merchant)}
             </AppText>
           </View>

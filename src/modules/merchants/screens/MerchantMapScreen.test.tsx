@@ -1,5 +1,6 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
-import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import {
@@ -9,6 +10,7 @@ import {
 } from "../../../../test/builders/merchants";
 import { createFakeApi, type FakeApi } from "../../../../test/fakeApi";
 import { renderApp, signInFarmer } from "../../../../test/renderApp";
+import { queryClient } from "../../../domain/cache/queryClient";
 import { MAX_CLUSTER_COUNT } from "../../../domain/merchants/MerchantIndex";
 import type { Merchant } from "../../../domain/merchants/useMerchants";
 import { locateDevice } from "../../../services/device/locateDevice";
@@ -129,6 +131,25 @@ test("every page of a province is loaded", async () => {
       : { items: [FERTILIZER_MERCHANT], nextCursor: FERTILIZER_MERCHANT.id },
   );
 
+  await renderApp("MerchantMap");
+
+  expect(await findPin(SEED_MERCHANT)).toBeOnTheScreen();
+});
+
+test("a province that exceeds one cache entry is restored while offline", async () => {
+  const largeMerchant = { ...FERTILIZER_MERCHANT, name: "a".repeat(310_000) };
+  api.setResponse("get", "/merchants", ({ query }) =>
+    query.cursor
+      ? { items: [{ ...largeMerchant, id: "second-large" }, SEED_MERCHANT], nextCursor: null }
+      : { items: [largeMerchant], nextCursor: "page-2" },
+  );
+  api.setResponse("get", "/merchants/coverage", buildCoverage([SEED_MERCHANT]));
+  await renderApp("MerchantMap");
+  await waitFor(async () => expect(String(await AsyncStorage.getAllKeys())).toContain("page-2"));
+  screen.unmount();
+  queryClient.clear();
+
+  api.simulateTimeout("get", "/merchants");
   await renderApp("MerchantMap");
 
   expect(await findPin(SEED_MERCHANT)).toBeOnTheScreen();
