@@ -41,9 +41,13 @@ def authenticate_request(
 AuthenticatedUser = Annotated[SessionUser, Depends(authenticate_request)]
 
 
-async def require_permanent_password(user: AuthenticatedUser) -> SessionUser:
+def reject_temporary_password(user: SessionUser) -> None:
     if user.must_change_password:
         raise PasswordChangeRequiredError(f"user_id={user.id} has a temporary password")
+
+
+async def require_permanent_password(user: AuthenticatedUser) -> SessionUser:
+    reject_temporary_password(user)
     return user
 
 
@@ -54,7 +58,9 @@ def authenticate_alert_reader(token: BearerToken, runtime: ApiRuntime, database:
     if token.startswith(device_tokens.DEVICE_TOKEN_PREFIX):
         return device_tokens.get_device_owner_id(database, token=token)
     session_id = sessions.decode_session_id(runtime.settings, token)
-    return sessions.get_session_user(database, session_id=session_id).id
+    user = sessions.get_session_user(database, session_id=session_id)
+    reject_temporary_password(user)
+    return user.id
 
 
 AlertReaderId = Annotated[UUID, Depends(authenticate_alert_reader)]
