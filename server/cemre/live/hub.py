@@ -9,6 +9,7 @@ from uuid import UUID
 
 import psycopg
 from fastapi import FastAPI
+from pydantic import ValidationError
 
 from cemre.core.events import EVENT_CHANNEL, ChangeEvent, EventTopic
 from cemre.core.logging import log_exception
@@ -71,7 +72,11 @@ class EventHub:
                 self._dispatch_event(ChangeEvent(topic=topic, user_id=None))
             self._has_connected.set()
             async for notification in connection.notifies():
-                self._dispatch_event(ChangeEvent.model_validate_json(notification.payload))
+                try:
+                    self._dispatch_event(ChangeEvent.model_validate_json(notification.payload))
+                except ValidationError as error:
+                    # During a rolling upgrade, a newer process can publish an unknown topic.
+                    log_exception("event_payload_invalid", error)
 
     def _dispatch_event(self, event: ChangeEvent) -> None:
         recipients: Iterable[Subscription] = (

@@ -3,9 +3,10 @@ from datetime import timedelta
 
 import pytest
 from fastapi import WebSocketDisconnect
+from sqlalchemy import func, select
 
 from cemre.core.database import create_session, open_transaction
-from cemre.core.events import EventTopic, publish_event
+from cemre.core.events import EVENT_CHANNEL, EventTopic, publish_event
 
 
 def list_subprotocols(client):
@@ -51,6 +52,15 @@ def test_event_of_a_rolled_back_transaction_is_not_sent(runtime, client):
         with create_session(runtime.engine) as database:
             publish_event(database, EventTopic.MARKETS)
             database.rollback()
+        commit_event(runtime, EventTopic.NEWS)
+
+        assert socket.receive_json() == {"topic": "news"}
+
+
+@pytest.mark.parametrize("payload", ["not JSON", '{"topic": "unknown", "userId": null}'])
+def test_invalid_notification_does_not_stop_later_events(runtime, client, fetch_rows, payload):
+    with open_socket(client) as socket:
+        fetch_rows(select(func.pg_notify(EVENT_CHANNEL, payload)))
         commit_event(runtime, EventTopic.NEWS)
 
         assert socket.receive_json() == {"topic": "news"}
