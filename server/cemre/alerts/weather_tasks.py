@@ -10,6 +10,7 @@ from cemre.alerts.spraying_alerts import schedule_spraying_alert
 from cemre.core.clock import get_current_time
 from cemre.core.database import open_transaction
 from cemre.core.events import EventTopic, publish_event
+from cemre.core.logging import log_exception
 from cemre.fields.models import Field
 from cemre.runtime import Runtime
 from cemre.users.locking import lock_user
@@ -44,6 +45,10 @@ def decide_due_alerts(runtime: Runtime) -> None:
         if len(cell_ids) == CELLS_PER_TASK:
             runtime.task_queue.enqueue_task(database, decide_due_alerts)
     for user_id in user_ids:
-        decide_user_alerts(runtime, user_id)
+        try:
+            decide_user_alerts(runtime, user_id)
+        except Exception as error:
+            # The cell's next forecast makes this farmer due again.
+            log_exception("alert_decision_failed", error)
     with open_transaction(runtime.engine) as database:
         complete_alert_claim(database, cell_ids, claim_time=claim_time)

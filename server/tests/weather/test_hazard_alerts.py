@@ -1,4 +1,5 @@
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 from sqlalchemy import select
@@ -8,6 +9,7 @@ from cemre.alerts.models import Alert
 from cemre.alerts.weather_tasks import decide_due_alerts, decide_user_alerts
 from cemre.weather.tasks import refresh_due_forecasts
 from tests.support.concurrency import run_concurrently
+from tests.support.synced_records import create_field
 from tests.support.weather import THUNDERSTORM, repeat_hours
 
 EVENING_STORM = {9: THUNDERSTORM}
@@ -195,3 +197,16 @@ def test_entering_high_disease_risk_again_alerts_after_72_hours(
     refresh_weather(rain_mm=1)
 
     assert count_alerts("disease") == expected_count
+
+
+def test_failure_for_one_farmer_does_not_stop_the_next(
+    farmer_client, other_farmer_client, refresh_weather, count_alerts, monkeypatch
+):
+    create_field(farmer_client)
+    create_field(other_farmer_client)
+    fail_once = Mock(side_effect=[ValueError, None])
+    monkeypatch.setattr("cemre.alerts.weather_tasks.schedule_spraying_alert", fail_once)
+
+    refresh_weather(EVENING_STORM)
+
+    assert count_alerts("storm") == 1
