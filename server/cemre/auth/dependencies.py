@@ -9,7 +9,6 @@ from cemre.auth import device_tokens, sessions
 from cemre.auth.credentials import compute_digest
 from cemre.auth.errors import InvalidSessionError, PasswordChangeRequiredError
 from cemre.auth.sessions import SessionUser
-from cemre.core.database import open_transaction
 from cemre.core.dependencies import ApiRuntime, Database
 from cemre.core.rate_limit import enforce_rate_limit
 
@@ -66,16 +65,16 @@ def authenticate_alert_reader(token: BearerToken, runtime: ApiRuntime, database:
 AlertReaderId = Annotated[UUID, Depends(authenticate_alert_reader)]
 
 
-def throttle_source_address(request: Request, runtime: ApiRuntime) -> None:
-    """Count the request in a transaction of its own.
+def throttle_source_address(request: Request, runtime: ApiRuntime, database: Database) -> None:
+    """Count the request and commit before the route starts.
 
     Carriers put many phones behind one address, so its row must not stay locked during bcrypt.
     """
     address = request.client.host if request.client else ""
-    with open_transaction(runtime.engine) as database:
-        enforce_rate_limit(
-            database,
-            key=f"sign_in:{compute_digest(runtime.settings.session_secret, address)}",
-            limit=runtime.settings.sign_in_attempts_per_address_per_minute,
-            window=timedelta(minutes=1),
-        )
+    enforce_rate_limit(
+        database,
+        key=f"sign_in:{compute_digest(runtime.settings.session_secret, address)}",
+        limit=runtime.settings.sign_in_attempts_per_address_per_minute,
+        window=timedelta(minutes=1),
+    )
+    database.commit()
