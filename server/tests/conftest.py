@@ -24,6 +24,7 @@ from dev.runtime import create_fake_providers
 from dev.seed.farmers import MIN_BCRYPT_ROUNDS, build_user
 from dev.seed.logins import generate_login
 from dev.settings import DevSettings, build_settings
+from tests.support.banking import Borrower, build_account, build_offer
 from tests.support.task_queue import RecordingTaskQueue
 
 password_context.update(bcrypt_sha256__rounds=MIN_BCRYPT_ROUNDS)
@@ -151,6 +152,17 @@ def farmer_client(create_user_client, farmer):
 @pytest.fixture
 def other_farmer_client(create_user_client, create_user):
     return create_user_client(create_user())
+
+
+@pytest.fixture
+def borrower(runtime, insert_row, farmer, farmer_client):
+    return Borrower(
+        client=farmer_client,
+        sms=runtime.providers.sms,
+        user=farmer,
+        offer=insert_row(build_offer(farmer)),
+        account=insert_row(build_account(farmer)),
+    )
 
 
 @pytest.fixture

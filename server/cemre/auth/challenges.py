@@ -18,6 +18,7 @@ from cemre.core.clock import get_current_time
 from cemre.core.database import run_after_commit
 from cemre.core.rate_limit import enforce_rate_limit
 from cemre.runtime import Runtime
+from cemre.users.locking import lock_user
 from cemre.users.models import User
 
 CODE_LIFETIME = timedelta(minutes=3)
@@ -83,6 +84,8 @@ def consume_challenge(
 ) -> None:
     """Delete the challenge if `answer` and `binding` match; otherwise count a failure and raise."""
     counter = lockout.begin_attempt(database, key=get_lockout_key(user, purpose))
+    # `revoke_user_sessions` locks the user before the code. The opposite order would deadlock.
+    lock_user(database, user_id=user.id)
     challenge = database.scalar(
         select(Challenge)
         .filter_by(id=answer.challenge_id, user_id=user.id, purpose=purpose)

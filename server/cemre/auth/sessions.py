@@ -13,6 +13,7 @@ from cemre.auth.models import Challenge, DeviceToken, UserSession
 from cemre.core.clock import get_current_time
 from cemre.core.events import EventTopic, publish_event
 from cemre.settings import Settings
+from cemre.users.locking import lock_user
 from cemre.users.models import User
 
 IDLE_TIMEOUT = timedelta(minutes=15)
@@ -74,6 +75,7 @@ def get_session_user(database: Session, *, session_id: UUID) -> SessionUser:
 
 
 def extend_session(database: Session, user: SessionUser) -> None:
+    """Record activity and commit, so that a request never waits while it locks its session."""
     now = get_current_time()
     if now - user.last_active_at < ACTIVITY_RESOLUTION:
         return
@@ -84,11 +86,12 @@ def extend_session(database: Session, user: SessionUser) -> None:
     database.execute(
         update(UserSession).where(UserSession.id.in_(unlocked_session)).values(last_active_at=now)
     )
+    database.commit()
 
 
 def revoke_session(database: Session, user: SessionUser) -> None:
-    database.execute(delete(UserSession).filter_by(id=user.session_id))
     database.execute(delete(DeviceToken).filter_by(session_id=user.session_id))
+    database.execute(delete(UserSession).filter_by(id=user.session_id))
     publish_event(database, EventTopic.SESSION, user_id=user.id)
 
 
@@ -96,6 +99,8 @@ def revoke_user_sessions(
     database: Session, *, user_id: UUID, except_session_id: UUID | None = None
 ) -> None:
     """End the user's sessions, device tokens and outstanding SMS codes."""
+    # `consume_challenge` locks the user before the code. The opposite order would deadlock.
+    lock_user(database, user_id=user_id)
     database.execute(
         delete(DeviceToken)
         .filter_by(user_id=user_id)

@@ -1,5 +1,7 @@
 from cemre.auth.credentials import hash_password, verify_password
-from tests.support.sign_in import submit_credentials
+from cemre.auth.sessions import ACTIVITY_RESOLUTION
+from tests.support.lock_order import run_in_lock_order
+from tests.support.sign_in import request_code, submit_credentials
 
 NEW_PASSWORD = "Yağmurlu-gün-7"
 
@@ -50,3 +52,33 @@ def test_change_lifts_the_temporary_password_restriction(create_user, create_use
     change_password(client, login.password)
 
     assert client.get("/card-loan").status_code == 200
+
+
+def test_change_does_not_deadlock_with_a_drawdown_on_another_phone(
+    runtime, clock, farmer, login, borrower, create_user_client
+):
+    second_phone = create_user_client(farmer)
+    body = borrower.authorize_drawdown("5000.00")
+    # Both requests now also write their session rows.
+    clock.shift(ACTIVITY_RESOLUTION)
+    requests = [
+        lambda: change_password(second_phone, login.password),
+        lambda: borrower.submit_drawdown(body),
+    ]
+
+    responses = run_in_lock_order(runtime.engine, farmer, requests)
+
+    assert [response.status_code for response in responses] == [200, 422]
+
+
+def test_change_does_not_deadlock_with_a_sign_in(runtime, client, farmer, farmer_client, login):
+    answer = request_code(client, runtime, login)
+    requests = [
+        lambda: change_password(farmer_client, login.password),
+        # A new language makes the sign-in write the user's row.
+        lambda: client.post("/auth/verify", json=answer, headers={"Accept-Language": "en"}),
+    ]
+
+    responses = run_in_lock_order(runtime.engine, farmer, requests)
+
+    assert [response.status_code for response in responses] == [200, 422]

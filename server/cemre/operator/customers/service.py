@@ -7,7 +7,6 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from cemre.auth.credentials import hash_password, list_national_id_hashes
-from cemre.auth.models import UserSession
 from cemre.auth.service import clear_password_lockouts
 from cemre.auth.sessions import revoke_user_sessions
 from cemre.core.errors import NotFoundError
@@ -21,7 +20,6 @@ from cemre.operator.customers.schemas import (
 from cemre.operator.errors import CustomerExistsError
 from cemre.operator.rows import update_row
 from cemre.settings import Settings
-from cemre.users.locking import lock_user
 from cemre.users.models import User
 
 # Lower case without look-alike characters, because staff read the password aloud. 57 bits.
@@ -76,18 +74,10 @@ def enrol_customer(
     )
 
 
-def end_sessions(database: Session, user: User) -> None:
-    # A drawdown locks its session, the user and its SMS code in this order. Any other order
-    # deadlocks with one in progress.
-    database.execute(select(UserSession.id).filter_by(user_id=user.id).with_for_update())
-    lock_user(database, user_id=user.id)
-    revoke_user_sessions(database, user_id=user.id)
-
-
 def update_customer(database: Session, user: User, changes: CustomerUpdate) -> None:
     if changes.phone not in (None, user.phone):
         # The previous number can be in someone else's hands.
-        end_sessions(database, user)
+        revoke_user_sessions(database, user_id=user.id)
     if update_row(user, changes.model_dump(exclude_none=True)):
         publish_event(database, EventTopic.PROFILE, user_id=user.id)
 
@@ -97,7 +87,7 @@ def reset_password(database: Session, user: User) -> IssuedPassword:
     password_hash = hash_password(password)
     # Sign-in locks its failure counter before the user, so this does too.
     clear_password_lockouts(database, user)
-    end_sessions(database, user)
+    revoke_user_sessions(database, user_id=user.id)
     user.password_hash = password_hash
     user.must_change_password = True
     return IssuedPassword(
@@ -106,7 +96,7 @@ def reset_password(database: Session, user: User) -> IssuedPassword:
 
 
 def block_customer(database: Session, user: User) -> None:
-    end_sessions(database, user)
+    revoke_user_sessions(database, user_id=user.id)
     user.is_blocked = True
 
 
