@@ -21,10 +21,14 @@ RecordT = TypeVar("RecordT", bound=SyncedRecord)
 
 
 def get_next_revision(database: Session, *, user_id: UUID) -> int:
+    """Return a revision above the user's last one, and at least the clock in microseconds.
+
+    The clock keeps new revisions ahead of every phone's cursor after an older backup is restored.
+    """
     last_revision = database.scalar(
         select(func.max(RecordVersion.revision)).filter_by(user_id=user_id)
     )
-    return (last_revision or 0) + 1
+    return max((last_revision or 0) + 1, int(get_current_time().timestamp() * 1_000_000))
 
 
 def append_change(

@@ -71,6 +71,18 @@ def test_edited_record_moves_to_the_end_of_the_feed(farmer_client):
     assert list_names(pull_changes(farmer_client)) == ["Arpa", "Yulaf"]
 
 
+def test_cursor_from_before_a_restore_skips_no_later_write(runtime, farmer_client):
+    put_product(farmer_client, "Buğday")
+    cursor = pull_changes(farmer_client)["nextCursor"]
+    # The restored backup predates the first write.
+    with open_transaction(runtime.engine) as database:
+        database.execute(text("DELETE FROM products; DELETE FROM record_versions"))
+
+    put_product(farmer_client, "Arpa")
+
+    assert list_names(pull_changes(farmer_client, cursor)) == ["Arpa"]
+
+
 def test_empty_page_keeps_the_cursor(farmer_client):
     put_product(farmer_client, "Buğday")
     cursor = pull_changes(farmer_client)["nextCursor"]
