@@ -20,6 +20,15 @@ class PasswordChangeRequiredError(ApiError):
     )
 
 
+class PasswordExpiredError(ApiError):
+    status = 403
+    code = "password_expired"
+    detail = LocalizedText(
+        tr="Geçici şifrenizin süresi doldu. Yeni şifre için çağrı merkezimizi arayın.",
+        en="Your temporary password has expired. Call our contact centre for a new one.",
+    )
+
+
 class InvalidCredentialsError(ApiError):
     code = "invalid_credentials"
     commits_transaction = True

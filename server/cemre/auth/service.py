@@ -12,6 +12,7 @@ from cemre.auth.errors import (
     ChallengeExpiredError,
     CustomerBlockedError,
     InvalidCredentialsError,
+    PasswordExpiredError,
     UnchangedPasswordError,
     WrongPasswordError,
 )
@@ -64,6 +65,8 @@ def start_sign_in(
         lockout.reject_attempt(counter, InvalidCredentialsError("credentials do not match"))
     if user.is_blocked:
         raise CustomerBlockedError(f"user_id={user.id} is blocked")
+    if user.password_expires_at is not None and user.password_expires_at <= get_current_time():
+        raise PasswordExpiredError(f"password_expires_at={user.password_expires_at} has passed")
     return send_sign_in_code(database, runtime, user=user, language=language)
 
 
@@ -127,6 +130,7 @@ def change_password(
     counter.failure_count = 0
     user.password_hash = hash_password(change.new_password)
     user.must_change_password = False
+    user.password_expires_at = None
     sessions.revoke_user_sessions(
         database, user_id=user.id, except_session_id=session_user.session_id
     )

@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
@@ -19,6 +20,8 @@ class User(Base):
     province: Mapped[str]
     password_hash: Mapped[str]
     must_change_password: Mapped[bool] = mapped_column(default=False)
+    # Set only for a temporary password.
+    password_expires_at: Mapped[datetime | None]
     is_blocked: Mapped[bool] = mapped_column(default=False)
     language: Mapped[Language] = mapped_column(default=Language.TR)
     notify_storm: Mapped[bool] = mapped_column(default=True)

@@ -1,5 +1,6 @@
 from cemre.auth.credentials import hash_password, verify_password
 from cemre.auth.sessions import ACTIVITY_RESOLUTION
+from cemre.core.clock import get_current_time
 from tests.support.lock_order import run_in_lock_order
 from tests.support.sign_in import request_code, submit_credentials
 
@@ -52,6 +53,14 @@ def test_change_lifts_the_temporary_password_restriction(create_user, create_use
     change_password(client, login.password)
 
     assert client.get("/card-loan").status_code == 200
+
+
+def test_chosen_password_does_not_expire(client, create_user, create_user_client, login):
+    user = create_user(login, must_change_password=True, password_expires_at=get_current_time())
+
+    change_password(create_user_client(user), login.password)
+
+    assert submit_credentials(client, login, NEW_PASSWORD).status_code == 200
 
 
 def test_change_does_not_deadlock_with_a_drawdown_on_another_phone(

@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 from pydantic import SecretStr
 
@@ -221,6 +223,25 @@ def test_unblocked_customer_can_sign_in(operator_client, customer_path, sign_in,
     operator_client.post(f"{customer_path}/unblock")
 
     assert sign_in(login.password).get("/profile").status_code == 200
+
+
+@pytest.mark.parametrize(("age_hours", "expected_code"), [(71, None), (72, "password_expired")])
+def test_enrolment_password_expires_after_72_hours(
+    enrol_customer, submit_password, clock, age_hours, expected_code
+):
+    password = enrol_customer().json()["temporaryPassword"]
+
+    clock.shift(timedelta(hours=age_hours))
+
+    assert submit_password(password).json().get("code") == expected_code
+
+
+def test_reset_password_expires(operator_client, customer_path, submit_password, clock):
+    password = operator_client.post(f"{customer_path}/reset-password").json()["temporaryPassword"]
+
+    clock.shift(timedelta(hours=72))
+
+    assert submit_password(password).json()["code"] == "password_expired"
 
 
 def test_unblocking_does_not_restore_sessions(operator_client, customer_path, farmer_client):

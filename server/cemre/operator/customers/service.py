@@ -1,5 +1,6 @@
 import secrets
 from collections.abc import Iterable
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
@@ -9,6 +10,7 @@ from sqlalchemy.orm import Session
 from cemre.auth.credentials import hash_password, list_national_id_hashes
 from cemre.auth.service import clear_password_lockouts
 from cemre.auth.sessions import revoke_user_sessions
+from cemre.core.clock import get_current_time
 from cemre.core.errors import NotFoundError
 from cemre.core.events import EventTopic, publish_event
 from cemre.operator.customers.schemas import (
@@ -25,6 +27,7 @@ from cemre.users.models import User
 # Lower case without look-alike characters, because staff read the password aloud. 57 bits.
 TEMPORARY_PASSWORD_ALPHABET = "abcdefghkmnprstuvyz23456789"
 TEMPORARY_PASSWORD_LENGTH = 12
+TEMPORARY_PASSWORD_LIFETIME = timedelta(hours=72)
 
 
 def generate_temporary_password() -> str:
@@ -63,6 +66,7 @@ def enrol_customer(
             national_id_hash=id_hashes[0],
             password_hash=hash_password(password),
             must_change_password=True,
+            password_expires_at=get_current_time() + TEMPORARY_PASSWORD_LIFETIME,
         )
         .on_conflict_do_nothing()
         .returning(User)
@@ -90,6 +94,7 @@ def reset_password(database: Session, user: User) -> IssuedPassword:
     revoke_user_sessions(database, user_id=user.id)
     user.password_hash = password_hash
     user.must_change_password = True
+    user.password_expires_at = get_current_time() + TEMPORARY_PASSWORD_LIFETIME
     return IssuedPassword(
         customer=CustomerDetails.model_validate(user), temporary_password=password
     )
