@@ -8,6 +8,7 @@ from cemre.contact.tasks import TASKS as CONTACT_TASKS
 from cemre.core.logging import log_exception
 from cemre.core.tasks import TaskDefinition, get_task_name
 from cemre.imagery.tasks import TASKS as IMAGERY_TASKS
+from cemre.news.tasks import TASKS as NEWS_TASKS
 from cemre.notes.tasks import TASKS as NOTE_TASKS
 from cemre.radar.tasks import TASKS as RADAR_TASKS
 from cemre.runtime import Runtime
@@ -18,8 +19,9 @@ TASKS = [
     *AUTH_TASKS,
     *CONTACT_TASKS,
     *IMAGERY_TASKS,
-    *RADAR_TASKS,
+    *NEWS_TASKS,
     *NOTE_TASKS,
+    *RADAR_TASKS,
     *WEATHER_TASKS,
 ]
 

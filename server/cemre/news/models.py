@@ -1,7 +1,7 @@
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import Index, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from cemre.core.models import Base, PrimaryKey, Timestamp
@@ -25,4 +25,6 @@ class NewsItem(Base):
     # New for each upload, so a replaced image has a new URL.
     image_id: Mapped[UUID | None]
     published_at: Mapped[Timestamp]
+    # True from a save with a future `published_at` until open apps are told that it has passed.
+    is_scheduled: Mapped[bool] = mapped_column(server_default=false())
     is_withdrawn: Mapped[bool] = mapped_column(default=False)

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from cemre.core.clock import get_current_time
 from cemre.core.errors import NotFoundError
 from cemre.core.events import EventTopic, publish_event
 from cemre.core.language import Language
@@ -48,6 +49,7 @@ def save_item(database: Session, item: NewsItem, *, body: NewsItemWrite) -> Oper
         setattr(item, name, value)
     if body.published_at is not None:
         item.published_at = body.published_at
+        item.is_scheduled = body.published_at > get_current_time()
     database.add(item)
     database.flush()
     publish_event(database, EventTopic.NEWS)

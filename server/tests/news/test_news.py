@@ -7,6 +7,7 @@ from PIL import Image
 from cemre.core.database import open_transaction
 from cemre.core.language import Language
 from cemre.news.service import list_latest_news
+from cemre.news.tasks import announce_scheduled_news
 from tests.support.content import record_event_topics
 
 ARTICLE = {"kind": "news", "title": "Hasat başladı", "body": "Verim yüksek."}
@@ -186,3 +187,17 @@ def test_each_change_notifies_open_apps(runtime, operator_client, publish_articl
 
 def test_publishing_needs_the_content_scope(create_operator_client):
     assert create_operator_client("tickets").post("/operator/news", json=ARTICLE).status_code == 403
+
+
+@pytest.mark.parametrize(("elapsed_minutes", "expected_topics"), [(59, []), (60, ["news"])])
+def test_scheduled_article_is_announced_once_at_its_time(
+    runtime, clock, publish_article, elapsed_minutes, expected_topics
+):
+    publish_article(publishedAt=(datetime.now(UTC) + timedelta(hours=1)).isoformat())
+    clock.shift(timedelta(minutes=elapsed_minutes))
+
+    with record_event_topics(runtime) as topics:
+        announce_scheduled_news(runtime)
+        announce_scheduled_news(runtime)
+
+    assert topics == expected_topics
