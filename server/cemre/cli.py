@@ -40,6 +40,7 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, processes: int = 1) -> 
         workers=processes,
         # At INFO, uvicorn logs URLs and client addresses.
         log_level="warning",
+        log_config=None,
         access_log=False,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
@@ -49,13 +50,13 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, processes: int = 1) -> 
 def run_worker(concurrency: int = 2) -> None:
     """Run background tasks."""
     worker = create_worker(create_production_runtime())
-    worker.start(["worker", f"--concurrency={concurrency}"])
+    worker.start(["--quiet", "worker", f"--concurrency={concurrency}"])
 
 
 @cli.command("scheduler")
 def run_scheduler() -> None:
     """Enqueue periodic tasks. Run one per deployment."""
-    create_worker(create_production_runtime()).start(["beat"])
+    create_worker(create_production_runtime()).start(["--quiet", "beat"])
 
 
 @cli.command("export-openapi")

@@ -1,11 +1,11 @@
 """Assembly of the Celery worker and its schedule."""
 
-from celery import Celery
+from celery import Celery, signals
 
 from cemre.alerts.tasks import TASKS as ALERT_TASKS
 from cemre.auth.tasks import TASKS as AUTH_TASKS
 from cemre.contact.tasks import TASKS as CONTACT_TASKS
-from cemre.core.logging import log_exception
+from cemre.core.logging import configure_logging, log_exception
 from cemre.core.tasks import TaskDefinition, get_task_name
 from cemre.imagery.tasks import TASKS as IMAGERY_TASKS
 from cemre.news.tasks import TASKS as NEWS_TASKS
@@ -24,6 +24,12 @@ TASKS = [
     *RADAR_TASKS,
     *WEATHER_TASKS,
 ]
+
+
+@signals.setup_logging.connect
+def configure_worker_logging(**_arguments: object) -> None:
+    """Replace Celery's own set-up, which wraps each JSON line in a text prefix."""
+    configure_logging()
 
 
 def register_task(runtime: Runtime, definition: TaskDefinition) -> None:
