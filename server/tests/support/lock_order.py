@@ -1,12 +1,11 @@
-import time
 from concurrent.futures import ThreadPoolExecutor
 
 from sqlalchemy import text
 
 from cemre.core.database import open_transaction
 from cemre.users.locking import lock_user
+from tests.support.polling import wait_until
 
-LOCK_WAIT_TIMEOUT_SECONDS = 60
 LOCK_WAITER_COUNT = text("""
     SELECT count(*) FROM pg_stat_activity
     WHERE datname = current_database() AND wait_event_type = 'Lock'
@@ -14,11 +13,8 @@ LOCK_WAITER_COUNT = text("""
 
 
 def wait_for_lock_waiters(engine, expected_count):
-    deadline = time.monotonic() + LOCK_WAIT_TIMEOUT_SECONDS
     with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-        while connection.scalar(LOCK_WAITER_COUNT) < expected_count:
-            assert time.monotonic() < deadline, f"expected_count={expected_count} was not reached"
-            time.sleep(0.01)
+        wait_until(lambda: connection.scalar(LOCK_WAITER_COUNT) >= expected_count)
 
 
 def run_in_lock_order(engine, user, functions):

@@ -1,4 +1,3 @@
-import time
 from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
@@ -8,9 +7,9 @@ from sqlalchemy import text
 from cemre.budget.schemas import ProductWrite
 from cemre.budget.service import save_product
 from cemre.core.database import open_transaction
+from tests.support.polling import wait_until
 from tests.support.synced_records import build_timestamp, pull_changes, put_record
 
-TIMEOUT_SECONDS = 60
 LOCK_WAIT_QUERY = text(
     "SELECT pid FROM pg_stat_activity "
     "WHERE datname = current_database() AND wait_event_type = 'Lock'"
@@ -24,12 +23,6 @@ def put_product(client, name, **attributes):
 
 def list_names(page):
     return [item["record"]["name"] for item in page["items"]]
-
-
-def wait_until(predicate):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not predicate():
-        assert time.monotonic() < deadline, f"predicate is false after {TIMEOUT_SECONDS} s"
 
 
 def test_cursor_returns_only_later_changes(farmer_client):
