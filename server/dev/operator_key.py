@@ -2,8 +2,8 @@
 
 from sqlalchemy.dialects.postgresql import insert
 
+from cemre.auth.credentials import compute_token_digest
 from cemre.core.database import open_transaction
-from cemre.operator.keys import compute_key_digest
 from cemre.operator.models import OperatorKey, OperatorScope
 from cemre.runtime import Runtime
 
@@ -16,6 +16,6 @@ def install_dev_operator_key(runtime: Runtime) -> None:
     with open_transaction(runtime.engine) as database:
         database.execute(
             insert(OperatorKey)
-            .values(name="development", key_digest=compute_key_digest(DEV_OPERATOR_KEY), **values)
+            .values(name="development", key_digest=compute_token_digest(DEV_OPERATOR_KEY), **values)
             .on_conflict_do_update(index_elements=[OperatorKey.key_digest], set_=values)
         )

@@ -1,6 +1,7 @@
 """Password hashes and keyed digests."""
 
 import hmac
+from hashlib import sha256
 
 from passlib.context import CryptContext
 from pydantic import SecretStr
@@ -22,6 +23,11 @@ def verify_password(password: str, password_hash: str | None) -> bool:
 
 def compute_digest(key: SecretStr, message: str) -> str:
     return hmac.new(key.get_secret_value().encode(), message.encode(), "sha256").hexdigest()
+
+
+def compute_token_digest(token: str) -> str:
+    """Hash a random `token`, which is too long to guess and so needs no key."""
+    return sha256(token.encode()).hexdigest()
 
 
 def list_national_id_hashes(settings: Settings, national_id: str) -> list[str]:

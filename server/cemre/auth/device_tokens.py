@@ -2,13 +2,13 @@
 
 import secrets
 from datetime import timedelta
-from hashlib import sha256
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from cemre.auth.credentials import compute_token_digest
 from cemre.auth.errors import InvalidSessionError
 from cemre.auth.models import DeviceToken
 from cemre.core.clock import get_current_time
@@ -16,10 +16,6 @@ from cemre.users.models import User
 
 DEVICE_TOKEN_PREFIX = "device_"
 DEVICE_TOKEN_LIFETIME = timedelta(days=90)
-
-
-def compute_token_digest(token: str) -> str:
-    return sha256(token.encode()).hexdigest()
 
 
 def create_device_token(database: Session, *, user_id: UUID, session_id: UUID) -> str:

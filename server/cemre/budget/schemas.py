@@ -2,13 +2,13 @@ import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import Field
 
 from cemre.budget.models import EntryType, ProductKind
-from cemre.core.schemas import Money, PositiveAmount
+from cemre.core.schemas import Money, PositiveAmount, TrimmedText
 from cemre.sync.record_schemas import RecordRead, RecordWrite
 
-Label = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=40)]
+Label = Annotated[TrimmedText, Field(max_length=40)]
 
 
 class ProductWrite(RecordWrite):

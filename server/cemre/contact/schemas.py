@@ -2,10 +2,10 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import StringConstraints
+from pydantic import Field, StringConstraints
 
 from cemre.contact.models import AppModule, TicketStatus, TicketType
-from cemre.core.schemas import RequestModel, ResponseModel
+from cemre.core.schemas import RequestModel, ResponseModel, TrimmedText
 
 
 class ContactInfoRead(ResponseModel):
@@ -22,7 +22,7 @@ class TicketCreate(RequestModel):
 
 
 class TicketReplyWrite(RequestModel):
-    reply: Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=4000)]
+    reply: Annotated[TrimmedText, Field(max_length=4000)]
 
 
 class TicketRead(ResponseModel):

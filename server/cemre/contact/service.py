@@ -13,9 +13,9 @@ from cemre.contact.models import ContactTicket, TicketStatus
 from cemre.contact.schemas import TicketCreate
 from cemre.contact.tasks import send_ticket_mails
 from cemre.core.clock import ISTANBUL, get_current_time
-from cemre.core.errors import NotFoundError
 from cemre.core.events import EventTopic, publish_event
 from cemre.core.pagination import RowPage, fetch_page
+from cemre.core.rows import lock_row
 from cemre.runtime import Runtime
 from cemre.users.locking import lock_user
 
@@ -89,15 +89,8 @@ def list_tickets_by_status(
     return fetch_ticket_page(database, statement, cursor=cursor)
 
 
-def lock_ticket(database: Session, *, ticket_id: UUID) -> ContactTicket:
-    ticket = database.get(ContactTicket, ticket_id, with_for_update=True)
-    if ticket is None:
-        raise NotFoundError(f"ticket_id={ticket_id} not found")
-    return ticket
-
-
 def answer_ticket(database: Session, *, ticket_id: UUID, reply: str) -> ContactTicket:
-    ticket = lock_ticket(database, ticket_id=ticket_id)
+    ticket = lock_row(database, ContactTicket, ticket_id)
     if ticket.status is TicketStatus.CLOSED:
         raise TicketClosedError(f"ticket_id={ticket_id}: status=closed")
     ticket.status = TicketStatus.ANSWERED
@@ -108,7 +101,7 @@ def answer_ticket(database: Session, *, ticket_id: UUID, reply: str) -> ContactT
 
 
 def close_ticket(database: Session, *, ticket_id: UUID) -> ContactTicket:
-    ticket = lock_ticket(database, ticket_id=ticket_id)
+    ticket = lock_row(database, ContactTicket, ticket_id)
     ticket.status = TicketStatus.CLOSED
     publish_event(database, EventTopic.CONTACT, user_id=ticket.user_id)
     return ticket

@@ -10,6 +10,7 @@ from pydantic import (
     ConfigDict,
     Field,
     PlainSerializer,
+    StringConstraints,
     WithJsonSchema,
     field_validator,
 )
@@ -56,6 +57,7 @@ Amount = Annotated[
     WithJsonSchema({"type": "string", "pattern": AMOUNT_PATTERN}),
 ]
 PositiveAmount = Annotated[Amount, Field(gt=0)]
+TrimmedText = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1)]
 
 
 class Coordinate(BaseModel):

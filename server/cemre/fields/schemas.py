@@ -2,11 +2,11 @@ from datetime import date
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from pydantic import Field, StringConstraints
+from pydantic import Field
 
 from cemre.agronomy.crops import Crop
 from cemre.core.clock import get_current_time
-from cemre.core.schemas import Coordinate
+from cemre.core.schemas import Coordinate, TrimmedText
 from cemre.fields.boundary import MAX_POINT_COUNT, MIN_POINT_COUNT
 from cemre.fields.models import Irrigation
 from cemre.sync.record_schemas import RecordRead, RecordTimestamp, RecordWrite
@@ -17,9 +17,7 @@ SowingDate = Annotated[date, Field(ge=date(1900, 1, 1), le=date(2100, 1, 1))]
 
 
 class FieldWrite(RecordWrite):
-    name: Annotated[
-        str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_NAME_LENGTH)
-    ]
+    name: Annotated[TrimmedText, Field(max_length=MAX_NAME_LENGTH)]
     crop: Crop
     sowing_date: SowingDate | None = None
     irrigation: Irrigation

@@ -6,10 +6,10 @@ from sqlalchemy.orm import Session
 
 from cemre.core.errors import NotFoundError
 from cemre.core.events import EventTopic, publish_event
+from cemre.core.rows import update_row
 from cemre.insurance.models import Policy
 from cemre.insurance.schemas import PolicyBatchResult, PolicyUpsert
 from cemre.operator.customers.service import find_user_ids
-from cemre.operator.rows import update_row
 
 
 def list_policies(database: Session, *, user_id: UUID) -> Sequence[Policy]:

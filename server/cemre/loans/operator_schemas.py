@@ -3,9 +3,9 @@ from datetime import date
 from decimal import Decimal
 from typing import Annotated
 
-from pydantic import BeforeValidator, Field, StringConstraints, WithJsonSchema
+from pydantic import BeforeValidator, Field, WithJsonSchema
 
-from cemre.core.schemas import RequestModel, ResponseModel
+from cemre.core.schemas import RequestModel, ResponseModel, TrimmedText
 from cemre.loans.models import ApplicationStatus
 from cemre.loans.schemas import (
     DrawdownRead,
@@ -57,7 +57,7 @@ class ApplicationApproval(OfferConditions):
 
 
 class ApplicationRejection(RequestModel):
-    reason: Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=500)]
+    reason: Annotated[TrimmedText, Field(max_length=500)]
 
 
 class OfferCreate(LoanRequest, OfferConditions):

@@ -13,6 +13,7 @@ from sqlalchemy.orm import Session
 from cemre.core.clock import get_current_time
 from cemre.core.errors import NotFoundError
 from cemre.core.events import EventTopic, publish_event
+from cemre.core.rows import update_row
 from cemre.core.text_folding import fold_text
 from cemre.markets.errors import DuplicatePriceItemError, PriceItemLimitError
 from cemre.markets.models import MarketCategory, PriceItem, PriceQuote
@@ -85,8 +86,7 @@ def save_item(database: Session, item: PriceItem, *, body: PriceItemWrite) -> Pr
         raise DuplicatePriceItemError(f"item_id={stored_id} has the same key")
     if item.category != body.category:
         enforce_item_limit(database, category=body.category, added_count=1)
-    for name, value in body:
-        setattr(item, name, value)
+    update_row(item, dict(body))
     item.key = key
     database.add(item)
     database.flush()

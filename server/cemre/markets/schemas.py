@@ -9,13 +9,12 @@ from pydantic import (
     BeforeValidator,
     Field,
     PlainSerializer,
-    StringConstraints,
     WithJsonSchema,
     model_validator,
 )
 
 from cemre.core.clock import get_current_date
-from cemre.core.schemas import ResponseModel
+from cemre.core.schemas import ResponseModel, TrimmedText
 from cemre.markets.models import DEFAULT_ITEM_ORDER, MarketCategory
 from cemre.markets.units import MAX_UNIT_LENGTH, normalize_unit
 from cemre.operator.value_types import OperatorRequest
@@ -58,12 +57,10 @@ PriceInput = Annotated[
     WithJsonSchema({"type": "string", "pattern": PRICE_PATTERN}),
 ]
 QuoteDate = Annotated[date, AfterValidator(validate_quote_date)]
-Label = Annotated[
-    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_LABEL_LENGTH)
-]
+Label = Annotated[TrimmedText, Field(max_length=MAX_LABEL_LENGTH)]
 Unit = Annotated[
-    str,
-    StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_UNIT_LENGTH),
+    TrimmedText,
+    Field(max_length=MAX_UNIT_LENGTH),
     AfterValidator(normalize_unit),
 ]
 

@@ -6,9 +6,9 @@ from sqlalchemy.orm import Session
 
 from cemre.core.events import EventTopic, publish_event
 from cemre.core.pagination import RowPage
+from cemre.core.rows import update_row
 from cemre.merchants.models import Merchant
 from cemre.merchants.schemas import MerchantCoverage, MerchantUpsert
-from cemre.operator.rows import update_row
 from cemre.operator.value_types import UpsertCounts
 
 MERCHANT_PAGE_SIZE = 1000

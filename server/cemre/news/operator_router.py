@@ -4,6 +4,7 @@ from fastapi import APIRouter, UploadFile
 
 from cemre.core.dependencies import ApiRuntime, Database
 from cemre.core.pagination import Page
+from cemre.core.rows import lock_row
 from cemre.news import images, publishing
 from cemre.news.models import NewsItem
 from cemre.news.schemas import NewsItemWrite, OperatorNewsItemRead
@@ -30,7 +31,7 @@ def create_news_item(body: NewsItemWrite, database: Database) -> OperatorNewsIte
 def update_news_item(
     news_id: UUID, body: NewsItemWrite, database: Database
 ) -> OperatorNewsItemRead:
-    item = publishing.lock_item(database, news_id=news_id)
+    item = lock_row(database, NewsItem, news_id)
     return publishing.save_item(database, item, body=body)
 
 
@@ -50,11 +51,11 @@ def upload_news_image(
     news_id: UUID, file: UploadFile, database: Database, runtime: ApiRuntime
 ) -> OperatorNewsItemRead:
     """Set or replace the image from a JPEG, PNG or WebP file."""
-    item = publishing.lock_item(database, news_id=news_id)
+    item = lock_row(database, NewsItem, news_id)
     images.replace_image(database, runtime.storage, item, source=file.file)
     return publishing.build_operator_article(item)
 
 
 @router.delete("/{news_id}/image", status_code=204)
 def delete_news_image(news_id: UUID, database: Database, runtime: ApiRuntime) -> None:
-    images.delete_image(database, runtime.storage, publishing.lock_item(database, news_id=news_id))
+    images.delete_image(database, runtime.storage, lock_row(database, NewsItem, news_id))

@@ -6,10 +6,10 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from cemre.core.clock import get_current_time
-from cemre.core.errors import NotFoundError
 from cemre.core.events import EventTopic, publish_event
 from cemre.core.language import Language
 from cemre.core.pagination import Page, fetch_page
+from cemre.core.rows import lock_row, update_row
 from cemre.news.models import NewsItem
 from cemre.news.schemas import NewsItemWrite, OperatorNewsItemRead
 from cemre.news.service import build_article
@@ -36,17 +36,9 @@ def list_items(database: Session, *, cursor: str | None) -> Page[OperatorNewsIte
     return Page[OperatorNewsItemRead](items=articles, next_cursor=page.next_cursor)
 
 
-def lock_item(database: Session, *, news_id: UUID) -> NewsItem:
-    item = database.get(NewsItem, news_id, with_for_update=True)
-    if item is None:
-        raise NotFoundError(f"news_id={news_id} not found")
-    return item
-
-
 def save_item(database: Session, item: NewsItem, *, body: NewsItemWrite) -> OperatorNewsItemRead:
     """Write `body` to a new or stored `item`."""
-    for name, value in body.model_dump(exclude={"published_at"}).items():
-        setattr(item, name, value)
+    update_row(item, body.model_dump(exclude={"published_at"}))
     if body.published_at is not None:
         item.published_at = body.published_at
         item.is_scheduled = body.published_at > get_current_time()
@@ -57,5 +49,5 @@ def save_item(database: Session, item: NewsItem, *, body: NewsItemWrite) -> Oper
 
 
 def set_withdrawal(database: Session, *, news_id: UUID, is_withdrawn: bool) -> None:
-    lock_item(database, news_id=news_id).is_withdrawn = is_withdrawn
+    lock_row(database, NewsItem, news_id).is_withdrawn = is_withdrawn
     publish_event(database, EventTopic.NEWS)

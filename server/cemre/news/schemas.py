@@ -2,9 +2,9 @@ from datetime import UTC, datetime
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, AwareDatetime, Field, StringConstraints, model_validator
+from pydantic import AfterValidator, AwareDatetime, Field, model_validator
 
-from cemre.core.schemas import ResponseModel
+from cemre.core.schemas import ResponseModel, TrimmedText
 from cemre.news.models import NewsKind
 from cemre.operator.value_types import OperatorRequest
 
@@ -15,8 +15,8 @@ def validate_publication_time(published_at: datetime) -> datetime:
     return published_at.astimezone(UTC)
 
 
-Title = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=160)]
-Body = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=20_000)]
+Title = Annotated[TrimmedText, Field(max_length=160)]
+Body = Annotated[TrimmedText, Field(max_length=20_000)]
 PublicationTime = Annotated[AwareDatetime, AfterValidator(validate_publication_time)]
 
 

@@ -2,30 +2,26 @@
 
 import secrets
 from collections.abc import Iterable, Sequence
-from hashlib import sha256
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from cemre.auth.credentials import compute_token_digest
 from cemre.core.clock import get_current_time
 from cemre.core.errors import NotFoundError
 from cemre.operator.models import OperatorKey, OperatorScope
 
 
-def compute_key_digest(api_key: str) -> str:
-    return sha256(api_key.encode()).hexdigest()
-
-
 def create_operator_key(database: Session, *, name: str, scopes: Iterable[OperatorScope]) -> str:
     api_key = f"cemre_{secrets.token_urlsafe(32)}"
-    digest = compute_key_digest(api_key)
+    digest = compute_token_digest(api_key)
     database.add(OperatorKey(name=name, key_digest=digest, scopes=[str(scope) for scope in scopes]))
     return api_key
 
 
 def find_active_key(database: Session, *, api_key: str) -> OperatorKey | None:
-    digest = compute_key_digest(api_key)
+    digest = compute_token_digest(api_key)
     return database.scalar(select(OperatorKey).filter_by(key_digest=digest, revoked_at=None))
 
 

@@ -7,7 +7,7 @@ from typing import Annotated
 
 from pydantic import AfterValidator, ConfigDict, Field, StringConstraints
 
-from cemre.core.schemas import Amount, RequestModel, ResponseModel
+from cemre.core.schemas import Amount, RequestModel, ResponseModel, TrimmedText
 from cemre.core.text_folding import fold_text
 from cemre.users.provinces import PROVINCE_CENTERS
 
@@ -30,8 +30,8 @@ def reject_duplicates(name: str, values: Iterable[str]) -> None:
 # Accepts any case, with or without Turkish letters, and yields the official spelling.
 Province = Annotated[str, Field(max_length=40, examples=["Konya"]), AfterValidator(parse_province)]
 # An identifier assigned by the bank's own systems.
-BankNumber = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=40)]
-DisplayName = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=160)]
+BankNumber = Annotated[TrimmedText, Field(max_length=40)]
+DisplayName = Annotated[TrimmedText, Field(max_length=160)]
 CustomerNo = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9-]{1,32}$")]
 NonNegativeAmount = Annotated[Amount, Field(ge=0)]
 ContractDate = Annotated[date, Field(ge=date(1950, 1, 1), le=date(2200, 1, 1))]

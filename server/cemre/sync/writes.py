@@ -7,15 +7,14 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session
 
-from cemre.core.clock import get_current_time
+from cemre.core.clock import MAX_CLOCK_SKEW, get_current_time
 from cemre.core.errors import NotFoundError
 from cemre.core.events import EventTopic, publish_event
+from cemre.core.rows import update_row
 from cemre.sync.errors import FutureTimestampError
 from cemre.sync.models import RecordKind, RecordVersion, SyncedRecord
 from cemre.sync.record_schemas import RecordWrite
 from cemre.users.locking import lock_user
-
-MAX_CLOCK_SKEW = timedelta(minutes=5)
 
 RecordT = TypeVar("RecordT", bound=SyncedRecord)
 
@@ -102,8 +101,7 @@ class RecordWriter(Generic[RecordT]):
             user_id=self._user_id,
             created_at=min(body.created_at or body.updated_at, body.updated_at),
         )
-        for name, value in (body.model_dump(exclude={"created_at"}) | derived_values).items():
-            setattr(record, name, value)
+        update_row(record, body.model_dump(exclude={"created_at"}) | derived_values)
         self._database.add(record)
         self._append_change(body.updated_at, is_deleted=False)
         return record

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from cemre.core.dependencies import Database
+from cemre.core.rows import lock_row
 from cemre.operator.dependencies import require_scope
 from cemre.operator.models import OperatorScope
 from cemre.useful_info import service
@@ -32,7 +33,7 @@ def create_faq_item(body: FaqItemWrite, database: Database) -> FaqItem:
 
 @router.put("/faq/{item_id}", response_model=OperatorFaqItemRead)
 def update_faq_item(item_id: UUID, body: FaqItemWrite, database: Database) -> FaqItem:
-    item = service.lock_item(database, FaqItem, item_id=item_id)
+    item = lock_row(database, FaqItem, item_id)
     return service.save_item(database, item, body=body)
 
 
@@ -53,7 +54,7 @@ def create_link(body: InfoLinkWrite, database: Database) -> InfoLink:
 
 @router.put("/links/{link_id}", response_model=OperatorInfoLinkRead)
 def update_link(link_id: UUID, body: InfoLinkWrite, database: Database) -> InfoLink:
-    link = service.lock_item(database, InfoLink, item_id=link_id)
+    link = lock_row(database, InfoLink, link_id)
     return service.save_item(database, link, body=body)
 
 

@@ -5,12 +5,11 @@ from pydantic import (
     AfterValidator,
     AnyUrl,
     Field,
-    StringConstraints,
     UrlConstraints,
     model_validator,
 )
 
-from cemre.core.schemas import RequestModel, ResponseModel
+from cemre.core.schemas import RequestModel, ResponseModel, TrimmedText
 
 
 def reject_url_credentials(url: AnyUrl) -> AnyUrl:
@@ -20,8 +19,8 @@ def reject_url_credentials(url: AnyUrl) -> AnyUrl:
     return url
 
 
-Title = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=200)]
-Answer = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=4000)]
+Title = Annotated[TrimmedText, Field(max_length=200)]
+Answer = Annotated[TrimmedText, Field(max_length=4000)]
 Order = Annotated[int, Field(ge=0, le=100_000)]
 HttpsUrl = Annotated[
     AnyUrl,

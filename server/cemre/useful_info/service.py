@@ -5,8 +5,8 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from cemre.core.errors import NotFoundError
 from cemre.core.events import EventTopic, publish_event
+from cemre.core.rows import lock_row, update_row
 from cemre.core.schemas import RequestModel
 from cemre.useful_info.models import OrderedContent
 
@@ -17,16 +17,8 @@ def list_items(database: Session, model: type[ItemT]) -> Sequence[ItemT]:
     return database.scalars(select(model).order_by(model.order, model.id)).all()
 
 
-def lock_item(database: Session, model: type[ItemT], *, item_id: UUID) -> ItemT:
-    item = database.get(model, item_id, with_for_update=True)
-    if item is None:
-        raise NotFoundError(f"{model.__name__} item_id={item_id} not found")
-    return item
-
-
 def save_item(database: Session, item: ItemT, *, body: RequestModel) -> ItemT:
-    for name, value in body.model_dump(mode="json").items():
-        setattr(item, name, value)
+    update_row(item, body.model_dump(mode="json"))
     database.add(item)
     database.flush()
     publish_event(database, EventTopic.USEFUL_INFO)
@@ -34,5 +26,5 @@ def save_item(database: Session, item: ItemT, *, body: RequestModel) -> ItemT:
 
 
 def delete_item(database: Session, model: type[OrderedContent], *, item_id: UUID) -> None:
-    database.delete(lock_item(database, model, item_id=item_id))
+    database.delete(lock_row(database, model, item_id))
     publish_event(database, EventTopic.USEFUL_INFO)

@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from cemre.core.events import EventTopic, publish_event
+from cemre.core.rows import update_row
 from cemre.fields.ownership import get_owned_field
 from cemre.users.locking import lock_user
 from cemre.users.models import User
@@ -13,7 +14,6 @@ def update_profile(database: Session, *, user_id: UUID, changes: ProfileUpdate) 
     user = lock_user(database, user_id=user_id)
     if changes.default_field_id is not None:
         get_owned_field(database, user_id=user_id, field_id=changes.default_field_id)
-    for name, value in changes.model_dump(exclude_unset=True).items():
-        setattr(user, name, value)
+    update_row(user, changes.model_dump(exclude_unset=True))
     publish_event(database, EventTopic.PROFILE, user_id=user_id)
     return user

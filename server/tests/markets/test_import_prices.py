@@ -2,7 +2,8 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.content import record_event_topics, run_command
+from tests.support.change_events import record_topics
+from tests.support.content import run_command
 
 PRICE_LIST = "Tarih;Ürün;Birim;Fiyat\n12.05.2026;Çilek;kg;40\n13.05.2026;Çilek;kg;50,5\n"
 
@@ -37,7 +38,7 @@ def test_second_import_changes_nothing(runtime, import_prices, fetch_prices, clo
     original_prices = fetch_prices()
     clock.shift(timedelta(hours=1))
 
-    with record_event_topics(runtime) as topics:
+    with record_topics(runtime) as topics:
         result = import_prices(PRICE_LIST.upper())
 
     assert "0 created, 0 updated, 2 unchanged" in result.stdout

@@ -6,8 +6,8 @@ import pytest
 from cemre.core.database import open_transaction
 from cemre.core.language import Language
 from cemre.markets.service import list_headline_prices
+from tests.support.change_events import record_topics
 from tests.support.concurrency import run_concurrently
-from tests.support.content import record_event_topics
 
 ITEMS_URL = "/operator/price-items"
 WHEAT = {"category": "exchange", "name": "Buğday", "unit": "kg", "source": "Ova Borsası"}
@@ -199,7 +199,7 @@ def test_quote_of_an_unknown_item_is_not_found(operator_client):
 def test_change_notifies_open_apps(runtime, operator_client, publish_item, method, suffix, body):
     item_url = publish_item()
 
-    with record_event_topics(runtime) as topics:
+    with record_topics(runtime) as topics:
         operator_client.request(method, item_url + suffix, json=body)
 
     assert topics == ["markets"]

@@ -8,7 +8,7 @@ from cemre.core.database import open_transaction
 from cemre.core.language import Language
 from cemre.news.service import list_latest_news
 from cemre.news.tasks import announce_scheduled_news
-from tests.support.content import record_event_topics
+from tests.support.change_events import record_topics
 
 ARTICLE = {"kind": "news", "title": "Hasat başladı", "body": "Verim yüksek."}
 ENGLISH = {"Accept-Language": "en"}
@@ -175,7 +175,7 @@ def test_invalid_article_is_refused(operator_client, attributes):
 
 
 def test_each_change_notifies_open_apps(runtime, operator_client, publish_article, upload_image):
-    with record_event_topics(runtime) as topics:
+    with record_topics(runtime) as topics:
         news_id = publish_article()
         upload_image(news_id)
         operator_client.put(f"/operator/news/{news_id}", json=ARTICLE)
@@ -196,7 +196,7 @@ def test_scheduled_article_is_announced_once_at_its_time(
     publish_article(publishedAt=(datetime.now(UTC) + timedelta(hours=1)).isoformat())
     clock.shift(timedelta(minutes=elapsed_minutes))
 
-    with record_event_topics(runtime) as topics:
+    with record_topics(runtime) as topics:
         announce_scheduled_news(runtime)
         announce_scheduled_news(runtime)
 

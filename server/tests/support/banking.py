@@ -6,6 +6,7 @@ from cemre.banking.models import Account, AccountKind
 from cemre.core.clock import get_current_date
 from cemre.loans.models import LoanOffer
 from cemre.loans.terms import LoanPurpose, RepaymentPlan
+from tests.support.sign_in import replace_with_wrong_code
 
 
 def build_account(user, **attributes):
@@ -78,7 +79,7 @@ class Borrower:
         return self.client.post(f"/offers/{self.offer.id}/drawdowns", json=body)
 
     def submit_wrong_code(self, body):
-        return self.submit_drawdown({**body, "code": f"{(int(body['code']) + 1) % 10**6:06d}"})
+        return self.submit_drawdown(replace_with_wrong_code(body))
 
     def draw_amount(self, amount):
         return self.submit_drawdown(self.authorize_drawdown(amount)).json()

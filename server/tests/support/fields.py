@@ -1,5 +1,6 @@
 from cemre.agronomy.crops import Crop
 from cemre.fields.models import Field, Irrigation
+from tests.support.boundaries import RECTANGLE_AREA_HA, build_points
 
 
 def build_field(user, **attributes):
@@ -8,13 +9,8 @@ def build_field(user, **attributes):
         "name": "Kuyubaşı",
         "crop": Crop.WHEAT,
         "irrigation": Irrigation.SPRINKLER,
-        "polygon": [
-            {"lat": 37.800, "lng": 32.700},
-            {"lat": 37.800, "lng": 32.704},
-            {"lat": 37.803, "lng": 32.704},
-            {"lat": 37.803, "lng": 32.700},
-        ],
-        "area_ha": 11.73,
+        "polygon": build_points(),
+        "area_ha": RECTANGLE_AREA_HA,
         "centroid_lat": 37.8015,
         "centroid_lng": 32.702,
     }

@@ -13,6 +13,7 @@ from cemre.auth.sessions import revoke_user_sessions
 from cemre.core.clock import get_current_time
 from cemre.core.errors import NotFoundError
 from cemre.core.events import EventTopic, publish_event
+from cemre.core.rows import update_row
 from cemre.operator.customers.schemas import (
     CustomerCreate,
     CustomerDetails,
@@ -20,7 +21,6 @@ from cemre.operator.customers.schemas import (
     IssuedPassword,
 )
 from cemre.operator.errors import CustomerExistsError
-from cemre.operator.rows import update_row
 from cemre.settings import Settings
 from cemre.users.models import User
 

@@ -1,4 +1,4 @@
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from enum import StrEnum, auto
 from typing import Annotated, Self
 
@@ -6,7 +6,7 @@ from pydantic import AfterValidator, AwareDatetime, Field, model_validator
 from stdnum import iban
 
 from cemre.banking.models import AccountKind
-from cemre.core.clock import get_current_time
+from cemre.core.clock import MAX_CLOCK_SKEW, get_current_time
 from cemre.core.schemas import Amount, ResponseModel
 from cemre.operator.value_types import (
     BankNumber,
@@ -21,7 +21,6 @@ from cemre.operator.value_types import (
 # Every customer of a batch stays locked until it commits.
 MAX_BATCH_SIZE = 100
 MAX_RECORD_COUNT = 100
-MAX_CLOCK_SKEW = timedelta(minutes=5)
 MIN_SNAPSHOT_TIME = datetime(2000, 1, 1, tzinfo=UTC)
 
 

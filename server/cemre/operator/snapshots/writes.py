@@ -9,8 +9,8 @@ from sqlalchemy.orm import Session
 
 from cemre.banking.models import Account, Liability
 from cemre.card_loan.models import CardLoan
+from cemre.core.rows import update_row
 from cemre.operator.models import SnapshotCheckpoint
-from cemre.operator.rows import update_row
 from cemre.operator.snapshots.ledger import Ledger
 from cemre.operator.snapshots.schemas import CustomerSnapshot, LiabilitySnapshot
 

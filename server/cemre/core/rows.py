@@ -1,0 +1,26 @@
+from collections.abc import Mapping
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from cemre.core.errors import NotFoundError
+from cemre.core.models import Base
+
+RowT = TypeVar("RowT", bound=Base)
+
+
+def lock_row(database: Session, model: type[RowT], row_id: UUID) -> RowT:
+    """Lock a row until commit. It checks no owner, so only operator routes use it."""
+    row = database.get(model, row_id, with_for_update=True)
+    if row is None:
+        raise NotFoundError(f"{model.__name__} row_id={row_id} not found")
+    return row
+
+
+def update_row(row: Base, values: Mapping[str, object]) -> bool:
+    """Assign `values` to the attributes of `row` and return whether any of them changed."""
+    changes = {name: value for name, value in values.items() if getattr(row, name) != value}
+    for name, value in changes.items():
+        setattr(row, name, value)
+    return bool(changes)
