@@ -6,6 +6,7 @@ from pydantic import Field, StringConstraints
 
 from cemre.contact.models import AppModule, TicketStatus, TicketType
 from cemre.core.schemas import RequestModel, ResponseModel, TrimmedText
+from cemre.operator.value_types import OperatorRequest
 
 
 class ContactInfoRead(ResponseModel):
@@ -21,7 +22,7 @@ class TicketCreate(RequestModel):
     ]
 
 
-class TicketReplyWrite(RequestModel):
+class TicketReplyWrite(OperatorRequest):
     reply: Annotated[TrimmedText, Field(max_length=4000)]
 
 

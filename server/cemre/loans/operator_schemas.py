@@ -5,7 +5,7 @@ from typing import Annotated
 
 from pydantic import BeforeValidator, Field, WithJsonSchema
 
-from cemre.core.schemas import RequestModel, ResponseModel, TrimmedText
+from cemre.core.schemas import ResponseModel, TrimmedText
 from cemre.loans.models import ApplicationStatus
 from cemre.loans.schemas import (
     DrawdownRead,
@@ -16,6 +16,7 @@ from cemre.loans.schemas import (
     TermMonths,
 )
 from cemre.loans.terms import LoanPurpose
+from cemre.operator.value_types import OperatorRequest
 
 RATE_PATTERN = r"^0(\.[0-9]{1,6})?$"
 MAX_RATE = Decimal("0.2")
@@ -35,7 +36,7 @@ RateInput = Annotated[
 ]
 
 
-class LoanRateWrite(RequestModel):
+class LoanRateWrite(OperatorRequest):
     rate: RateInput
     bsmv_rate: RateInput
 
@@ -46,7 +47,7 @@ class LoanRateRead(ResponseModel):
     bsmv_rate: SerializedRate
 
 
-class OfferConditions(RequestModel):
+class OfferConditions(OperatorRequest):
     rate: RateInput | None = Field(None, description="Default: the rate of the purpose")
     expires_at: date | None = Field(None, description="Default: 30 days from today")
 
@@ -56,7 +57,7 @@ class ApplicationApproval(OfferConditions):
     term_months: TermMonths | None = Field(None, description="Default: as applied for")
 
 
-class ApplicationRejection(RequestModel):
+class ApplicationRejection(OperatorRequest):
     reason: Annotated[TrimmedText, Field(max_length=500)]
 
 
@@ -64,13 +65,13 @@ class OfferCreate(LoanRequest, OfferConditions):
     customer_no: str
 
 
-class ApplicationFilter(RequestModel):
+class ApplicationFilter(OperatorRequest):
     status: ApplicationStatus | None = None
     customer_no: str | None = None
     cursor: str | None = None
 
 
-class DrawdownFilter(RequestModel):
+class DrawdownFilter(OperatorRequest):
     created_on: date | None = Field(None, description="A calendar date in Europe/Istanbul")
     customer_no: str | None = None
     cursor: str | None = None

@@ -9,7 +9,8 @@ from pydantic import (
     model_validator,
 )
 
-from cemre.core.schemas import RequestModel, ResponseModel, TrimmedText
+from cemre.core.schemas import ResponseModel, TrimmedText
+from cemre.operator.value_types import OperatorRequest
 
 
 def reject_url_credentials(url: AnyUrl) -> AnyUrl:
@@ -29,7 +30,7 @@ HttpsUrl = Annotated[
 ]
 
 
-class FaqItemWrite(RequestModel):
+class FaqItemWrite(OperatorRequest):
     question: Title
     answer: Answer
     question_en: Title | None = None
@@ -55,7 +56,7 @@ class OperatorFaqItemRead(FaqItemRead):
     answer_en: str | None
 
 
-class InfoLinkWrite(RequestModel):
+class InfoLinkWrite(OperatorRequest):
     name: Title
     name_en: Title | None = None
     url: HttpsUrl

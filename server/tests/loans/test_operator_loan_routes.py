@@ -5,7 +5,7 @@ import pytest
 
 from cemre.core.clock import ISTANBUL
 from cemre.operator.models import OperatorScope
-from tests.support.banking import build_application_body, get_refusal
+from tests.support.banking import LOAN_REQUEST, get_refusal
 
 
 def list_ids(client, path, **query):
@@ -68,7 +68,7 @@ def test_filter_with_a_nul_character_is_refused(operator_client):
 
 def test_repeated_preapproval_creates_one_offer(operator_client, farmer_client, farmer, loan_rate):
     offer_id = str(uuid4())
-    body = build_application_body(customerNo=farmer.customer_no)
+    body = {**LOAN_REQUEST, "customerNo": farmer.customer_no}
 
     responses = [operator_client.put(f"/operator/offers/{offer_id}", json=body) for _ in range(2)]
 
@@ -77,7 +77,7 @@ def test_repeated_preapproval_creates_one_offer(operator_client, farmer_client, 
 
 
 def test_preapproval_cannot_change_an_existing_offer(operator_client, borrower, loan_rate):
-    body = build_application_body(customerNo=borrower.user.customer_no)
+    body = {**LOAN_REQUEST, "customerNo": borrower.user.customer_no}
 
     response = operator_client.put(f"/operator/offers/{borrower.offer.id}", json=body)
 

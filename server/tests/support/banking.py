@@ -8,6 +8,13 @@ from cemre.loans.models import LoanOffer
 from cemre.loans.terms import LoanPurpose, RepaymentPlan
 from tests.support.sign_in import replace_with_wrong_code
 
+LOAN_REQUEST = {
+    "purpose": "working_capital",
+    "amount": "100000.00",
+    "termMonths": 12,
+    "repaymentPlan": "monthly",
+}
+
 
 def build_account(user, **attributes):
     """Return an unsaved TRY deposit account with a balance of 1,000."""
@@ -37,14 +44,7 @@ def build_offer(user, **attributes):
 
 
 def build_application_body(**values):
-    return {
-        "clientRequestId": str(uuid4()),
-        "purpose": "working_capital",
-        "amount": "100000.00",
-        "termMonths": 12,
-        "repaymentPlan": "monthly",
-        **values,
-    }
+    return {"clientRequestId": str(uuid4()), **LOAN_REQUEST, **values}
 
 
 def get_refusal(response):
