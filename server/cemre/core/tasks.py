@@ -31,6 +31,8 @@ def get_task_name(function: TaskFunction) -> str:
 class TaskQueue:
     def __init__(self, broker_url: str) -> None:
         self.celery = Celery("cemre", broker=broker_url)
+        # By default a sender reconnects for several seconds, while its request waits.
+        self.celery.conf.broker_transport_options = {"max_retries": 0}
 
     def enqueue_task(self, database: Session, function: TaskFunction, **arguments: object) -> None:
         """Send the task after `database` commits. A broker outage does not fail the caller."""
