@@ -6,10 +6,10 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Boolean, delete, func, literal, literal_column, select, tuple_
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Boolean, delete, func, literal_column, select, tuple_
 from sqlalchemy.orm import Session
 
+from cemre.core.bulk_insert import build_bulk_insert
 from cemre.core.clock import get_current_time
 from cemre.core.errors import NotFoundError
 from cemre.core.events import EventTopic, publish_event
@@ -110,16 +110,9 @@ def restore_item(database: Session, *, item_id: UUID) -> None:
 
 def upsert_quotes(database: Session, quotes: Sequence[tuple[UUID, Quote]]) -> UpsertCounts:
     """Store (item id, quote) pairs. An unchanged quote keeps its `updated_at`."""
-    names = ["item_id", *Quote._fields]
-    column_values = zip(*((item_id, *quote) for item_id, quote in quotes), strict=True)
-    # One array parameter a column is several times faster than one parameter a value.
-    columns = [
-        func.unnest(literal(list(values), ARRAY(PriceQuote.__table__.c[name].type)))
-        for name, values in zip(names, column_values, strict=True)
-    ]
-    statement = insert(PriceQuote).from_select(
-        [*names, "updated_at"], select(*columns, literal(get_current_time()))
-    )
+    now = get_current_time()
+    rows = [{"item_id": item_id, "updated_at": now, **quote._asdict()} for item_id, quote in quotes]
+    statement = build_bulk_insert(PriceQuote, rows)
     new = statement.excluded
     stored_prices = tuple_(PriceQuote.price, PriceQuote.min_price, PriceQuote.max_price)
     creation_flags = database.scalars(

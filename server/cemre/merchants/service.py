@@ -1,9 +1,10 @@
 from collections.abc import Iterable, Sequence
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import ARRAY, Text, any_, func, literal, select, text
 from sqlalchemy.orm import Session
 
+from cemre.core.bulk_insert import build_bulk_insert
 from cemre.core.events import EventTopic, publish_event
 from cemre.core.pagination import RowPage
 from cemre.merchants.models import Merchant
@@ -82,6 +83,7 @@ def upsert_merchants(database: Session, merchants: Iterable[MerchantUpsert]) -> 
     unnumbered = {row.natural_key: row for row in stored if not row.merchant_no}
 
     counts = UpsertCounts()
+    new_rows = []
     for record in records:
         if record.merchant_no is None:
             merchant = by_natural_key.get(record.natural_key)
@@ -89,12 +91,14 @@ def upsert_merchants(database: Session, merchants: Iterable[MerchantUpsert]) -> 
             merchant = by_number.get(record.merchant_no) or unnumbered.pop(record.natural_key, None)
         values = {**record.model_dump(exclude_none=True), "natural_key": record.natural_key}
         if merchant is None:
-            database.add(Merchant(**values))
+            new_rows.append({"id": uuid4(), "merchant_no": None, **values})
             counts.created_count += 1
         elif update_row(merchant, values):
             counts.updated_count += 1
         else:
             counts.unchanged_count += 1
+    if new_rows:
+        database.execute(build_bulk_insert(Merchant, new_rows))
     if counts.created_count or counts.updated_count:
         publish_event(database, EventTopic.MERCHANTS)
     return counts
