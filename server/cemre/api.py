@@ -38,6 +38,7 @@ def define_api() -> FastAPI:
 
 def bind_runtime(api: FastAPI, runtime: Runtime) -> None:
     api.state.runtime = runtime
+    api.state.autocommit_engine = runtime.engine.execution_options(isolation_level="AUTOCOMMIT")
     api.state.transaction_semaphore = asyncio.Semaphore(runtime.settings.database_pool_size)
 
 

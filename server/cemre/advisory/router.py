@@ -6,9 +6,10 @@ from cemre.advisory import service
 from cemre.advisory.schemas import Advisory
 from cemre.auth.dependencies import SignedInUser
 from cemre.core.dependencies import Database
+from cemre.core.routing import ApiRoute
 from cemre.fields.ownership import get_owned_field
 
-router = APIRouter(tags=["advisory"])
+router = APIRouter(tags=["advisory"], route_class=ApiRoute)
 
 
 @router.get("/fields/{field_id}/advisory")

@@ -6,8 +6,9 @@ from cemre.auth import device_tokens
 from cemre.auth.dependencies import AlertReaderId, SignedInUser
 from cemre.core.dependencies import Database
 from cemre.core.language import RequestLanguage
+from cemre.core.routing import ApiRoute
 
-router = APIRouter(tags=["alerts"])
+router = APIRouter(tags=["alerts"], route_class=ApiRoute)
 
 
 @router.post("/device-tokens", status_code=201)

@@ -7,10 +7,11 @@ from cemre.audit.models import AuditEvent
 from cemre.audit.schemas import AuditEventRead, AuditQuery
 from cemre.core.dependencies import Database
 from cemre.core.pagination import Page, RowPage, fetch_page
+from cemre.core.routing import ApiRoute
 from cemre.operator.dependencies import require_scope
 from cemre.operator.models import OperatorScope
 
-router = APIRouter(dependencies=[require_scope(OperatorScope.AUDIT)])
+router = APIRouter(dependencies=[require_scope(OperatorScope.AUDIT)], route_class=ApiRoute)
 
 
 @router.get("/audit-events", response_model=Page[AuditEventRead])

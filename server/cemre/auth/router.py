@@ -12,10 +12,11 @@ from cemre.auth.schemas import (
 )
 from cemre.core.dependencies import ApiRuntime, Database
 from cemre.core.language import RequestLanguage
+from cemre.core.routing import ApiRoute
 from cemre.users.models import User
 from cemre.users.schemas import ProfileRead
 
-router = APIRouter(prefix="/auth", tags=["auth"])
+router = APIRouter(prefix="/auth", tags=["auth"], route_class=ApiRoute)
 
 
 @router.post("/login", dependencies=[Depends(throttle_source_address)])

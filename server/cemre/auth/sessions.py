@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 from jose import JWTError, jwt
@@ -53,10 +54,16 @@ def create_session_token(database: Session, settings: Settings, *, user_id: UUID
 
 
 def decode_session_id(settings: Settings, token: str) -> UUID:
+    return verify_token(token, settings.session_secret.get_secret_value())
+
+
+# A cached token cannot outlive its session: `get_session_user` checks the row's expiry.
+@lru_cache(maxsize=10_000)
+def verify_token(token: str, secret: str) -> UUID:
     try:
         claims = jwt.decode(
             token,
-            settings.session_secret.get_secret_value(),
+            secret,
             algorithms=[TOKEN_ALGORITHM],
             audience=TOKEN_AUDIENCE,
             options={"require_exp": True, "require_aud": True, "require_sub": True},

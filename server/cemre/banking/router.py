@@ -7,9 +7,10 @@ from cemre.auth.dependencies import SignedInUser
 from cemre.banking.models import Account, Liability
 from cemre.banking.schemas import AccountRead, LiabilityRead
 from cemre.core.dependencies import Database
+from cemre.core.routing import ApiRoute
 from cemre.loans.terms import LOAN_CURRENCY
 
-router = APIRouter(tags=["banking"])
+router = APIRouter(tags=["banking"], route_class=ApiRoute)
 
 
 @router.get("/accounts", response_model=list[AccountRead])

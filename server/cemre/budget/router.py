@@ -7,10 +7,11 @@ from cemre.budget import service
 from cemre.budget.models import BudgetEntry, Product
 from cemre.budget.schemas import BudgetEntryRead, BudgetEntryWrite, ProductRead, ProductWrite
 from cemre.core.dependencies import Database
+from cemre.core.routing import ApiRoute
 from cemre.sync.models import RecordVersion
 from cemre.sync.record_schemas import DeletionTimestamp, Tombstone
 
-router = APIRouter(tags=["budget"])
+router = APIRouter(tags=["budget"], route_class=ApiRoute)
 
 
 @router.put("/products/{product_id}", response_model=ProductRead | Tombstone)

@@ -4,8 +4,9 @@ from cemre.auth.dependencies import SignedInUser
 from cemre.card_loan.models import CardLoan
 from cemre.card_loan.schemas import CardLoanRead
 from cemre.core.dependencies import Database
+from cemre.core.routing import ApiRoute
 
-router = APIRouter(tags=["card_loan"])
+router = APIRouter(tags=["card_loan"], route_class=ApiRoute)
 
 
 @router.get("/card-loan", response_model=CardLoanRead | None)

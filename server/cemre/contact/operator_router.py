@@ -7,11 +7,15 @@ from cemre.contact.models import ContactTicket, TicketStatus
 from cemre.contact.schemas import OperatorTicketRead, TicketReplyWrite
 from cemre.core.dependencies import Database
 from cemre.core.pagination import Page, RowPage
+from cemre.core.routing import ApiRoute
 from cemre.operator.dependencies import require_scope
 from cemre.operator.models import OperatorScope
 
 router = APIRouter(
-    prefix="/operator", tags=["operator"], dependencies=[require_scope(OperatorScope.TICKETS)]
+    prefix="/operator",
+    tags=["operator"],
+    dependencies=[require_scope(OperatorScope.TICKETS)],
+    route_class=ApiRoute,
 )
 
 

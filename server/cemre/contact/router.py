@@ -7,8 +7,9 @@ from cemre.contact.schemas import ContactInfoRead, TicketCreate, TicketRead
 from cemre.core.dependencies import ApiRuntime, Database
 from cemre.core.http_cache import PublicRoute
 from cemre.core.pagination import Page, RowPage
+from cemre.core.routing import ApiRoute
 
-router = APIRouter(tags=["contact"])
+router = APIRouter(tags=["contact"], route_class=ApiRoute)
 public_router = APIRouter(route_class=PublicRoute)
 
 

@@ -1,9 +1,13 @@
 """Engines and transactions, shared by the API, the worker and the command line."""
 
+import select
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 
-from sqlalchemy import URL, Engine, create_engine, make_url
+import psycopg
+from pydantic_core import from_json
+from sqlalchemy import URL, Engine, create_engine, event, make_url
+from sqlalchemy.exc import InvalidatePoolError
 from sqlalchemy.orm import Session
 
 from cemre.settings import DatabaseSettings
@@ -15,14 +19,28 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def reject_closed_connection(connection: psycopg.Connection, *_: object) -> None:
+    """Make the pool replace a `connection` that the server closed, as it does on a restart.
+
+    An idle connection is readable only after that, so `pool_pre_ping`'s round trip is not needed.
+    """
+    poller = select.poll()
+    poller.register(connection, select.POLLIN)
+    if poller.poll(0):
+        raise InvalidatePoolError("the server closed the connection")
+
+
 def create_database_engine(settings: DatabaseSettings) -> Engine:
-    return create_engine(
+    engine = create_engine(
         build_driver_url(settings.database_url),
         pool_size=settings.database_pool_size,
-        pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"connect_timeout": 5},
+        json_deserializer=from_json,
+        # Keepalive probes close an idle connection whose server host has disappeared.
+        connect_args={"connect_timeout": 5, "keepalives_idle": 10, "keepalives_interval": 2},
     )
+    event.listen(engine, "checkout", reject_closed_connection)
+    return engine
 
 
 def create_session(engine: Engine) -> Session:

@@ -12,6 +12,8 @@ from cemre.core.database import create_session, get_commit_callbacks
 from cemre.core.errors import ApiError
 from cemre.runtime import Runtime
 
+READ_METHODS = ("GET", "HEAD")
+
 
 async def get_runtime(connection: HTTPConnection) -> Runtime:
     runtime: Runtime = connection.app.state.runtime
@@ -25,10 +27,13 @@ def end_transaction(database: Session, *, should_commit: bool) -> None:
 
 
 async def open_request_transaction(connection: HTTPConnection) -> AsyncIterator[Session]:
+    state = connection.app.state
+    # Under READ COMMITTED each statement has its own snapshot, so a read needs no transaction.
+    is_read = connection.scope.get("method") in READ_METHODS
     # Without the semaphore, threads block on the pool while the requests that hold
     # connections wait for a thread, and the process deadlocks.
-    async with connection.app.state.transaction_semaphore:
-        database = create_session(connection.app.state.runtime.engine)
+    async with state.transaction_semaphore:
+        database = create_session(state.autocommit_engine if is_read else state.runtime.engine)
         should_commit = False
         try:
             yield database
@@ -37,7 +42,11 @@ async def open_request_transaction(connection: HTTPConnection) -> AsyncIterator[
             should_commit = error.commits_transaction
             raise
         finally:
-            await run_in_threadpool(end_transaction, database, should_commit=should_commit)
+            if is_read:
+                # In autocommit mode this sends nothing to the server, so it needs no thread.
+                end_transaction(database, should_commit=should_commit)
+            else:
+                await run_in_threadpool(end_transaction, database, should_commit=should_commit)
     for callback in get_commit_callbacks(database):
         await run_in_threadpool(callback)
 

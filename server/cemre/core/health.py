@@ -2,8 +2,9 @@ from fastapi import APIRouter
 from sqlalchemy import select
 
 from cemre.core.dependencies import Database
+from cemre.core.routing import ApiRoute
 
-router = APIRouter(prefix="/health", tags=["health"])
+router = APIRouter(prefix="/health", tags=["health"], route_class=ApiRoute)
 
 
 @router.get("/live", status_code=204)

@@ -4,10 +4,11 @@ from collections.abc import Callable, Coroutine
 from hashlib import sha256
 
 from fastapi import Request, Response
-from fastapi.routing import APIRoute
+
+from cemre.core.routing import ApiRoute
 
 
-class PublicRoute(APIRoute):
+class PublicRoute(ApiRoute):
     """Adds an ETag and answers `If-None-Match`. Use as `APIRouter(route_class=PublicRoute)`."""
 
     def get_route_handler(self) -> Callable[[Request], Coroutine[None, None, Response]]:

@@ -3,12 +3,13 @@ from fastapi import APIRouter, UploadFile
 from cemre.auth.dependencies import SignedInUser
 from cemre.core.dependencies import Database
 from cemre.core.language import RequestLanguage
+from cemre.core.routing import ApiRoute
 from cemre.field_imports import service
 from cemre.field_imports.schemas import ImportedShape
 from cemre.users.models import User
 from cemre.users.provinces import PROVINCE_CENTERS
 
-router = APIRouter(tags=["field_imports"])
+router = APIRouter(tags=["field_imports"], route_class=ApiRoute)
 
 
 @router.post("/field-imports")

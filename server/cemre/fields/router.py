@@ -5,13 +5,14 @@ from fastapi import APIRouter
 
 from cemre.auth.dependencies import SignedInUser
 from cemre.core.dependencies import ApiRuntime, Database
+from cemre.core.routing import ApiRoute
 from cemre.fields import service
 from cemre.fields.models import Field
 from cemre.fields.schemas import FieldCreate, FieldRead, FieldWrite
 from cemre.sync.models import RecordVersion
 from cemre.sync.record_schemas import DeletionTimestamp, Tombstone
 
-router = APIRouter(prefix="/fields", tags=["fields"])
+router = APIRouter(prefix="/fields", tags=["fields"], route_class=ApiRoute)
 
 
 @router.get("", response_model=list[FieldRead])

@@ -4,12 +4,13 @@ from cemre.auth.dependencies import SignedInUser
 from cemre.core.dependencies import ApiRuntime, Database
 from cemre.core.http_cache import PublicRoute
 from cemre.core.language import RequestLanguage
+from cemre.core.routing import ApiRoute
 from cemre.home import service
 from cemre.home.schemas import GuestHomeRead, HomeRead
 from cemre.markets.service import list_headline_prices
 from cemre.news.service import list_latest_news
 
-router = APIRouter(tags=["home"])
+router = APIRouter(tags=["home"], route_class=ApiRoute)
 public_router = APIRouter(route_class=PublicRoute)
 
 

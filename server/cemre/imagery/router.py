@@ -4,12 +4,13 @@ from fastapi import APIRouter, Response
 
 from cemre.auth.dependencies import SignedInUser
 from cemre.core.dependencies import ApiRuntime, Database
+from cemre.core.routing import ApiRoute
 from cemre.fields.ownership import get_owned_field
 from cemre.imagery import service
 from cemre.imagery.models import OverlayLayer
 from cemre.imagery.schemas import FieldAnalysisRead, FieldHealthRead, FieldObservationRead
 
-router = APIRouter(tags=["imagery"])
+router = APIRouter(tags=["imagery"], route_class=ApiRoute)
 
 
 @router.get("/field-health")

@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 
 from cemre.core.dependencies import Database
+from cemre.core.routing import ApiRoute
 from cemre.insurance import service
 from cemre.insurance.schemas import PolicyBatch, PolicyBatchResult, PolicyNo
 from cemre.operator.customers.dependencies import AuditedCustomer
@@ -8,7 +9,10 @@ from cemre.operator.dependencies import require_scope
 from cemre.operator.models import OperatorScope
 
 router = APIRouter(
-    prefix="/operator", tags=["operator"], dependencies=[require_scope(OperatorScope.BANK_DATA)]
+    prefix="/operator",
+    tags=["operator"],
+    dependencies=[require_scope(OperatorScope.BANK_DATA)],
+    route_class=ApiRoute,
 )
 
 

@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from cemre.core.dependencies import Database
 from cemre.core.pagination import Page, RowPage
+from cemre.core.routing import ApiRoute
 from cemre.loans import offers, operator_queries, rates, review
 from cemre.loans.models import Drawdown, LoanApplication, LoanOffer, LoanRate
 from cemre.loans.operator_schemas import (
@@ -26,7 +27,10 @@ from cemre.operator.dependencies import require_scope
 from cemre.operator.models import OperatorScope
 
 router = APIRouter(
-    prefix="/operator", tags=["operator"], dependencies=[require_scope(OperatorScope.LOANS)]
+    prefix="/operator",
+    tags=["operator"],
+    dependencies=[require_scope(OperatorScope.LOANS)],
+    route_class=ApiRoute,
 )
 
 

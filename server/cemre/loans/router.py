@@ -11,6 +11,7 @@ from cemre.core.clock import get_current_date
 from cemre.core.dependencies import ApiRuntime, Database
 from cemre.core.language import RequestLanguage
 from cemre.core.pagination import Page, RowPage, fetch_page
+from cemre.core.routing import ApiRoute
 from cemre.loans import applications, drawdowns, offers, rates
 from cemre.loans.models import Drawdown, LoanApplication, LoanOffer
 from cemre.loans.schedule import Quote
@@ -29,7 +30,7 @@ from cemre.loans.schemas import (
     QuoteRead,
 )
 
-router = APIRouter(tags=["loans"])
+router = APIRouter(tags=["loans"], route_class=ApiRoute)
 
 
 @router.get("/loan-quote", response_model=QuoteRead)

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from cemre.core.dependencies import Database
+from cemre.core.routing import ApiRoute
 from cemre.markets import publishing
 from cemre.markets.models import MarketCategory, PriceItem
 from cemre.markets.schemas import OperatorPriceItemRead, PriceItemWrite, PriceQuoteWrite, QuoteDate
@@ -14,6 +15,7 @@ router = APIRouter(
     prefix="/operator/price-items",
     tags=["operator"],
     dependencies=[require_scope(OperatorScope.CONTENT)],
+    route_class=ApiRoute,
 )
 
 

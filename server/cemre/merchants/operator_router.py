@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 
 from cemre.core.dependencies import Database
+from cemre.core.routing import ApiRoute
 from cemre.merchants import service
 from cemre.merchants.schemas import MerchantBatch
 from cemre.operator.dependencies import require_scope
@@ -8,7 +9,10 @@ from cemre.operator.models import OperatorScope
 from cemre.operator.value_types import UpsertCounts
 
 router = APIRouter(
-    prefix="/operator", tags=["operator"], dependencies=[require_scope(OperatorScope.BANK_DATA)]
+    prefix="/operator",
+    tags=["operator"],
+    dependencies=[require_scope(OperatorScope.BANK_DATA)],
+    route_class=ApiRoute,
 )
 
 

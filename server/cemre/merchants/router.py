@@ -5,12 +5,15 @@ from fastapi import APIRouter, Depends
 from cemre.auth.dependencies import require_permanent_password
 from cemre.core.dependencies import Database
 from cemre.core.pagination import Page, RowPage
+from cemre.core.routing import ApiRoute
 from cemre.merchants import service
 from cemre.merchants.models import Merchant
 from cemre.merchants.schemas import MerchantCoverage, MerchantRead
 from cemre.operator.value_types import Province
 
-router = APIRouter(tags=["merchants"], dependencies=[Depends(require_permanent_password)])
+router = APIRouter(
+    tags=["merchants"], dependencies=[Depends(require_permanent_password)], route_class=ApiRoute
+)
 
 
 @router.get("/merchants", response_model=Page[MerchantRead])

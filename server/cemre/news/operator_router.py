@@ -4,6 +4,7 @@ from fastapi import APIRouter, UploadFile
 
 from cemre.core.dependencies import ApiRuntime, Database
 from cemre.core.pagination import Page
+from cemre.core.routing import ApiRoute
 from cemre.news import images, publishing
 from cemre.news.models import NewsItem
 from cemre.news.schemas import NewsItemWrite, OperatorNewsItemRead
@@ -11,7 +12,10 @@ from cemre.operator.dependencies import require_scope
 from cemre.operator.models import OperatorScope
 
 router = APIRouter(
-    prefix="/operator/news", tags=["operator"], dependencies=[require_scope(OperatorScope.CONTENT)]
+    prefix="/operator/news",
+    tags=["operator"],
+    dependencies=[require_scope(OperatorScope.CONTENT)],
+    route_class=ApiRoute,
 )
 
 

@@ -5,13 +5,14 @@ from fastapi import APIRouter, Response, UploadFile
 from cemre.auth.dependencies import SignedInUser
 from cemre.core.dependencies import ApiRuntime, Database
 from cemre.core.images import IMAGE_MEDIA_TYPE
+from cemre.core.routing import ApiRoute
 from cemre.notes import photos, service
 from cemre.notes.models import Note
 from cemre.notes.schemas import NoteRead, NoteWrite
 from cemre.sync.models import RecordVersion
 from cemre.sync.record_schemas import DeletionTimestamp, Tombstone
 
-router = APIRouter(prefix="/notes", tags=["notes"])
+router = APIRouter(prefix="/notes", tags=["notes"], route_class=ApiRoute)
 
 
 @router.put("/{note_id}", response_model=NoteRead | Tombstone)

@@ -5,6 +5,7 @@ from fastapi import APIRouter, Path, Response
 
 from cemre.auth.dependencies import SignedInUser
 from cemre.core.dependencies import ApiRuntime, Database
+from cemre.core.routing import ApiRoute
 from cemre.providers.radar import TileIndex
 from cemre.radar import service, tile_proxy
 from cemre.radar.schemas import RadarFrameRead, RadarRead, RadarSourceRead
@@ -13,7 +14,7 @@ TILE_CACHE_CONTROL = f"public, max-age={service.FRAME_RETENTION.seconds}, immuta
 
 TileCoordinate = Annotated[int, Path(ge=0, lt=2**20)]
 
-router = APIRouter(prefix="/radar", tags=["radar"])
+router = APIRouter(prefix="/radar", tags=["radar"], route_class=ApiRoute)
 
 
 @router.get("")

@@ -4,10 +4,11 @@ from fastapi import APIRouter, Query
 
 from cemre.auth.dependencies import SignedInUser
 from cemre.core.dependencies import Database
+from cemre.core.routing import ApiRoute
 from cemre.sync import service
 from cemre.sync.schemas import ChangePage
 
-router = APIRouter(tags=["sync"])
+router = APIRouter(tags=["sync"], route_class=ApiRoute)
 
 
 @router.get("/sync/changes")

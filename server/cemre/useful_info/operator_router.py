@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from cemre.core.dependencies import Database
+from cemre.core.routing import ApiRoute
 from cemre.operator.dependencies import require_scope
 from cemre.operator.models import OperatorScope
 from cemre.useful_info import service
@@ -16,7 +17,10 @@ from cemre.useful_info.schemas import (
 )
 
 router = APIRouter(
-    prefix="/operator", tags=["operator"], dependencies=[require_scope(OperatorScope.CONTENT)]
+    prefix="/operator",
+    tags=["operator"],
+    dependencies=[require_scope(OperatorScope.CONTENT)],
+    route_class=ApiRoute,
 )
 
 

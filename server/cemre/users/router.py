@@ -2,11 +2,12 @@ from fastapi import APIRouter
 
 from cemre.auth.dependencies import SignedInUser
 from cemre.core.dependencies import Database
+from cemre.core.routing import ApiRoute
 from cemre.users import service
 from cemre.users.models import User
 from cemre.users.schemas import ProfileRead, ProfileUpdate
 
-router = APIRouter(prefix="/profile", tags=["profile"])
+router = APIRouter(prefix="/profile", tags=["profile"], route_class=ApiRoute)
 
 
 @router.get("", response_model=ProfileRead)

@@ -1,6 +1,7 @@
 from fastapi import APIRouter, Request
 
 from cemre.core.dependencies import ApiRuntime, Database
+from cemre.core.routing import ApiRoute
 from cemre.operator.customers import service
 from cemre.operator.customers.dependencies import AuditedCustomer
 from cemre.operator.customers.schemas import (
@@ -14,7 +15,9 @@ from cemre.operator.models import OperatorScope
 from cemre.operator.value_types import CustomerNo
 from cemre.users.models import User
 
-router = APIRouter(prefix="/customers", dependencies=[require_scope(OperatorScope.CUSTOMERS)])
+router = APIRouter(
+    prefix="/customers", dependencies=[require_scope(OperatorScope.CUSTOMERS)], route_class=ApiRoute
+)
 
 
 @router.post("", status_code=201)

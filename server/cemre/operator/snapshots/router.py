@@ -1,12 +1,13 @@
 from fastapi import APIRouter
 
 from cemre.core.dependencies import Database
+from cemre.core.routing import ApiRoute
 from cemre.operator.dependencies import require_scope
 from cemre.operator.models import OperatorScope
 from cemre.operator.snapshots import service
 from cemre.operator.snapshots.schemas import SnapshotBatch, SnapshotBatchResult
 
-router = APIRouter(dependencies=[require_scope(OperatorScope.BANK_DATA)])
+router = APIRouter(dependencies=[require_scope(OperatorScope.BANK_DATA)], route_class=ApiRoute)
 
 
 @router.put("/snapshots")
