@@ -1,19 +1,17 @@
-"""The `cemre` command."""
+"""The `cemre` command.
+
+The API and the worker take seconds to import, so only the commands that use them import them.
+"""
 
 import json
 from pathlib import Path
 
 import typer
-import uvicorn
 
-from cemre.api import define_api
 from cemre.markets.cli import cli as markets_cli
 from cemre.merchants.cli import cli as merchants_cli
-from cemre.migrations.runner import upgrade_database
 from cemre.operator.cli import cli as operator_cli
-from cemre.production import create_production_runtime
 from cemre.settings import DatabaseSettings
-from cemre.worker import create_worker
 
 SHUTDOWN_TIMEOUT_SECONDS = 20
 
@@ -26,12 +24,16 @@ cli.add_typer(operator_cli)
 @cli.command("migrate")
 def migrate_database() -> None:
     """Upgrade the database at DATABASE_URL to the latest schema."""
+    from cemre.migrations.runner import upgrade_database
+
     upgrade_database(DatabaseSettings().database_url)
 
 
 @cli.command("serve")
 def serve_api(host: str = "127.0.0.1", port: int = 8000, processes: int = 1) -> None:
     """Serve the HTTP API."""
+    import uvicorn
+
     uvicorn.run(
         "cemre.production:create_production_api",
         factory=True,
@@ -48,18 +50,23 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, processes: int = 1) -> 
 @cli.command("worker")
 def run_worker(concurrency: int = 2) -> None:
     """Run background tasks."""
-    worker = create_worker(create_production_runtime())
-    worker.start(["worker", f"--concurrency={concurrency}"])
+    from cemre.production import create_production_worker
+
+    create_production_worker().start(["worker", f"--concurrency={concurrency}"])
 
 
 @cli.command("scheduler")
 def run_scheduler() -> None:
     """Enqueue periodic tasks. Run one per deployment."""
-    create_worker(create_production_runtime()).start(["beat"])
+    from cemre.production import create_production_worker
+
+    create_production_worker().start(["beat"])
 
 
 @cli.command("export-openapi")
 def export_openapi(output_path: Path) -> None:
     """Write the OpenAPI document."""
+    from cemre.api import define_api
+
     document = json.dumps(define_api().openapi(), indent=2, ensure_ascii=False)
     output_path.write_text(f"{document}\n", encoding="utf-8")

@@ -1,5 +1,8 @@
 """The production runtime. It fails on a missing or unsafe setting."""
 
+import gc
+
+from celery import Celery
 from fastapi import FastAPI
 
 from cemre.api import create_api
@@ -10,6 +13,9 @@ from cemre.providers.sms import KannelSmsProvider, SmsSettings
 from cemre.providers.weather import OpenMeteoWeatherProvider, WeatherSettings
 from cemre.runtime import Providers, Runtime, create_runtime
 from cemre.settings import Settings
+from cemre.worker import create_worker
+
+GC_ALLOCATION_THRESHOLD = 50_000
 
 
 def create_production_runtime() -> Runtime:
@@ -25,4 +31,12 @@ def create_production_runtime() -> Runtime:
 
 
 def create_production_api() -> FastAPI:
-    return create_api(create_production_runtime())
+    api = create_api(create_production_runtime())
+    # Startup objects are never garbage, and reference counting frees most of a request's.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    return api
+
+
+def create_production_worker() -> Celery:
+    return create_worker(create_production_runtime())
