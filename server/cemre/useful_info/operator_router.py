@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from cemre.core.dependencies import Database
+from cemre.core.routing import ApiRoute
 from cemre.core.rows import lock_row
 from cemre.operator.dependencies import require_scope
 from cemre.operator.models import OperatorScope
@@ -17,7 +18,10 @@ from cemre.useful_info.schemas import (
 )
 
 router = APIRouter(
-    prefix="/operator", tags=["operator"], dependencies=[require_scope(OperatorScope.CONTENT)]
+    prefix="/operator",
+    tags=["operator"],
+    dependencies=[require_scope(OperatorScope.CONTENT)],
+    route_class=ApiRoute,
 )
 
 
