@@ -1,29 +1,33 @@
 """The route class of every router: `APIRouter(route_class=ApiRoute)`."""
 
 from collections.abc import Callable
-from functools import wraps
+from functools import cached_property, wraps
 from inspect import iscoroutinefunction
 from typing import Any
 
+from fastapi import Response
 from fastapi.concurrency import run_in_threadpool
 from fastapi.routing import APIRoute
-
-
-def wrap_in_threadpool(endpoint: Callable[..., object]) -> Callable[..., object]:
-    @wraps(endpoint)
-    async def run_endpoint(**arguments: object) -> object:
-        return await run_in_threadpool(endpoint, **arguments)
-
-    return run_endpoint
+from pydantic import TypeAdapter
 
 
 class ApiRoute(APIRoute):
-    """Saves the second thread switch, in which FastAPI validates a synchronous endpoint's result.
-
-    Validation then runs on the event loop, so an endpoint loads the relationships that it returns.
-    """
+    """Runs a synchronous endpoint and validates its result in one thread switch instead of two."""
 
     def __init__(self, path: str, endpoint: Callable[..., object], **options: Any) -> None:
-        if not iscoroutinefunction(endpoint):
-            endpoint = wrap_in_threadpool(endpoint)
-        super().__init__(path, endpoint, **options)
+        @wraps(endpoint)
+        async def run_endpoint(**arguments: object) -> object:
+            return await run_in_threadpool(lambda: self.validate_result(endpoint(**arguments)))
+
+        is_async = iscoroutinefunction(endpoint)
+        super().__init__(path, endpoint if is_async else run_endpoint, **options)
+
+    @cached_property
+    def response_adapter(self) -> TypeAdapter[object]:
+        return TypeAdapter(self.response_model)
+
+    def validate_result(self, result: object) -> object:
+        """Reading an ORM object can load a relationship, which must not block the event loop."""
+        if self.response_field is None or isinstance(result, Response):
+            return result
+        return self.response_adapter.validate_python(result, from_attributes=True)

@@ -1,0 +1,54 @@
+import pytest
+from psycopg.pq import TransactionStatus
+
+from cemre.core.errors import NotFoundError
+from dev.databases import connect_to_server
+
+
+@pytest.fixture
+def record_transaction_status(monkeypatch):
+    """Replace a service function with one that records the status of its connection."""
+
+    def record(function_path):
+        statuses = []
+
+        def append_status(database, *_arguments, **_options):
+            connection = database.connection()
+            connection.exec_driver_sql("SELECT 1")
+            statuses.append(connection.connection.driver_connection.info.transaction_status)
+            raise NotFoundError("status recorded")
+
+        monkeypatch.setattr(function_path, append_status)
+        return statuses
+
+    return record
+
+
+def test_read_opens_no_transaction(farmer_client, record_transaction_status):
+    statuses = record_transaction_status("cemre.fields.service.list_fields")
+
+    farmer_client.get("/fields")
+
+    assert statuses == [TransactionStatus.IDLE]
+
+
+def test_write_opens_a_transaction_on_a_connection_that_served_a_read(
+    runtime, farmer_client, record_transaction_status
+):
+    statuses = record_transaction_status("cemre.users.service.update_profile")
+    runtime.engine.dispose()
+    farmer_client.get("/profile")
+
+    farmer_client.patch("/profile", json={"language": "en"})
+
+    assert statuses == [TransactionStatus.INTRANS]
+
+
+def test_first_request_after_the_server_closes_its_connections_succeeds(runtime, farmer_client):
+    runtime.engine.dispose()
+    with runtime.engine.connect() as connection:
+        backend_pid = connection.exec_driver_sql("SELECT pg_backend_pid()").scalar_one()
+    with connect_to_server(runtime.settings.database_url) as server:
+        server.execute("SELECT pg_terminate_backend(%s, 60000)", [backend_pid])
+
+    assert farmer_client.get("/fields").status_code == 200
