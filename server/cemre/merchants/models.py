@@ -28,3 +28,19 @@ class Merchant(Base):
     lng: Mapped[float]
     province: Mapped[str]
     active: Mapped[bool]
+
+
+class MerchantSummary(Base):
+    """The count, centre and bounds of the active merchants. `upsert_merchants` maintains it."""
+
+    __tablename__ = "merchant_summaries"
+
+    province: Mapped[str] = mapped_column(primary_key=True)
+    category: Mapped[MerchantCategory] = mapped_column(primary_key=True)
+    merchant_count: Mapped[int]
+    lat: Mapped[float]
+    lng: Mapped[float]
+    south: Mapped[float]
+    west: Mapped[float]
+    north: Mapped[float]
+    east: Mapped[float]

@@ -30,4 +30,4 @@ def list_merchant_coverage(database: Database) -> list[MerchantCoverage]:
 
     The app selects the provinces to request from this, so it never sends a position.
     """
-    return service.compute_coverage(database)
+    return service.list_coverage(database)

@@ -1,13 +1,13 @@
 from collections.abc import Iterable, Sequence
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, Text, any_, func, literal, select, text
+from sqlalchemy import ARRAY, Text, any_, delete, func, insert, literal, select, text
 from sqlalchemy.orm import Session
 
 from cemre.core.bulk_insert import build_bulk_insert
 from cemre.core.events import EventTopic, publish_event
 from cemre.core.pagination import RowPage
-from cemre.merchants.models import Merchant
+from cemre.merchants.models import Merchant, MerchantSummary
 from cemre.merchants.schemas import MerchantCoverage, MerchantUpsert
 from cemre.operator.rows import update_row
 from cemre.operator.value_types import UpsertCounts
@@ -26,8 +26,13 @@ def list_province_merchants(
     return RowPage(items, str(items[-1].id) if len(rows) > len(items) else None)
 
 
-def compute_coverage(database: Session) -> list[MerchantCoverage]:
-    rows = database.execute(
+def list_coverage(database: Session) -> list[MerchantCoverage]:
+    statement = select(MerchantSummary).order_by(MerchantSummary.province, MerchantSummary.category)
+    return [MerchantCoverage.model_validate(row) for row in database.scalars(statement)]
+
+
+def refresh_summaries(database: Session) -> None:
+    summaries = (
         select(
             Merchant.province,
             Merchant.category,
@@ -41,9 +46,11 @@ def compute_coverage(database: Session) -> list[MerchantCoverage]:
         )
         .where(Merchant.active)
         .group_by(Merchant.province, Merchant.category)
-        .order_by(Merchant.province, Merchant.category)
     )
-    return [MerchantCoverage.model_validate(row) for row in rows]
+    database.execute(delete(MerchantSummary))
+    database.execute(
+        insert(MerchantSummary).from_select(summaries.selected_columns.keys(), summaries)
+    )
 
 
 def find_stored_merchants(
@@ -100,5 +107,7 @@ def upsert_merchants(database: Session, merchants: Iterable[MerchantUpsert]) -> 
     if new_rows:
         database.execute(build_bulk_insert(Merchant, new_rows))
     if counts.created_count or counts.updated_count:
+        database.flush()
+        refresh_summaries(database)
         publish_event(database, EventTopic.MERCHANTS)
     return counts
