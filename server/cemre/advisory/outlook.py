@@ -36,6 +36,10 @@ class FieldOutlook:
     spraying_windows: list[SprayingWindow]
 
 
+# Outlooks by their inputs. Most neighbouring fields share their cell and crop, and so their result.
+OutlookCache = dict[object, FieldOutlook]
+
+
 def load_canopies(database: Session, fields: Sequence[Field]) -> dict[UUID, CanopyObservation]:
     observations = list_latest_observations(database, [field.id for field in fields])
     return {
@@ -61,23 +65,32 @@ def compute_outlook(
     )
 
 
-def load_outlooks(database: Session, fields: Sequence[Field], now: datetime) -> list[FieldOutlook]:
+def load_outlooks(
+    database: Session, fields: Sequence[Field], now: datetime, *, cache: OutlookCache
+) -> list[FieldOutlook]:
     """Use two queries for all `fields`. A field without a current forecast is left out."""
     today = get_local_date(now)
     forecasts = load_field_forecasts(database, fields, now)
     canopies = load_canopies(database, fields)
-    # Most of a farm's fields share their cell and crop, and so their result.
-    outlooks_by_input: dict[object, FieldOutlook] = {}
+    minute = now.replace(second=0, microsecond=0)
 
     def get_outlook(field: Field) -> FieldOutlook:
         stage = compute_crop_state(field.crop, field.sowing_date, today).stage
         model_status = decide_model_status(field.crop, stage, canopies.get(field.id), today)
-        key = (get_field_cell_id(field), field.crop, stage, model_status)
-        if key not in outlooks_by_input:
+        forecast = forecasts[field.id]
+        key = (
+            get_field_cell_id(field),
+            forecast.fetched_at,
+            minute,
+            field.crop,
+            stage,
+            model_status,
+        )
+        if key not in cache:
             is_active = model_status == DiseaseModelStatus.ACTIVE
-            outlooks_by_input[key] = compute_outlook(
-                field, forecasts[field.id], now, stage=stage, runs_disease_model=is_active
+            cache[key] = compute_outlook(
+                field, forecast, now, stage=stage, runs_disease_model=is_active
             )
-        return replace(outlooks_by_input[key], field=field)
+        return replace(cache[key], field=field)
 
     return [get_outlook(field) for field in fields if field.id in forecasts]

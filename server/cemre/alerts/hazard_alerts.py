@@ -101,14 +101,14 @@ def announce_hazards(
 
 
 def apply_hazard_rule(
-    database: Session, user: User, rule: HazardRule, outlooks: Sequence[FieldOutlook], now: datetime
+    database: Session,
+    user: User,
+    rule: HazardRule,
+    outlooks: Sequence[FieldOutlook],
+    field_states: Sequence[tuple[Field, FieldAlertState]],
+    now: datetime,
 ) -> None:
-    rows = database.execute(
-        select(Field, FieldAlertState)
-        .join(FieldAlertState)
-        .where(Field.user_id == user.id, FieldAlertState.kind == rule.kind)
-    ).all()
-    states = {field.id: state for field, state in rows}
+    states = {field.id: state for field, state in field_states}
     new_hazards = []
     for outlook in outlooks:
         hazard = rule.detect_hazard(outlook, now)
@@ -118,7 +118,9 @@ def apply_hazard_rule(
         if hazard is None or not is_alert_due(rule, hazard, own_state, now):
             continue
         announcement_times = [
-            state.alerted_at for field, state in rows if is_same_hazard(hazard, field, state, now)
+            state.alerted_at
+            for field, state in field_states
+            if is_same_hazard(hazard, field, state, now)
         ]
         if announcement_times:
             record_alert(database, rule.kind, hazard, alerted_at=max(announcement_times))
@@ -126,3 +128,14 @@ def apply_hazard_rule(
             new_hazards.append(hazard)
     if new_hazards:
         announce_hazards(database, user, rule.kind, new_hazards, now)
+
+
+def apply_hazard_rules(
+    database: Session, user: User, outlooks: Sequence[FieldOutlook], now: datetime
+) -> None:
+    rows = database.execute(
+        select(Field, FieldAlertState).join(FieldAlertState).where(Field.user_id == user.id)
+    ).all()
+    for rule in HAZARD_RULES:
+        field_states = [(field, state) for field, state in rows if state.kind == rule.kind]
+        apply_hazard_rule(database, user, rule, outlooks, field_states, now)

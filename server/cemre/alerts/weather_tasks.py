@@ -4,8 +4,8 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from cemre.advisory.outlook import load_outlooks
-from cemre.alerts.hazard_alerts import HAZARD_RULES, apply_hazard_rule
+from cemre.advisory.outlook import OutlookCache, load_outlooks
+from cemre.alerts.hazard_alerts import apply_hazard_rules
 from cemre.alerts.spraying_alerts import schedule_spraying_alert
 from cemre.core.clock import get_current_time
 from cemre.core.database import open_transaction
@@ -20,7 +20,7 @@ from cemre.weather.service import claim_due_cells, complete_alert_claim, list_ce
 CELLS_PER_TASK = 5
 
 
-def decide_user_alerts(runtime: Runtime, user_id: UUID) -> None:
+def decide_user_alerts(runtime: Runtime, user_id: UUID, outlook_cache: OutlookCache) -> None:
     with open_transaction(runtime.engine) as database:
         # Two workers can reach one farmer through different cells.
         user = lock_user(database, user_id=user_id)
@@ -28,9 +28,8 @@ def decide_user_alerts(runtime: Runtime, user_id: UUID) -> None:
         fields = database.scalars(
             select(Field).filter_by(user_id=user_id).order_by(Field.created_at, Field.id)
         ).all()
-        outlooks = load_outlooks(database, fields, now)
-        for rule in HAZARD_RULES:
-            apply_hazard_rule(database, user, rule, outlooks, now)
+        outlooks = load_outlooks(database, fields, now, cache=outlook_cache)
+        apply_hazard_rules(database, user, outlooks, now)
         schedule_spraying_alert(database, user, outlooks, now)
         publish_event(database, EventTopic.WEATHER, user_id=user_id)
 
@@ -44,9 +43,10 @@ def decide_due_alerts(runtime: Runtime) -> None:
         user_ids = list_cell_user_ids(database, cell_ids)
         if len(cell_ids) == CELLS_PER_TASK:
             runtime.task_queue.enqueue_task(database, decide_due_alerts)
+    outlook_cache: OutlookCache = {}
     for user_id in user_ids:
         try:
-            decide_user_alerts(runtime, user_id)
+            decide_user_alerts(runtime, user_id, outlook_cache)
         except Exception as error:
             # The cell's next forecast makes this farmer due again.
             log_exception("alert_decision_failed", error)

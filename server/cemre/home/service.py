@@ -25,7 +25,7 @@ def build_home(database: Session, *, user_id: UUID, language: Language) -> HomeR
     now = get_current_time()
     default_field_id = database.scalar(select(User.default_field_id).filter_by(id=user_id))
     fields = list_fields(database, user_id=user_id)
-    outlooks = load_outlooks(database, fields, now)
+    outlooks = load_outlooks(database, fields, now, cache={})
     today_items = [
         *today.list_weather_items(outlooks, now),
         *today.list_zone_items(database, fields, now),

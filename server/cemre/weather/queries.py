@@ -2,9 +2,10 @@
 
 from collections.abc import Collection, Sequence
 from datetime import datetime
+from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Text, cast, select
 from sqlalchemy.orm import Session
 
 from cemre.agronomy.forecast import Forecast
@@ -17,14 +18,20 @@ def get_field_cell_id(field: Field) -> int:
     return compute_cell_id(lat=field.centroid_lat, lng=field.centroid_lng)
 
 
+# An alert task reads the same few forecasts for hundreds of farmers.
+@lru_cache(maxsize=32)
+def parse_forecast(document: str) -> Forecast:
+    return FORECAST_ADAPTER.validate_json(document)
+
+
 def load_cell_forecasts(database: Session, cell_ids: Collection[int]) -> dict[int, Forecast]:
     """Return the stored forecasts by cell id, expired ones included."""
     rows = database.execute(
-        select(WeatherCell.id, WeatherCell.forecast).where(
+        select(WeatherCell.id, cast(WeatherCell.forecast, Text)).where(
             WeatherCell.id.in_(cell_ids), WeatherCell.forecast.is_not(None)
         )
     )
-    return {cell_id: FORECAST_ADAPTER.validate_python(document) for cell_id, document in rows}
+    return {cell_id: parse_forecast(document) for cell_id, document in rows}
 
 
 def load_field_forecasts(

@@ -61,7 +61,7 @@ def test_concurrent_workers_create_one_storm_alert(
     weather_provider.hours = EVENING_STORM
     refresh_due_forecasts(runtime)
 
-    run_concurrently([lambda: decide_user_alerts(runtime, farmer.id)] * 4)
+    run_concurrently([lambda: decide_user_alerts(runtime, farmer.id, outlook_cache={})] * 4)
 
     assert count_alerts("storm") == 1
 
