@@ -42,6 +42,7 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, processes: int = 1) -> 
         workers=processes,
         # At INFO, uvicorn logs URLs and client addresses.
         log_level="warning",
+        log_config=None,
         access_log=False,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
@@ -52,7 +53,7 @@ def run_worker(concurrency: int = 2) -> None:
     """Run background tasks."""
     from cemre.production import create_production_worker
 
-    create_production_worker().start(["worker", f"--concurrency={concurrency}"])
+    create_production_worker().start(["--quiet", "worker", f"--concurrency={concurrency}"])
 
 
 @cli.command("scheduler")
@@ -60,7 +61,7 @@ def run_scheduler() -> None:
     """Enqueue periodic tasks. Run one per deployment."""
     from cemre.production import create_production_worker
 
-    create_production_worker().start(["beat"])
+    create_production_worker().start(["--quiet", "beat"])
 
 
 @cli.command("export-openapi")
