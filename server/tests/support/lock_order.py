@@ -4,7 +4,7 @@ from sqlalchemy import text
 
 from cemre.core.database import open_transaction
 from cemre.users.locking import lock_user
-from tests.support.polling import wait_until
+from dev.polling import wait_until
 
 LOCK_WAITER_COUNT = text("""
     SELECT count(*) FROM pg_stat_activity

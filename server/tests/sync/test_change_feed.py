@@ -7,7 +7,7 @@ from sqlalchemy import text
 from cemre.budget.schemas import ProductWrite
 from cemre.budget.service import save_product
 from cemre.core.database import open_transaction
-from tests.support.polling import wait_until
+from dev.polling import wait_until
 from tests.support.synced_records import build_timestamp, pull_changes, put_record
 
 LOCK_WAIT_QUERY = text(
