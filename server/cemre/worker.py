@@ -1,13 +1,14 @@
 """Assembly of the Celery worker and its schedule."""
 
-from celery import Celery
+from celery import Celery, signals
 
 from cemre.alerts.tasks import TASKS as ALERT_TASKS
 from cemre.auth.tasks import TASKS as AUTH_TASKS
 from cemre.contact.tasks import TASKS as CONTACT_TASKS
-from cemre.core.logging import log_exception
+from cemre.core.logging import configure_logging, log_exception
 from cemre.core.tasks import TaskDefinition, get_task_name
 from cemre.imagery.tasks import TASKS as IMAGERY_TASKS
+from cemre.news.tasks import TASKS as NEWS_TASKS
 from cemre.notes.tasks import TASKS as NOTE_TASKS
 from cemre.radar.tasks import TASKS as RADAR_TASKS
 from cemre.runtime import Runtime
@@ -18,10 +19,17 @@ TASKS = [
     *AUTH_TASKS,
     *CONTACT_TASKS,
     *IMAGERY_TASKS,
-    *RADAR_TASKS,
+    *NEWS_TASKS,
     *NOTE_TASKS,
+    *RADAR_TASKS,
     *WEATHER_TASKS,
 ]
+
+
+@signals.setup_logging.connect
+def configure_worker_logging(**_arguments: object) -> None:
+    """Replace Celery's own set-up, which wraps each JSON line in a text prefix."""
+    configure_logging()
 
 
 def register_task(runtime: Runtime, definition: TaskDefinition) -> None:

@@ -9,7 +9,6 @@ from cemre.auth import device_tokens, sessions
 from cemre.auth.credentials import compute_digest
 from cemre.auth.errors import InvalidSessionError, PasswordChangeRequiredError
 from cemre.auth.sessions import SessionUser
-from cemre.core.database import open_transaction
 from cemre.core.dependencies import ApiRuntime, Database
 from cemre.core.rate_limit import enforce_rate_limit
 
@@ -41,9 +40,13 @@ def authenticate_request(
 AuthenticatedUser = Annotated[SessionUser, Depends(authenticate_request)]
 
 
-async def require_permanent_password(user: AuthenticatedUser) -> SessionUser:
+def reject_temporary_password(user: SessionUser) -> None:
     if user.must_change_password:
         raise PasswordChangeRequiredError(f"user_id={user.id} has a temporary password")
+
+
+async def require_permanent_password(user: AuthenticatedUser) -> SessionUser:
+    reject_temporary_password(user)
     return user
 
 
@@ -54,22 +57,24 @@ def authenticate_alert_reader(token: BearerToken, runtime: ApiRuntime, database:
     if token.startswith(device_tokens.DEVICE_TOKEN_PREFIX):
         return device_tokens.get_device_owner_id(database, token=token)
     session_id = sessions.decode_session_id(runtime.settings, token)
-    return sessions.get_session_user(database, session_id=session_id).id
+    user = sessions.get_session_user(database, session_id=session_id)
+    reject_temporary_password(user)
+    return user.id
 
 
 AlertReaderId = Annotated[UUID, Depends(authenticate_alert_reader)]
 
 
-def throttle_source_address(request: Request, runtime: ApiRuntime) -> None:
-    """Count the request in a transaction of its own.
+def throttle_source_address(request: Request, runtime: ApiRuntime, database: Database) -> None:
+    """Count the request and commit before the route starts.
 
     Carriers put many phones behind one address, so its row must not stay locked during bcrypt.
     """
     address = request.client.host if request.client else ""
-    with open_transaction(runtime.engine) as database:
-        enforce_rate_limit(
-            database,
-            key=f"sign_in:{compute_digest(runtime.settings.session_secret, address)}",
-            limit=runtime.settings.sign_in_attempts_per_address_per_minute,
-            window=timedelta(minutes=1),
-        )
+    enforce_rate_limit(
+        database,
+        key=f"sign_in:{compute_digest(runtime.settings.session_secret, address)}",
+        limit=runtime.settings.sign_in_attempts_per_address_per_minute,
+        window=timedelta(minutes=1),
+    )
+    database.commit()

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 from jose import JWTError, jwt
@@ -13,6 +14,7 @@ from cemre.auth.models import Challenge, DeviceToken, UserSession
 from cemre.core.clock import get_current_time
 from cemre.core.events import EventTopic, publish_event
 from cemre.settings import Settings
+from cemre.users.locking import lock_user
 from cemre.users.models import User
 
 IDLE_TIMEOUT = timedelta(minutes=15)
@@ -52,10 +54,16 @@ def create_session_token(database: Session, settings: Settings, *, user_id: UUID
 
 
 def decode_session_id(settings: Settings, token: str) -> UUID:
+    return verify_token(token, settings.session_secret.get_secret_value())
+
+
+# A cached token cannot outlive its session: `get_session_user` checks the row's expiry.
+@lru_cache(maxsize=10_000)
+def verify_token(token: str, secret: str) -> UUID:
     try:
         claims = jwt.decode(
             token,
-            settings.session_secret.get_secret_value(),
+            secret,
             algorithms=[TOKEN_ALGORITHM],
             audience=TOKEN_AUDIENCE,
             options={"require_exp": True, "require_aud": True, "require_sub": True},
@@ -74,6 +82,7 @@ def get_session_user(database: Session, *, session_id: UUID) -> SessionUser:
 
 
 def extend_session(database: Session, user: SessionUser) -> None:
+    """Record activity and commit, so that a request never waits while it locks its session."""
     now = get_current_time()
     if now - user.last_active_at < ACTIVITY_RESOLUTION:
         return
@@ -84,11 +93,12 @@ def extend_session(database: Session, user: SessionUser) -> None:
     database.execute(
         update(UserSession).where(UserSession.id.in_(unlocked_session)).values(last_active_at=now)
     )
+    database.commit()
 
 
 def revoke_session(database: Session, user: SessionUser) -> None:
-    database.execute(delete(UserSession).filter_by(id=user.session_id))
     database.execute(delete(DeviceToken).filter_by(session_id=user.session_id))
+    database.execute(delete(UserSession).filter_by(id=user.session_id))
     publish_event(database, EventTopic.SESSION, user_id=user.id)
 
 
@@ -96,6 +106,8 @@ def revoke_user_sessions(
     database: Session, *, user_id: UUID, except_session_id: UUID | None = None
 ) -> None:
     """End the user's sessions, device tokens and outstanding SMS codes."""
+    # `consume_challenge` locks the user before the code. The opposite order would deadlock.
+    lock_user(database, user_id=user_id)
     database.execute(
         delete(DeviceToken)
         .filter_by(user_id=user_id)

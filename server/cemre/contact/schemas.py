@@ -2,10 +2,11 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import StringConstraints
+from pydantic import Field, StringConstraints
 
 from cemre.contact.models import AppModule, TicketStatus, TicketType
-from cemre.core.schemas import RequestModel, ResponseModel
+from cemre.core.schemas import RequestModel, ResponseModel, TrimmedText
+from cemre.operator.value_types import OperatorRequest
 
 
 class ContactInfoRead(ResponseModel):
@@ -21,8 +22,8 @@ class TicketCreate(RequestModel):
     ]
 
 
-class TicketReplyWrite(RequestModel):
-    reply: Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=4000)]
+class TicketReplyWrite(OperatorRequest):
+    reply: Annotated[TrimmedText, Field(max_length=4000)]
 
 
 class TicketRead(ResponseModel):

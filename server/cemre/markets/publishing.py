@@ -6,13 +6,14 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Boolean, delete, func, literal, literal_column, select, tuple_
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Boolean, delete, func, literal_column, select, tuple_
 from sqlalchemy.orm import Session
 
+from cemre.core.bulk_insert import build_bulk_insert
 from cemre.core.clock import get_current_time
 from cemre.core.errors import NotFoundError
 from cemre.core.events import EventTopic, publish_event
+from cemre.core.rows import update_row
 from cemre.core.text_folding import fold_text
 from cemre.markets.errors import DuplicatePriceItemError, PriceItemLimitError
 from cemre.markets.models import MarketCategory, PriceItem, PriceQuote
@@ -85,8 +86,7 @@ def save_item(database: Session, item: PriceItem, *, body: PriceItemWrite) -> Pr
         raise DuplicatePriceItemError(f"item_id={stored_id} has the same key")
     if item.category != body.category:
         enforce_item_limit(database, category=body.category, added_count=1)
-    for name, value in body:
-        setattr(item, name, value)
+    update_row(item, dict(body))
     item.key = key
     database.add(item)
     database.flush()
@@ -110,16 +110,9 @@ def restore_item(database: Session, *, item_id: UUID) -> None:
 
 def upsert_quotes(database: Session, quotes: Sequence[tuple[UUID, Quote]]) -> UpsertCounts:
     """Store (item id, quote) pairs. An unchanged quote keeps its `updated_at`."""
-    names = ["item_id", *Quote._fields]
-    column_values = zip(*((item_id, *quote) for item_id, quote in quotes), strict=True)
-    # One array parameter a column is several times faster than one parameter a value.
-    columns = [
-        func.unnest(literal(list(values), ARRAY(PriceQuote.__table__.c[name].type)))
-        for name, values in zip(names, column_values, strict=True)
-    ]
-    statement = insert(PriceQuote).from_select(
-        [*names, "updated_at"], select(*columns, literal(get_current_time()))
-    )
+    now = get_current_time()
+    rows = [{"item_id": item_id, "updated_at": now, **quote._asdict()} for item_id, quote in quotes]
+    statement = build_bulk_insert(PriceQuote, rows)
     new = statement.excluded
     stored_prices = tuple_(PriceQuote.price, PriceQuote.min_price, PriceQuote.max_price)
     creation_flags = database.scalars(

@@ -5,12 +5,15 @@ from fastapi import APIRouter, Depends
 from cemre.auth.dependencies import require_permanent_password
 from cemre.core.dependencies import Database
 from cemre.core.pagination import Page, RowPage
+from cemre.core.routing import ApiRoute
 from cemre.merchants import service
 from cemre.merchants.models import Merchant
 from cemre.merchants.schemas import MerchantCoverage, MerchantRead
 from cemre.operator.value_types import Province
 
-router = APIRouter(tags=["merchants"], dependencies=[Depends(require_permanent_password)])
+router = APIRouter(
+    tags=["merchants"], dependencies=[Depends(require_permanent_password)], route_class=ApiRoute
+)
 
 
 @router.get("/merchants", response_model=Page[MerchantRead])
@@ -27,4 +30,4 @@ def list_merchant_coverage(database: Database) -> list[MerchantCoverage]:
 
     The app selects the provinces to request from this, so it never sends a position.
     """
-    return service.compute_coverage(database)
+    return service.list_coverage(database)

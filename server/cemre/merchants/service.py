@@ -1,14 +1,15 @@
 from collections.abc import Iterable, Sequence
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, Text, any_, func, literal, select, text
+from sqlalchemy import ARRAY, Text, any_, delete, func, insert, literal, select, text
 from sqlalchemy.orm import Session
 
+from cemre.core.bulk_insert import build_bulk_insert
 from cemre.core.events import EventTopic, publish_event
 from cemre.core.pagination import RowPage
-from cemre.merchants.models import Merchant
+from cemre.core.rows import update_row
+from cemre.merchants.models import Merchant, MerchantSummary
 from cemre.merchants.schemas import MerchantCoverage, MerchantUpsert
-from cemre.operator.rows import update_row
 from cemre.operator.value_types import UpsertCounts
 
 MERCHANT_PAGE_SIZE = 1000
@@ -25,8 +26,13 @@ def list_province_merchants(
     return RowPage(items, str(items[-1].id) if len(rows) > len(items) else None)
 
 
-def compute_coverage(database: Session) -> list[MerchantCoverage]:
-    rows = database.execute(
+def list_coverage(database: Session) -> list[MerchantCoverage]:
+    statement = select(MerchantSummary).order_by(MerchantSummary.province, MerchantSummary.category)
+    return [MerchantCoverage.model_validate(row) for row in database.scalars(statement)]
+
+
+def refresh_summaries(database: Session) -> None:
+    summaries = (
         select(
             Merchant.province,
             Merchant.category,
@@ -40,9 +46,11 @@ def compute_coverage(database: Session) -> list[MerchantCoverage]:
         )
         .where(Merchant.active)
         .group_by(Merchant.province, Merchant.category)
-        .order_by(Merchant.province, Merchant.category)
     )
-    return [MerchantCoverage.model_validate(row) for row in rows]
+    database.execute(delete(MerchantSummary))
+    database.execute(
+        insert(MerchantSummary).from_select(summaries.selected_columns.keys(), summaries)
+    )
 
 
 def find_stored_merchants(
@@ -82,6 +90,7 @@ def upsert_merchants(database: Session, merchants: Iterable[MerchantUpsert]) -> 
     unnumbered = {row.natural_key: row for row in stored if not row.merchant_no}
 
     counts = UpsertCounts()
+    new_rows = []
     for record in records:
         if record.merchant_no is None:
             merchant = by_natural_key.get(record.natural_key)
@@ -89,12 +98,16 @@ def upsert_merchants(database: Session, merchants: Iterable[MerchantUpsert]) -> 
             merchant = by_number.get(record.merchant_no) or unnumbered.pop(record.natural_key, None)
         values = {**record.model_dump(exclude_none=True), "natural_key": record.natural_key}
         if merchant is None:
-            database.add(Merchant(**values))
+            new_rows.append({"id": uuid4(), "merchant_no": None, **values})
             counts.created_count += 1
         elif update_row(merchant, values):
             counts.updated_count += 1
         else:
             counts.unchanged_count += 1
+    if new_rows:
+        database.execute(build_bulk_insert(Merchant, new_rows))
     if counts.created_count or counts.updated_count:
+        database.flush()
+        refresh_summaries(database)
         publish_event(database, EventTopic.MERCHANTS)
     return counts

@@ -7,24 +7,27 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session
 
-from cemre.core.clock import get_current_time
+from cemre.core.clock import MAX_CLOCK_SKEW, get_current_time
 from cemre.core.errors import NotFoundError
 from cemre.core.events import EventTopic, publish_event
+from cemre.core.rows import update_row
 from cemre.sync.errors import FutureTimestampError
 from cemre.sync.models import RecordKind, RecordVersion, SyncedRecord
 from cemre.sync.record_schemas import RecordWrite
 from cemre.users.locking import lock_user
 
-MAX_CLOCK_SKEW = timedelta(minutes=5)
-
 RecordT = TypeVar("RecordT", bound=SyncedRecord)
 
 
 def get_next_revision(database: Session, *, user_id: UUID) -> int:
+    """Return a revision above the user's last one, and at least the clock in microseconds.
+
+    The clock keeps new revisions ahead of every phone's cursor after an older backup is restored.
+    """
     last_revision = database.scalar(
         select(func.max(RecordVersion.revision)).filter_by(user_id=user_id)
     )
-    return (last_revision or 0) + 1
+    return max((last_revision or 0) + 1, int(get_current_time().timestamp() * 1_000_000))
 
 
 def append_change(
@@ -98,8 +101,7 @@ class RecordWriter(Generic[RecordT]):
             user_id=self._user_id,
             created_at=min(body.created_at or body.updated_at, body.updated_at),
         )
-        for name, value in (body.model_dump(exclude={"created_at"}) | derived_values).items():
-            setattr(record, name, value)
+        update_row(record, body.model_dump(exclude={"created_at"}) | derived_values)
         self._database.add(record)
         self._append_change(body.updated_at, is_deleted=False)
         return record

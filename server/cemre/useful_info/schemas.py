@@ -5,12 +5,12 @@ from pydantic import (
     AfterValidator,
     AnyUrl,
     Field,
-    StringConstraints,
     UrlConstraints,
     model_validator,
 )
 
-from cemre.core.schemas import RequestModel, ResponseModel
+from cemre.core.schemas import ResponseModel, TrimmedText
+from cemre.operator.value_types import OperatorRequest
 
 
 def reject_url_credentials(url: AnyUrl) -> AnyUrl:
@@ -20,8 +20,8 @@ def reject_url_credentials(url: AnyUrl) -> AnyUrl:
     return url
 
 
-Title = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=200)]
-Answer = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=4000)]
+Title = Annotated[TrimmedText, Field(max_length=200)]
+Answer = Annotated[TrimmedText, Field(max_length=4000)]
 Order = Annotated[int, Field(ge=0, le=100_000)]
 HttpsUrl = Annotated[
     AnyUrl,
@@ -30,7 +30,7 @@ HttpsUrl = Annotated[
 ]
 
 
-class FaqItemWrite(RequestModel):
+class FaqItemWrite(OperatorRequest):
     question: Title
     answer: Answer
     question_en: Title | None = None
@@ -56,7 +56,7 @@ class OperatorFaqItemRead(FaqItemRead):
     answer_en: str | None
 
 
-class InfoLinkWrite(RequestModel):
+class InfoLinkWrite(OperatorRequest):
     name: Title
     name_en: Title | None = None
     url: HttpsUrl

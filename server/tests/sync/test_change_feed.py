@@ -1,4 +1,3 @@
-import time
 from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
@@ -8,9 +7,9 @@ from sqlalchemy import text
 from cemre.budget.schemas import ProductWrite
 from cemre.budget.service import save_product
 from cemre.core.database import open_transaction
+from dev.polling import wait_until
 from tests.support.synced_records import build_timestamp, pull_changes, put_record
 
-TIMEOUT_SECONDS = 60
 LOCK_WAIT_QUERY = text(
     "SELECT pid FROM pg_stat_activity "
     "WHERE datname = current_database() AND wait_event_type = 'Lock'"
@@ -24,12 +23,6 @@ def put_product(client, name, **attributes):
 
 def list_names(page):
     return [item["record"]["name"] for item in page["items"]]
-
-
-def wait_until(predicate):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not predicate():
-        assert time.monotonic() < deadline, f"predicate is false after {TIMEOUT_SECONDS} s"
 
 
 def test_cursor_returns_only_later_changes(farmer_client):
@@ -69,6 +62,18 @@ def test_edited_record_moves_to_the_end_of_the_feed(farmer_client):
     put_product(farmer_client, "Yulaf", id=product["id"], updatedAt=build_timestamp(9))
 
     assert list_names(pull_changes(farmer_client)) == ["Arpa", "Yulaf"]
+
+
+def test_cursor_from_before_a_restore_skips_no_later_write(runtime, farmer_client):
+    put_product(farmer_client, "Buğday")
+    cursor = pull_changes(farmer_client)["nextCursor"]
+    # The restored backup predates the first write.
+    with open_transaction(runtime.engine) as database:
+        database.execute(text("DELETE FROM products; DELETE FROM record_versions"))
+
+    put_product(farmer_client, "Arpa")
+
+    assert list_names(pull_changes(farmer_client, cursor)) == ["Arpa"]
 
 
 def test_empty_page_keeps_the_cursor(farmer_client):

@@ -1,5 +1,6 @@
 import secrets
 from collections.abc import Iterable
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
@@ -7,11 +8,12 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from cemre.auth.credentials import hash_password, list_national_id_hashes
-from cemre.auth.models import UserSession
 from cemre.auth.service import clear_password_lockouts
 from cemre.auth.sessions import revoke_user_sessions
+from cemre.core.clock import get_current_time
 from cemre.core.errors import NotFoundError
 from cemre.core.events import EventTopic, publish_event
+from cemre.core.rows import update_row
 from cemre.operator.customers.schemas import (
     CustomerCreate,
     CustomerDetails,
@@ -19,14 +21,13 @@ from cemre.operator.customers.schemas import (
     IssuedPassword,
 )
 from cemre.operator.errors import CustomerExistsError
-from cemre.operator.rows import update_row
 from cemre.settings import Settings
-from cemre.users.locking import lock_user
 from cemre.users.models import User
 
 # Lower case without look-alike characters, because staff read the password aloud. 57 bits.
 TEMPORARY_PASSWORD_ALPHABET = "abcdefghkmnprstuvyz23456789"
 TEMPORARY_PASSWORD_LENGTH = 12
+TEMPORARY_PASSWORD_LIFETIME = timedelta(hours=72)
 
 
 def generate_temporary_password() -> str:
@@ -65,6 +66,7 @@ def enrol_customer(
             national_id_hash=id_hashes[0],
             password_hash=hash_password(password),
             must_change_password=True,
+            password_expires_at=get_current_time() + TEMPORARY_PASSWORD_LIFETIME,
         )
         .on_conflict_do_nothing()
         .returning(User)
@@ -76,18 +78,10 @@ def enrol_customer(
     )
 
 
-def end_sessions(database: Session, user: User) -> None:
-    # A drawdown locks its session, the user and its SMS code in this order. Any other order
-    # deadlocks with one in progress.
-    database.execute(select(UserSession.id).filter_by(user_id=user.id).with_for_update())
-    lock_user(database, user_id=user.id)
-    revoke_user_sessions(database, user_id=user.id)
-
-
 def update_customer(database: Session, user: User, changes: CustomerUpdate) -> None:
     if changes.phone not in (None, user.phone):
         # The previous number can be in someone else's hands.
-        end_sessions(database, user)
+        revoke_user_sessions(database, user_id=user.id)
     if update_row(user, changes.model_dump(exclude_none=True)):
         publish_event(database, EventTopic.PROFILE, user_id=user.id)
 
@@ -97,16 +91,17 @@ def reset_password(database: Session, user: User) -> IssuedPassword:
     password_hash = hash_password(password)
     # Sign-in locks its failure counter before the user, so this does too.
     clear_password_lockouts(database, user)
-    end_sessions(database, user)
+    revoke_user_sessions(database, user_id=user.id)
     user.password_hash = password_hash
     user.must_change_password = True
+    user.password_expires_at = get_current_time() + TEMPORARY_PASSWORD_LIFETIME
     return IssuedPassword(
         customer=CustomerDetails.model_validate(user), temporary_password=password
     )
 
 
 def block_customer(database: Session, user: User) -> None:
-    end_sessions(database, user)
+    revoke_user_sessions(database, user_id=user.id)
     user.is_blocked = True
 
 
