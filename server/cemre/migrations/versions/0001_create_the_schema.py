@@ -92,6 +92,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("purpose", name=op.f("pk_loan_rates")),
     )
     op.create_table(
+        "merchant_summaries",
+        sa.Column("province", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "fertilizer",
+                "seed",
+                "pesticide",
+                "feed",
+                "machinery",
+                name="merchantcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("merchant_count", sa.Integer(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("south", sa.Double(), nullable=False),
+        sa.Column("west", sa.Double(), nullable=False),
+        sa.Column("north", sa.Double(), nullable=False),
+        sa.Column("east", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("province", "category", name=op.f("pk_merchant_summaries")),
+    )
+    op.create_table(
         "merchants",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("merchant_no", sa.Text(), nullable=True),
@@ -134,6 +160,7 @@ def upgrade() -> None:
         sa.Column("body_en", sa.Text(), nullable=True),
         sa.Column("image_id", sa.Uuid(), nullable=True),
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_scheduled", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("is_withdrawn", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_news_items")),
     )
@@ -218,6 +245,7 @@ def upgrade() -> None:
         sa.Column("province", sa.Text(), nullable=False),
         sa.Column("password_hash", sa.Text(), nullable=False),
         sa.Column("must_change_password", sa.Boolean(), nullable=False),
+        sa.Column("password_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("is_blocked", sa.Boolean(), nullable=False),
         sa.Column(
             "language",
@@ -1007,6 +1035,7 @@ def downgrade() -> None:
     op.drop_table("operator_keys")
     op.drop_table("news_items")
     op.drop_table("merchants")
+    op.drop_table("merchant_summaries")
     op.drop_table("loan_rates")
     op.drop_table("info_links")
     op.drop_table("faq_items")
