@@ -70,15 +70,15 @@ def save_photo(
 def read_photo(
     database: Session, runtime: Runtime, *, user_id: UUID, note_id: UUID, photo_id: UUID
 ) -> bytes:
-    # The shared lock keeps the photo attached, and its file present, until it has been read.
     photo = database.scalar(
-        select(NotePhoto)
-        .filter_by(user_id=user_id, note_id=note_id, photo_id=photo_id)
-        .with_for_update(read=True)
+        select(NotePhoto).filter_by(user_id=user_id, note_id=note_id, photo_id=photo_id)
     )
     if photo is None:
         raise PhotoNotFoundError(f"note_id={note_id} has no file for photo_id={photo_id}")
-    return runtime.storage.read_file(photo.storage_path)
+    try:
+        return runtime.storage.read_file(photo.storage_path)
+    except FileNotFoundError as error:
+        raise PhotoNotFoundError(f"photo_id={photo_id} was deleted during the request") from error
 
 
 def detach_photos(database: Session, runtime: Runtime, *conditions: ColumnElement[bool]) -> None:

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { useFields } from "../../../domain/fields/useFields";
 import { useHealthQuery } from "../../../domain/imagery/useFieldHealth";
 import { useHasAccess } from "../../../domain/session/sessionStore";
 import { Banner } from "../../../shared/components/Banner";
@@ -13,6 +14,7 @@ export function HealthNotice() {
   const { formatTimestamp } = useFormatters();
   const isSignedIn = useHasAccess("signedIn");
   const query = useHealthQuery();
+  const hasSyncedField = useFields().some(({ syncStatus }) => syncStatus === "synced");
 
   // Without a session, `SyncBanner` already gives the reason and the action.
   if (!isSignedIn) {
@@ -22,6 +24,7 @@ export function HealthNotice() {
     );
   }
   if (query.data || !query.error) return <StaleDataBanner query={query} />;
+  if (!hasSyncedField) return null;
   return (
     <Banner
       tone="warning"
