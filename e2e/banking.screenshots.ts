@@ -1,6 +1,6 @@
+import { buildAccount, buildLiability } from "../test/builders/banking";
 import { BankingDriver } from "./support/banking";
 import { defineScreenshots } from "./support/screenshots";
-import { buildAccount, buildLiability } from "../test/builders/banking";
 
 const LONG_NAME = "Kooperatif ortaklığı hububat ve şeker pancarı destekleme hesabı";
 const LARGE_AMOUNT = "987654321.99";

@@ -1,7 +1,7 @@
+import { computeCenter } from "../src/shared/utils/geometry";
 import type { Login } from "./support/AppDriver";
 import { buildParcel, FieldsDriver, RECTANGLE, SELF_INTERSECTING_RING } from "./support/fields";
 import { expect, test } from "./support/fixtures";
-import { computeCenter } from "../src/shared/utils/geometry";
 
 const LIVE_AREA = /^[\d,]+ ha \([\d,]+ dekar\)$/;
 

@@ -1,5 +1,5 @@
-import { defineScreenshots } from "./support/screenshots";
 import { buildPolicy } from "../test/builders/policy";
+import { defineScreenshots } from "./support/screenshots";
 
 const LARGE_POLICY = buildPolicy({
   product: "Devlet Destekli Köy Bazlı Kuraklık Verim Sigortası ve Ek Teminatları",

@@ -1,7 +1,7 @@
-import { getPriceButton, openCategory } from "./support/markets";
-import { defineScreenshots } from "./support/screenshots";
 import { getIstanbulDate } from "../src/shared/utils/dates";
 import { buildPriceItem } from "../test/builders/content";
+import { getPriceButton, openCategory } from "./support/markets";
+import { defineScreenshots } from "./support/screenshots";
 
 const LONG_NAME = "Çinko ve bor katkılı yavaş salınımlı organomineral taban gübresi";
 

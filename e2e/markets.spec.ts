@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 
+import { getIstanbulDate } from "../src/shared/utils/dates";
 import { expect, test } from "./support/fixtures";
 import { getPriceButton, openCategory } from "./support/markets";
 import { OperatorClient } from "./support/operator";
-import { getIstanbulDate } from "../src/shared/utils/dates";
 
 test.beforeEach(async ({ app, page }) => {
   await app.openApp();

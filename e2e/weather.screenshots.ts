@@ -1,7 +1,7 @@
-import { defineScreenshots } from "./support/screenshots";
-import { ADVISORY_PATH, getSprayingHours, overrideAdvisory } from "./support/weather";
 import type { FieldDetailTab } from "../src/shared/navigation/routes";
 import { buildPendingAdvisory } from "../test/builders/advisory";
+import { defineScreenshots } from "./support/screenshots";
+import { ADVISORY_PATH, getSprayingHours, overrideAdvisory } from "./support/weather";
 
 function getTimeFromNow(hourOffset: number): string {
   return new Date(Date.now() + hourOffset * 3_600_000).toISOString();

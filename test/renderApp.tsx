@@ -1,6 +1,5 @@
 import { act, render } from "@testing-library/react-native";
 
-import { buildProfile } from "./builders/profile";
 import { AppNavigator } from "../src/app/navigation/AppNavigator";
 import { navigationRef } from "../src/app/navigation/navigationRef";
 import { AppProviders } from "../src/app/providers/AppProviders";
@@ -8,6 +7,7 @@ import { startSession } from "../src/domain/session/sessionLifecycle";
 import { loadRecords } from "../src/domain/sync/activeRecords";
 import type { Profile } from "../src/services/auth/authApi";
 import type { RootStackParamList } from "../src/shared/navigation/routes";
+import { buildProfile } from "./builders/profile";
 
 export async function signInFarmer(overrides: Partial<Profile> = {}): Promise<Profile> {
   const profile = buildProfile(overrides);

@@ -2,15 +2,15 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { notifyManager, onlineManager } from "@tanstack/react-query";
 import { act, cleanup, configure } from "@testing-library/react-native";
 
-import { createFakeAdapters } from "./fakeAdapters";
-import { createFakeApi } from "./fakeApi";
-import { FakeWebSocket } from "./FakeWebSocket";
 import { queryClient } from "../src/domain/cache/queryClient";
 import { signOut } from "../src/domain/session/sessionLifecycle";
 import { useSettingsStore } from "../src/domain/settings/settingsStore";
 import { hideToast } from "../src/shared/components/Toast";
 import { registerDeviceAdapters } from "../src/shared/device/deviceAdapters";
 import { i18n } from "../src/shared/i18n/i18n";
+import { createFakeAdapters } from "./fakeAdapters";
+import { createFakeApi } from "./fakeApi";
+import { FakeWebSocket } from "./FakeWebSocket";
 
 Object.assign(globalThis, { WebSocket: FakeWebSocket });
 configure({ asyncUtilTimeout: 10_000 });

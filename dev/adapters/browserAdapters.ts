@@ -1,10 +1,10 @@
+import type { DeviceAdapters } from "../../src/shared/device/deviceAdapters";
+import { PreviewMapView } from "../map/PreviewMapView";
 import { API_URL } from "./apiUrl";
 import { browserFiles } from "./browserFiles";
 import { browserNotifications } from "./browserNotifications";
 import { PreviewDatePicker } from "./PreviewDatePicker";
 import { PreviewSafeArea } from "./PreviewSafeArea";
-import type { DeviceAdapters } from "../../src/shared/device/deviceAdapters";
-import { PreviewMapView } from "../map/PreviewMapView";
 
 const SECRET_PREFIX = "secureStore/";
 

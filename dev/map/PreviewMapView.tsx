@@ -3,6 +3,8 @@ import "leaflet/dist/leaflet.css";
 import { map as createMap, type Map as LeafletMap } from "leaflet";
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
 
+import type { MapViewProps } from "../../src/shared/device/map";
+import type { Coordinate } from "../../src/shared/utils/geometry";
 import { PreviewBaseLayer } from "./PreviewBaseLayer";
 import {
   PreviewImageOverlay,
@@ -11,8 +13,6 @@ import {
   PreviewTileLayer,
   toLatLngBounds,
 } from "./previewLayers";
-import type { MapViewProps } from "../../src/shared/device/map";
-import type { Coordinate } from "../../src/shared/utils/geometry";
 
 const DEFAULT_MAX_ZOOM = 20;
 

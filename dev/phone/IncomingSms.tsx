@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
-import { SystemBanner } from "./SystemBanner";
 import { API_URL } from "../adapters/apiUrl";
+import { SystemBanner } from "./SystemBanner";
 
 const POLL_INTERVAL_MS = 1000;
 const DISPLAY_DURATION_MS = 15_000;

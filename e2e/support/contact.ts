@@ -1,9 +1,9 @@
 import { expect, type Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
+import { getIstanbulDate } from "../../src/shared/utils/dates";
 import type { AppDriver } from "./AppDriver";
 import { selectOption } from "./selectOption";
-import { getIstanbulDate } from "../../src/shared/utils/dates";
 
 const MIDNIGHT_MARGIN_MS = 45_000;
 

@@ -1,8 +1,8 @@
 import { expect, type Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
-import type { AppDriver } from "./AppDriver";
 import type { Bounds } from "../../src/shared/utils/geometry";
+import type { AppDriver } from "./AppDriver";
 
 /** A position on the map, as fractions of its width and height. */
 type MapPoint = [x: number, y: number];

@@ -1,9 +1,9 @@
 import { test as base, expect } from "@playwright/test";
 import type { TFunction } from "i18next";
 
+import { i18n } from "../../src/shared/i18n/i18n";
 import { AppDriver } from "./AppDriver";
 import { API_PORT } from "./environment";
-import { i18n } from "../../src/shared/i18n/i18n";
 
 export const test = base.extend<{ t: TFunction; app: AppDriver }>({
   t: ({ locale }, provide) => provide(i18n.getFixedT(locale?.startsWith("en") ? "en" : "tr")),

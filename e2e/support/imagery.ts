@@ -1,8 +1,8 @@
 import type { Locator, Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
-import type { AppDriver } from "./AppDriver";
 import type { Schemas } from "../../src/services/api/apiTypes";
+import type { AppDriver } from "./AppDriver";
 
 export function getOverlayImage(page: Page): Locator {
   return page.getByTestId("map").locator('img[src^="data:image/png"]');

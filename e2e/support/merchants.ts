@@ -1,12 +1,12 @@
 import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
-import type { AppDriver } from "./AppDriver";
 import {
   computeCenter,
   computeDistanceMeters,
   type Coordinate,
 } from "../../src/shared/utils/geometry";
+import type { AppDriver } from "./AppDriver";
 
 export async function allowLocation(page: Page, { lat, lng }: Coordinate): Promise<void> {
   await page.context().grantPermissions(["geolocation"]);

@@ -1,8 +1,8 @@
 import type { Locator, Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
-import type { AppDriver, Login } from "./AppDriver";
 import type { Schemas } from "../../src/services/api/apiTypes";
+import type { AppDriver, Login } from "./AppDriver";
 
 const SAMPLE_PHOTO_PATH = "dev/map/satellite.jpg";
 /** Inside the populated farm's field Kuyubaşı. */

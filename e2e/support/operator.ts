@@ -1,12 +1,12 @@
 import type { APIRequestContext } from "@playwright/test";
 
-import { API_URL } from "./environment";
 import type {
   ApiPath,
   HttpMethod,
   RequestOptions,
   ResponseBody,
 } from "../../src/services/api/apiTypes";
+import { API_URL } from "./environment";
 
 // Installed by server/dev/operator_key.py.
 const DEV_OPERATOR_KEY = "development-only-operator-key";

@@ -1,8 +1,8 @@
-import type { InMemorySyncServer } from "./InMemorySyncServer";
 import { RecordStore } from "../../src/domain/sync/RecordStore";
 import { getVisibleData } from "../../src/domain/sync/syncEntry";
 import { synchronizeRecords } from "../../src/domain/sync/synchronizeRecords";
 import type { KeyValueStorage } from "../../src/services/storage/storage";
+import type { InMemorySyncServer } from "./InMemorySyncServer";
 
 /** A request or a storage write, which takes effect only if `execute` is called. */
 export interface Operation<Result> {

@@ -1,11 +1,11 @@
-import { InMemorySyncServer } from "./InMemorySyncServer";
-import type { Action, Edit, Fault, Schedule } from "./scheduleArbitrary";
-import { SimulatedDevice, type Operation } from "./SimulatedDevice";
 import type { AnyRecordData } from "../../src/domain/sync/syncEntry";
 import type { RecordKind } from "../../src/services/sync/records";
 import { ApiError } from "../../src/shared/utils/ApiError";
 import { StorageError } from "../../src/shared/utils/StorageError";
 import { buildField, buildNote, buildProduct } from "../builders/records";
+import { InMemorySyncServer } from "./InMemorySyncServer";
+import type { Action, Edit, Fault, Schedule } from "./scheduleArbitrary";
+import { SimulatedDevice, type Operation } from "./SimulatedDevice";
 
 const EDIT_DURATION_MS = 10;
 const FAILURE_STATUSES = { dropRequest: null, serverError: 503, proxyError: 403 };

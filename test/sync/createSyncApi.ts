@@ -1,11 +1,11 @@
 import { waitFor } from "@testing-library/react-native";
 
-import { InMemorySyncServer } from "./InMemorySyncServer";
 import { requestSync, useSyncRunStore } from "../../src/domain/sync/syncScheduler";
 import type { Schemas } from "../../src/services/api/apiTypes";
 import type { RecordData, RecordKind, RecordVersion } from "../../src/services/sync/records";
 import { parseMinorUnits, serializeMinorUnits } from "../../src/shared/utils/money";
 import { createFakeApi, type RecordedRequest } from "../fakeApi";
+import { InMemorySyncServer } from "./InMemorySyncServer";
 
 const RECORD_ROUTES = [
   ["field", "/fields/{field_id}"],

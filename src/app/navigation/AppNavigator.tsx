@@ -7,9 +7,6 @@ import {
 } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 
-import { navigationRef } from "./navigationRef";
-import { RootStackNavigator } from "./RootStackNavigator";
-import { useCaptureProtection } from "./useCaptureProtection";
 import { openAlertTarget } from "../../domain/alerts/openAlertTarget";
 import { useSessionStore } from "../../domain/session/sessionStore";
 import { getDeviceAdapters } from "../../shared/device/deviceAdapters";
@@ -17,6 +14,9 @@ import type { NotificationTarget } from "../../shared/device/notifications";
 import type { RouteName } from "../../shared/navigation/routeAccess";
 import { darkColors, lightColors } from "../../shared/styles/colors";
 import { useTheme } from "../../shared/styles/ThemeProvider";
+import { navigationRef } from "./navigationRef";
+import { RootStackNavigator } from "./RootStackNavigator";
+import { useCaptureProtection } from "./useCaptureProtection";
 
 function replaceBackground(theme: Theme, background: string): Theme {
   return { ...theme, colors: { ...theme.colors, background } };

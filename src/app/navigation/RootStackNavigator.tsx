@@ -1,7 +1,5 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
-import { renderGuardedScreen } from "./RouteGuard";
-import { TabNavigator } from "./TabNavigator";
 import { ChangePasswordScreen } from "../../modules/auth/screens/ChangePasswordScreen";
 import { ForgotPasswordScreen } from "../../modules/auth/screens/ForgotPasswordScreen";
 import { SignInCodeScreen } from "../../modules/auth/screens/SignInCodeScreen";
@@ -37,6 +35,8 @@ import { SettingsScreen } from "../../modules/settings/screens/SettingsScreen";
 import { SyncStatusScreen } from "../../modules/sync/screens/SyncStatusScreen";
 import { UsefulInfoScreen } from "../../modules/usefulInfo/screens/UsefulInfoScreen";
 import type { RootStackParamList } from "../../shared/navigation/routes";
+import { renderGuardedScreen } from "./RouteGuard";
+import { TabNavigator } from "./TabNavigator";
 
 const RootStack = createNativeStackNavigator<RootStackParamList>();
 

@@ -1,7 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, type PropsWithChildren, type ReactElement } from "react";
 
-import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
 import { useHasAccess } from "../../domain/session/sessionStore";
 import { useRecordsReadiness } from "../../domain/sync/useRecordsReadiness";
 import { LoadErrorView } from "../../shared/components/LoadErrorView";
@@ -14,6 +13,7 @@ import {
 } from "../../shared/navigation/routeAccess";
 import { useAppNavigation } from "../../shared/navigation/useAppNavigation";
 import { radii, sizes } from "../../shared/styles/tokens";
+import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
 
 function SignInRedirect() {
   const navigation = useAppNavigation();

@@ -1,13 +1,13 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
-import { renderGuardedScreen } from "./RouteGuard";
-import { TabBar } from "./TabBar";
 import { BudgetScreen } from "../../modules/budget/screens/BudgetScreen";
 import { FieldsScreen } from "../../modules/fields/screens/FieldsScreen";
 import { HomeScreen } from "../../modules/home/screens/HomeScreen";
 import { MarketsScreen } from "../../modules/markets/screens/MarketsScreen";
 import { MoreScreen } from "../../modules/more/screens/MoreScreen";
 import type { TabParamList } from "../../shared/navigation/routes";
+import { renderGuardedScreen } from "./RouteGuard";
+import { TabBar } from "./TabBar";
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 

@@ -3,14 +3,14 @@ import type { PropsWithChildren } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
-import { ConnectivityProvider } from "./ConnectivityProvider";
-import { IdleTimeoutProvider } from "./IdleTimeoutProvider";
-import { LiveUpdatesProvider } from "./LiveUpdatesProvider";
 import { queryClient } from "../../domain/cache/queryClient";
 import { useSettingsStore } from "../../domain/settings/settingsStore";
 import { ToastHost } from "../../shared/components/Toast";
 import { getDeviceAdapters } from "../../shared/device/deviceAdapters";
 import { ThemeProvider } from "../../shared/styles/ThemeProvider";
+import { ConnectivityProvider } from "./ConnectivityProvider";
+import { IdleTimeoutProvider } from "./IdleTimeoutProvider";
+import { LiveUpdatesProvider } from "./LiveUpdatesProvider";
 
 export function AppProviders({ children }: PropsWithChildren) {
   const { SafeAreaProvider } = getDeviceAdapters();

@@ -1,8 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 
-import { deliverAlerts } from "./alertDelivery";
 import { getDeviceAdapters } from "../../shared/device/deviceAdapters";
 import { PUBLIC_SCOPE } from "../cache/queryClient";
+import { deliverAlerts } from "./alertDelivery";
 
 /** The permission is read again when the app returns from the system settings. */
 export function useNotificationPermission(): { isMissing: boolean; requestPermission: () => void } {

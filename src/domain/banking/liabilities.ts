@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 
-import type { Liability } from "./useBankOverview";
 import { getIstanbulDate } from "../../shared/utils/dates";
+import type { Liability } from "./useBankOverview";
 
 /** A loan drawn in the app has a translated name; any other has the bank's. */
 export function getLiabilityName({ purpose, product }: Liability, t: TFunction): string {

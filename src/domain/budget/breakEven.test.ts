@@ -1,6 +1,6 @@
+import { buildBudgetEntry } from "../../../test/builders/records";
 import { computeBreakEvens } from "./breakEven";
 import type { BudgetEntry } from "./budgetRecords";
-import { buildBudgetEntry } from "../../../test/builders/records";
 
 const EXPENSE = buildBudgetEntry({
   productId: "wheat",

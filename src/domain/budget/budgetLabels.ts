@@ -2,9 +2,9 @@ import type { TFunction } from "i18next";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CATEGORIES_BY_TYPE, UNITS } from "./budgetRecords";
 import { useFields } from "../fields/useFields";
 import { useRecords } from "../sync/useRecords";
+import { CATEGORIES_BY_TYPE, UNITS } from "./budgetRecords";
 
 interface NamedRecord {
   id: string;

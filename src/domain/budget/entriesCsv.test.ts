@@ -1,8 +1,8 @@
+import { buildBudgetEntry } from "../../../test/builders/records";
+import { i18n } from "../../shared/i18n/i18n";
 import { createBudgetLabels } from "./budgetLabels";
 import type { BudgetEntry } from "./budgetRecords";
 import { buildEntriesCsv } from "./entriesCsv";
-import { buildBudgetEntry } from "../../../test/builders/records";
-import { i18n } from "../../shared/i18n/i18n";
 
 function buildCsv(overrides: Partial<BudgetEntry>, name = "Buğday"): string {
   const labels = createBudgetLabels(

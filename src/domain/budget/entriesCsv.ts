@@ -1,8 +1,8 @@
 import type { TFunction } from "i18next";
 
+import { serializeMinorUnits } from "../../shared/utils/money";
 import type { BudgetLabels } from "./budgetLabels";
 import { getSignedAmount, type BudgetEntry } from "./budgetRecords";
-import { serializeMinorUnits } from "../../shared/utils/money";
 
 // Without it, Turkish Excel decodes the file as Windows-1254.
 const BYTE_ORDER_MARK = "\ufeff";

@@ -1,11 +1,11 @@
+import { buildBudgetEntry } from "../../../test/builders/records";
+import { i18n } from "../../shared/i18n/i18n";
 import {
   computeUnitPrice,
   createEntrySchema,
   toEntryFormValues,
   type EntryFormValues,
 } from "./entryForm";
-import { buildBudgetEntry } from "../../../test/builders/records";
-import { i18n } from "../../shared/i18n/i18n";
 
 const ENTRY = buildBudgetEntry({
   amount: 125_075,

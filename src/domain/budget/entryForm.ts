@@ -1,7 +1,6 @@
 import type { TFunction } from "i18next";
 import { z } from "zod";
 
-import type { BudgetEntry, Product } from "./budgetRecords";
 import type { Language } from "../../shared/i18n/language";
 import {
   createAmountSchema,
@@ -9,6 +8,7 @@ import {
   parseAmountInput,
 } from "../../shared/utils/amountInput";
 import { getIstanbulDate } from "../../shared/utils/dates";
+import type { BudgetEntry, Product } from "./budgetRecords";
 
 export const MAX_NOTE_LENGTH = 500;
 // A quantity is typed like an amount, and the amount parser returns hundredths.

@@ -1,7 +1,7 @@
-import { createBudgetLabels } from "./budgetLabels";
-import { createEntrySearch } from "./entrySearch";
 import { buildBudgetEntry, buildField, buildProduct } from "../../../test/builders/records";
 import { i18n } from "../../shared/i18n/i18n";
+import { createBudgetLabels } from "./budgetLabels";
+import { createEntrySearch } from "./entrySearch";
 
 const PRODUCT = buildProduct({ name: "Buğday" });
 const FIELD = buildField({ name: "Kuyubaşı" });

@@ -1,9 +1,9 @@
-import type { BudgetLabels } from "./budgetLabels";
-import type { BudgetEntry } from "./budgetRecords";
 import type { Language } from "../../shared/i18n/language";
 import { formatAmountInput } from "../../shared/utils/amountInput";
 import { serializeMinorUnits } from "../../shared/utils/money";
 import { createSearchMatcher, normalizeSearchText } from "../../shared/utils/search";
+import type { BudgetLabels } from "./budgetLabels";
+import type { BudgetEntry } from "./budgetRecords";
 
 function buildSearchText(entry: BudgetEntry, labels: BudgetLabels, language: Language): string {
   const texts = [

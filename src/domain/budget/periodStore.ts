@@ -1,10 +1,10 @@
 import { useMemo } from "react";
 import { create } from "zustand";
 
-import { addMonths, getPeriod, PERIOD_MONTH_COUNTS, type Period, type PeriodKind } from "./periods";
 import { useCurrentTime } from "../../shared/hooks/useCurrentTime";
 import { getIstanbulDate, type CalendarDate } from "../../shared/utils/dates";
 import { useSessionStore } from "../session/sessionStore";
+import { addMonths, getPeriod, PERIOD_MONTH_COUNTS, type Period, type PeriodKind } from "./periods";
 
 interface PeriodSelection {
   kind: PeriodKind;

@@ -1,3 +1,4 @@
+import { buildBudgetEntry, buildField } from "../../../test/builders/records";
 import { getPeriod } from "./periods";
 import {
   computeFieldFigures,
@@ -6,7 +7,6 @@ import {
   sumEntries,
   sumExpensesByCategory,
 } from "./totals";
-import { buildBudgetEntry, buildField } from "../../../test/builders/records";
 
 const FIELD = buildField({ areaHa: 2.5 });
 const WHEAT = { productId: "wheat", fieldId: FIELD.id };

@@ -1,7 +1,7 @@
-import { groupEntries, type BudgetEntry } from "./budgetRecords";
-import { addMonths, getMonthStart, PERIOD_MONTH_COUNTS, type Period } from "./periods";
 import type { CalendarDate } from "../../shared/utils/dates";
 import type { RecordData } from "../sync/recordActions";
+import { groupEntries, type BudgetEntry } from "./budgetRecords";
+import { addMonths, getMonthStart, PERIOD_MONTH_COUNTS, type Period } from "./periods";
 
 const DECARES_PER_HECTARE = 10;
 

@@ -1,10 +1,10 @@
 import { act, renderHook } from "@testing-library/react-native";
 
-import { getPeriod } from "./periods";
-import { useBudgetReport } from "./useBudgetReport";
 import { buildBudgetEntry } from "../../../test/builders/records";
 import { getRecordStore, loadRecords, openRecords } from "../sync/activeRecords";
 import { saveRecords } from "../sync/recordActions";
+import { getPeriod } from "./periods";
+import { useBudgetReport } from "./useBudgetReport";
 
 const ENTRY = buildBudgetEntry();
 const PERIOD = getPeriod("month", ENTRY.date);

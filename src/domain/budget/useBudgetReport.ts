@@ -1,5 +1,9 @@
 import { useMemo, useState } from "react";
 
+import { useFields, type Field } from "../fields/useFields";
+import type { LocalRecord } from "../sync/activeRecords";
+import { hasSameContent } from "../sync/hasSameContent";
+import { useRecords } from "../sync/useRecords";
 import { computeBreakEvens } from "./breakEven";
 import { sortNewestFirst, type BudgetEntry } from "./budgetRecords";
 import { filterByPeriod, getPeriod, type Period } from "./periods";
@@ -10,10 +14,6 @@ import {
   sumEntries,
   sumExpensesByCategory,
 } from "./totals";
-import { useFields, type Field } from "../fields/useFields";
-import type { LocalRecord } from "../sync/activeRecords";
-import { hasSameContent } from "../sync/hasSameContent";
-import { useRecords } from "../sync/useRecords";
 
 type EntryRecord = LocalRecord<"budget_entry">;
 export type BudgetReport = ReturnType<typeof buildReport>;

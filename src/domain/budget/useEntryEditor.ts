@@ -3,6 +3,11 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useFormatters } from "../../shared/i18n/useFormatters";
+import { useDraftForm } from "../drafts/useDraftForm";
+import { useFields } from "../fields/useFields";
+import { createRecordIdentity, deleteRecords, saveRecords } from "../sync/recordActions";
+import { useRecords } from "../sync/useRecords";
 import type { BudgetEntry } from "./budgetRecords";
 import {
   createEntrySchema,
@@ -11,11 +16,6 @@ import {
   type EntryContent,
 } from "./entryForm";
 import { selectPeriodOfDate } from "./periodStore";
-import { useFormatters } from "../../shared/i18n/useFormatters";
-import { useDraftForm } from "../drafts/useDraftForm";
-import { useFields } from "../fields/useFields";
-import { createRecordIdentity, deleteRecords, saveRecords } from "../sync/recordActions";
-import { useRecords } from "../sync/useRecords";
 
 export type EntryForm = ReturnType<typeof useEntryEditor>["form"];
 

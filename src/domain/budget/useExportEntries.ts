@@ -1,11 +1,11 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
+import { showToast } from "../../shared/components/Toast";
+import { getDeviceAdapters } from "../../shared/device/deviceAdapters";
 import { useBudgetLabels } from "./budgetLabels";
 import type { BudgetEntry } from "./budgetRecords";
 import { buildEntriesCsv } from "./entriesCsv";
-import { showToast } from "../../shared/components/Toast";
-import { getDeviceAdapters } from "../../shared/device/deviceAdapters";
 
 /** Shares a non-empty list of entries, given newest first, as a chronological CSV file. */
 export function useExportEntries(): UseMutationResult<void, Error, BudgetEntry[]> {

@@ -1,12 +1,12 @@
 import { useDeferredValue, useMemo } from "react";
 
+import { useFormatters } from "../../shared/i18n/useFormatters";
+import type { LocalRecord } from "../sync/activeRecords";
+import { useRecords } from "../sync/useRecords";
 import { useBudgetLabels } from "./budgetLabels";
 import { sortNewestFirst, type EntryType } from "./budgetRecords";
 import { createEntrySearch } from "./entrySearch";
 import { filterByPeriod, type Period } from "./periods";
-import { useFormatters } from "../../shared/i18n/useFormatters";
-import type { LocalRecord } from "../sync/activeRecords";
-import { useRecords } from "../sync/useRecords";
 
 interface EntryFilter {
   query: string;

@@ -5,11 +5,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import type { Product } from "./budgetRecords";
 import { normalizeSearchText } from "../../shared/utils/search";
 import { useDraftForm } from "../drafts/useDraftForm";
 import { createRecordIdentity, saveRecords } from "../sync/recordActions";
 import { useRecords } from "../sync/useRecords";
+import type { Product } from "./budgetRecords";
 
 export const MAX_PRODUCT_NAME_LENGTH = 40;
 export const PRODUCT_KINDS = ["plant", "animal"] as const;

@@ -7,8 +7,8 @@ import {
   type UseFormReturn,
 } from "react-hook-form";
 
-import { setDraft, useDraftStore } from "./draftStore";
 import { useProfile } from "../session/sessionStore";
+import { setDraft, useDraftStore } from "./draftStore";
 
 interface DraftFormOptions<Values extends FieldValues, Output> {
   draftKey: string;

@@ -3,9 +3,9 @@ import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import type { ImportCandidate } from "./importCandidates";
 import { useDraftForm, type DraftForm } from "../drafts/useDraftForm";
 import { createCultivationSchema } from "../fields/cultivation";
+import type { ImportCandidate } from "./importCandidates";
 
 function createImportSchema(t: TFunction) {
   return createCultivationSchema(t).extend({

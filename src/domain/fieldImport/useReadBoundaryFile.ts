@@ -1,6 +1,5 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
-import { buildCandidates, type ImportCandidate } from "./importCandidates";
 import {
   fetchImportedShapes,
   FileTooLargeError,
@@ -8,6 +7,7 @@ import {
 } from "../../services/fieldImport/boundaryFiles";
 import { playHaptic } from "../../shared/utils/haptics";
 import { useFields } from "../fields/useFields";
+import { buildCandidates, type ImportCandidate } from "./importCandidates";
 
 export { FileTooLargeError };
 

@@ -1,6 +1,6 @@
-import { findBoundaryProblem } from "./boundaryRules";
 import boundaryCases from "../../../server/tests/fields/boundary_cases.json";
 import { buildCircle } from "../../../test/builders/boundaries";
+import { findBoundaryProblem } from "./boundaryRules";
 
 test.each(boundaryCases)("agrees with the server on $title", ({ ring, problem }) => {
   const polygon = ring.map(([lng, lat]) => ({ lat: lat!, lng: lng! }));

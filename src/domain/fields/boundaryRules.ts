@@ -1,8 +1,8 @@
 /** The rules of a boundary. `server/cemre/fields/boundary.py` applies the same ones. */
 import { kinks } from "@turf/kinks";
 
-import { listEdges } from "./ring";
 import { computeAreaHa, type Coordinate } from "../../shared/utils/geometry";
+import { listEdges } from "./ring";
 
 export const MIN_POINT_COUNT = 3;
 export const MAX_POINT_COUNT = 100;

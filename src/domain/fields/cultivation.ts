@@ -1,8 +1,8 @@
 import type { TFunction } from "i18next";
 import { z } from "zod";
 
-import type { Field } from "./useFields";
 import { tr as cropTexts } from "../../shared/i18n/resources/crops";
+import type { Field } from "./useFields";
 
 export const CROPS = Object.keys(cropTexts.names) as Field["crop"][];
 export const IRRIGATION_TYPES: Field["irrigation"][] = ["none", "drip", "sprinkler", "flood"];

@@ -1,8 +1,8 @@
 import { useState } from "react";
 
+import type { Coordinate } from "../../shared/utils/geometry";
 import { MAX_POINT_COUNT } from "./boundaryRules";
 import { findInsertionIndex } from "./ring";
-import type { Coordinate } from "../../shared/utils/geometry";
 
 interface BoundaryEditorOptions {
   polygon: Coordinate[];

@@ -3,10 +3,10 @@ import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { useDraftForm, type DraftForm } from "../drafts/useDraftForm";
 import { findBoundaryProblem } from "./boundaryRules";
 import { createCultivationSchema } from "./cultivation";
 import type { Field } from "./useFields";
-import { useDraftForm, type DraftForm } from "../drafts/useDraftForm";
 
 export const MAX_NAME_LENGTH = 60;
 

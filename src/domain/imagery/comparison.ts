@@ -1,10 +1,10 @@
-import type { Observation } from "./observations";
 import {
   getIstanbulDate,
   parseCalendarDate,
   serializeCalendarDate,
   type CalendarDate,
 } from "../../shared/utils/dates";
+import type { Observation } from "./observations";
 
 export const MIN_COMPARED_FIELD_COUNT = 2;
 export const MAX_COMPARED_FIELD_COUNT = 4;

@@ -1,5 +1,5 @@
-import { listWaterStressPoints } from "./observations";
 import { buildObservation } from "../../../test/builders/imagery";
+import { listWaterStressPoints } from "./observations";
 
 test("the water stress trend stops at dates that are not assessable", () => {
   const observations = [0.1, null, 0.3, 0.4, null, 0.6].map((waterStressIndex, index) =>

@@ -1,12 +1,6 @@
 import { queryOptions, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import {
-  getAnalysisStatus,
-  isAnalysisOfBoundary,
-  isBeingAnalysed,
-  type AnalysisStatus,
-} from "./analysisStatus";
-import {
   fetchFieldHealth,
   type FieldAnalysis,
   type HealthReading,
@@ -14,6 +8,12 @@ import {
 import { getPollInterval } from "../cache/pollInterval";
 import type { Field } from "../fields/useFields";
 import { useProfile } from "../session/sessionStore";
+import {
+  getAnalysisStatus,
+  isAnalysisOfBoundary,
+  isBeingAnalysed,
+  type AnalysisStatus,
+} from "./analysisStatus";
 
 // Rows that mount while a list scrolls reuse the response.
 const STALE_TIME_MS = 30_000;

@@ -1,5 +1,12 @@
 import { queryOptions, useQueries, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
+import { fetchFieldImagery, type FieldImagery } from "../../services/imagery/imageryApi";
+import type { QueryState } from "../../shared/components/StaleDataBanner";
+import { hasErrorCode } from "../../shared/utils/ApiError";
+import { getPollInterval } from "../cache/pollInterval";
+import { invalidateTopics } from "../cache/queryClient";
+import type { Field } from "../fields/useFields";
+import { useProfile } from "../session/sessionStore";
 import {
   getAnalysisStatus,
   isAnalysisOfBoundary,
@@ -8,13 +15,6 @@ import {
 } from "./analysisStatus";
 import { getWaterStressOverlay, type Observation } from "./observations";
 import { useOverlay } from "./useOverlay";
-import { fetchFieldImagery, type FieldImagery } from "../../services/imagery/imageryApi";
-import type { QueryState } from "../../shared/components/StaleDataBanner";
-import { hasErrorCode } from "../../shared/utils/ApiError";
-import { getPollInterval } from "../cache/pollInterval";
-import { invalidateTopics } from "../cache/queryClient";
-import type { Field } from "../fields/useFields";
-import { useProfile } from "../session/sessionStore";
 
 export interface ImageryState {
   field: Field;

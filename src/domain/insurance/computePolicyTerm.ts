@@ -1,5 +1,5 @@
-import type { Policy } from "./usePolicies";
 import { parseCalendarDate, type CalendarDate } from "../../shared/utils/dates";
+import type { Policy } from "./usePolicies";
 
 const RENEWAL_NOTICE_DAYS = 30;
 

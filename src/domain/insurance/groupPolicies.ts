@@ -1,6 +1,6 @@
+import type { CalendarDate } from "../../shared/utils/dates";
 import { computePolicyTerm, type PolicyPhase } from "./computePolicyTerm";
 import type { Policy } from "./usePolicies";
-import type { CalendarDate } from "../../shared/utils/dates";
 
 export const POLICY_GROUPS = ["inForce", "upcoming", "past"] as const;
 

@@ -1,12 +1,12 @@
 import type { TFunction } from "i18next";
 
-import { formatRate } from "./formatRate";
-import type { Drawdown } from "./useDrawdowns";
 import type { Formatters } from "../../shared/i18n/formatters";
 import { lightColors } from "../../shared/styles/colors";
 import { getIstanbulDate } from "../../shared/utils/dates";
 import { formatIban } from "../banking/accounts";
 import type { Profile } from "../session/sessionStore";
+import { formatRate } from "./formatRate";
+import type { Drawdown } from "./useDrawdowns";
 
 const STYLE_SHEET = `
   @page { margin: 16mm; }

@@ -1,5 +1,3 @@
-import { getDrawdownDraftKey } from "./useDrawdownForm";
-import { getDrawdownQueryKey } from "./useDrawdowns";
 import {
   resolveDrawdown,
   sendDrawdown,
@@ -12,6 +10,8 @@ import { createSerialQueue } from "../../shared/utils/createSerialQueue";
 import { logWarning } from "../../shared/utils/logger";
 import { queryClient } from "../cache/queryClient";
 import { setDraft } from "../drafts/draftStore";
+import { getDrawdownDraftKey } from "./useDrawdownForm";
+import { getDrawdownQueryKey } from "./useDrawdowns";
 
 const ATTEMPT_KEY = "drawdownAttempt";
 

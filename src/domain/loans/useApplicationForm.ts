@@ -4,8 +4,6 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { createLoanRequestSchema } from "./loanRules";
-import { useLoanQuote } from "./useQuotes";
 import { submitApplication } from "../../services/loans/applicationApi";
 import { useFormatters } from "../../shared/i18n/useFormatters";
 import { playHaptic } from "../../shared/utils/haptics";
@@ -13,6 +11,8 @@ import { invalidateTopics } from "../cache/queryClient";
 import { prepareAttempt, requestAttemptSchema } from "../drafts/requestAttempt";
 import { useDraftForm } from "../drafts/useDraftForm";
 import { useFields } from "../fields/useFields";
+import { createLoanRequestSchema } from "./loanRules";
+import { useLoanQuote } from "./useQuotes";
 
 const DEFAULT_TERM_MONTHS = "12";
 

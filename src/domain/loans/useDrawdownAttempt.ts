@@ -1,5 +1,8 @@
 import { useMutation, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
+import type { DrawdownRequest } from "../../services/loans/drawdownApi";
+import { queryClient } from "../cache/queryClient";
+import { useProfile } from "../session/sessionStore";
 import {
   dismissAttempt,
   getAttemptQueryKey,
@@ -7,9 +10,6 @@ import {
   submitAttempt,
   type DrawdownAttempt,
 } from "./drawdownAttempt";
-import type { DrawdownRequest } from "../../services/loans/drawdownApi";
-import { queryClient } from "../cache/queryClient";
-import { useProfile } from "../session/sessionStore";
 
 export type { DrawdownAttempt };
 

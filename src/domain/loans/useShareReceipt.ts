@@ -1,12 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
-import { buildReceiptHtml } from "./buildReceiptHtml";
-import type { Drawdown } from "./useDrawdowns";
 import { showToast } from "../../shared/components/Toast";
 import { getDeviceAdapters } from "../../shared/device/deviceAdapters";
 import { useFormatters } from "../../shared/i18n/useFormatters";
 import { useProfile } from "../session/sessionStore";
+import { buildReceiptHtml } from "./buildReceiptHtml";
+import type { Drawdown } from "./useDrawdowns";
 
 export function useShareReceipt() {
   const { t } = useTranslation();

@@ -1,4 +1,3 @@
-import type { PriceItem } from "./usePrices";
 import type { ChartPoint } from "../../shared/components/chart/chartSeries";
 import {
   getIstanbulDate,
@@ -7,6 +6,7 @@ import {
   type CalendarDate,
   type Instant,
 } from "../../shared/utils/dates";
+import type { PriceItem } from "./usePrices";
 
 // Friday's price is still the current one on Monday morning.
 const MAX_CURRENT_AGE_DAYS = 3;

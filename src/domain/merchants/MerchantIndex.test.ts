@@ -1,8 +1,8 @@
 import fc from "fast-check";
 
-import { MAX_CLUSTER_COUNT, MerchantIndex } from "./MerchantIndex";
 import { buildCoverage, buildMerchant, buildMerchantGrid } from "../../../test/builders/merchants";
 import { computeBoundsAround } from "../../shared/utils/geometry";
+import { MAX_CLUSTER_COUNT, MerchantIndex } from "./MerchantIndex";
 
 const COUNTRY_BOUNDS = { south: 36, west: 26, north: 42, east: 45 };
 

@@ -1,9 +1,9 @@
+import { buildCoverage, buildMerchant } from "../../../test/builders/merchants";
 import {
   selectNearbyProvinces,
   selectSearchedProvinces,
   selectVisibleProvinces,
 } from "./selectProvinces";
-import { buildCoverage, buildMerchant } from "../../../test/builders/merchants";
 
 // One merchant each, a degree apart from longitude 27 eastwards.
 const PROVINCES = ["İzmir", "Manisa", "Uşak", "Isparta", "Konya", "Aksaray", "Niğde", "Kayseri"];

@@ -1,13 +1,6 @@
 import { useQueries, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useMemo } from "react";
 
-import { buildCoverageQuery, listPageQueries } from "./merchantQueries";
-import {
-  selectNearbyProvinces,
-  selectSearchedProvinces,
-  selectVisibleProvinces,
-} from "./selectProvinces";
-import type { Origin } from "./useOrigin";
 import type {
   Merchant,
   MerchantCategory,
@@ -18,6 +11,13 @@ import type { QueryState } from "../../shared/components/StaleDataBanner";
 import type { Bounds } from "../../shared/utils/geometry";
 import { invalidateTopics } from "../cache/queryClient";
 import { useProfile } from "../session/sessionStore";
+import { buildCoverageQuery, listPageQueries } from "./merchantQueries";
+import {
+  selectNearbyProvinces,
+  selectSearchedProvinces,
+  selectVisibleProvinces,
+} from "./selectProvinces";
+import type { Origin } from "./useOrigin";
 
 export type { Merchant, MerchantCategory };
 

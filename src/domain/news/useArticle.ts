@@ -1,7 +1,6 @@
 import { queryOptions, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import { findListedArticle } from "./useNewsFeed";
 import { resolveApiUrl } from "../../services/api/apiClient";
 import {
   fetchArticle,
@@ -11,6 +10,7 @@ import {
 } from "../../services/news/newsApi";
 import { hasErrorCode } from "../../shared/utils/ApiError";
 import { PUBLIC_SCOPE, queryClient } from "../cache/queryClient";
+import { findListedArticle } from "./useNewsFeed";
 
 export type { Article, NewsKind, NewsSummary };
 export { resolveApiUrl as resolveImageUrl };

@@ -1,7 +1,7 @@
-import { getNoteDraftKey, NOTE_DRAFT_KEY_PREFIX } from "./noteRules";
 import { logWarning } from "../../shared/utils/logger";
 import { readStoredDraftKeys, setDraft } from "../drafts/draftStore";
 import type { RecordStore } from "../sync/RecordStore";
+import { getNoteDraftKey, NOTE_DRAFT_KEY_PREFIX } from "./noteRules";
 
 /**
  * Deletes the drafts of deleted notes and of deleted fields' new notes, which releases their photos.

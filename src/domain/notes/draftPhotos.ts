@@ -1,7 +1,5 @@
 import { randomUUID } from "expo-crypto";
 
-import { MAX_PHOTO_COUNT, type NoteFormValues } from "./noteRules";
-import { runPhotoTask } from "./photoCleanup";
 import { importPhoto } from "../../services/notes/photoFiles";
 import {
   pickPhotos,
@@ -14,6 +12,8 @@ import { showToast } from "../../shared/components/Toast";
 import { i18n } from "../../shared/i18n/i18n";
 import { logWarning } from "../../shared/utils/logger";
 import { setDraft, useDraftStore } from "../drafts/draftStore";
+import { MAX_PHOTO_COUNT, type NoteFormValues } from "./noteRules";
+import { runPhotoTask } from "./photoCleanup";
 
 export type { PhotoSource };
 

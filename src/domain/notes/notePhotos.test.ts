@@ -1,7 +1,5 @@
 import { waitFor } from "@testing-library/react-native";
 
-import { addDraftPhotos } from "./draftPhotos";
-import { runPhotoTask } from "./photoCleanup";
 import { buildField, buildNote } from "../../../test/builders/records";
 import { buildPickerResult, createFakePhotoPicker } from "../../../test/fakePhotoPicker";
 import { signInFarmer } from "../../../test/renderApp";
@@ -14,6 +12,8 @@ import { setDraft, useDraftStore } from "../drafts/draftStore";
 import { signOut } from "../session/sessionLifecycle";
 import { getRecordStore } from "../sync/activeRecords";
 import { deleteRecords, saveRecords } from "../sync/recordActions";
+import { addDraftPhotos } from "./draftPhotos";
+import { runPhotoTask } from "./photoCleanup";
 
 const PHOTO_PATH = "/notes/{note_id}/photos/{photo_id}";
 const field = buildField();

@@ -3,6 +3,12 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { RootStackParamList } from "../../shared/navigation/routes";
+import { useDraftStore } from "../drafts/draftStore";
+import { useDraftForm, type DraftForm } from "../drafts/useDraftForm";
+import { useFields } from "../fields/useFields";
+import { useProfile } from "../session/sessionStore";
+import { createRecordIdentity, deleteRecords, saveRecords } from "../sync/recordActions";
 import { addDraftPhotos, type PhotoOutcome, type PhotoSource } from "./draftPhotos";
 import {
   createNoteSchema,
@@ -11,12 +17,6 @@ import {
   type ValidNoteValues,
 } from "./noteRules";
 import type { Note } from "./useNotes";
-import type { RootStackParamList } from "../../shared/navigation/routes";
-import { useDraftStore } from "../drafts/draftStore";
-import { useDraftForm, type DraftForm } from "../drafts/useDraftForm";
-import { useFields } from "../fields/useFields";
-import { useProfile } from "../session/sessionStore";
-import { createRecordIdentity, deleteRecords, saveRecords } from "../sync/recordActions";
 
 type EditorParams = RootStackParamList["NoteEditor"];
 

@@ -1,9 +1,9 @@
 import { useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 
-import type { NoteEditor } from "./useNoteEditor";
 import type { Coordinate } from "../../shared/utils/geometry";
 import { useLocateDevice } from "../location/useLocateDevice";
+import type { NoteEditor } from "./useNoteEditor";
 
 // A first fix without mobile data, which assists GPS, often takes over half a minute.
 const GPS_TIMEOUT_MS = 45_000;

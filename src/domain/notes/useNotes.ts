@@ -1,12 +1,12 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useMemo } from "react";
 
-import { getNoteDraftKey } from "./noteRules";
 import { loadPhotoUri } from "../../services/notes/photoFiles";
 import { useDraftStore } from "../drafts/draftStore";
 import { useProfile } from "../session/sessionStore";
 import type { LocalRecord } from "../sync/activeRecords";
 import { useRecords } from "../sync/useRecords";
+import { getNoteDraftKey } from "./noteRules";
 
 // A note reaches this phone before the other one has uploaded its photos.
 const PHOTO_RETRY_INTERVAL_MS = 10_000;

@@ -1,4 +1,3 @@
-import { prefetchAdvice } from "./prefetchAdvice";
 import { buildAdvisory, buildPendingAdvisory } from "../../../test/builders/advisory";
 import { buildObservation, serveImagery } from "../../../test/builders/imagery";
 import { buildField } from "../../../test/builders/records";
@@ -6,6 +5,7 @@ import { createFakeApi, type FakeApi } from "../../../test/fakeApi";
 import { queryClient } from "../cache/queryClient";
 import type { Field } from "../fields/useFields";
 import { HOUR_MS } from "../weather/advisory";
+import { prefetchAdvice } from "./prefetchAdvice";
 
 const ADVISORY_PATH = "/fields/{field_id}/advisory";
 const OBSERVATIONS_PATH = "/fields/{field_id}/observations";

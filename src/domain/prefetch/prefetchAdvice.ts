@@ -1,4 +1,3 @@
-import { refreshCachedQuery } from "./refreshCachedQuery";
 import { isUnreachable } from "../../shared/utils/ApiError";
 import type { Field } from "../fields/useFields";
 import { isBeingAnalysed } from "../imagery/analysisStatus";
@@ -8,6 +7,7 @@ import { buildImageryQuery } from "../imagery/useFieldImagery";
 import { buildOverlayQuery, type OverlayLayer, type OverlayReference } from "../imagery/useOverlay";
 import { HOUR_MS } from "../weather/advisory";
 import { buildAdvisoryQuery } from "../weather/useAdvisory";
+import { refreshCachedQuery } from "./refreshCachedQuery";
 
 const MAX_CONCURRENT_TASKS = 2;
 // Leaves a sixth of the user's cache for other reads, which the prefetch must not evict.

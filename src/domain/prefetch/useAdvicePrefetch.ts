@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 
-import { prefetchAdvice } from "./prefetchAdvice";
 import { useFields } from "../fields/useFields";
+import { prefetchAdvice } from "./prefetchAdvice";
 
 // The visible screen's requests go first, and consecutive field changes cause one run.
 const START_DELAY_MS = 3000;

@@ -1,5 +1,3 @@
-import { hasIdleTimeoutElapsed, setLastActivityTime } from "./activityClock";
-import { useSessionStore, type Profile } from "./sessionStore";
 import { setApiSession } from "../../services/api/apiClient";
 import { revokeSession, type Session } from "../../services/auth/authApi";
 import {
@@ -17,6 +15,8 @@ import { loadDrafts, unloadDrafts } from "../drafts/draftStore";
 import { recoverInterruptedPhotos } from "../notes/draftPhotos";
 import { closeRecords, openRecords } from "../sync/activeRecords";
 import { startSync, stopSync } from "../sync/syncScheduler";
+import { hasIdleTimeoutElapsed, setLastActivityTime } from "./activityClock";
+import { useSessionStore, type Profile } from "./sessionStore";
 
 function logStorageFailure(error: unknown): void {
   logWarning("session_storage_failed", error);

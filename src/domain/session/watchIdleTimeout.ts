@@ -1,11 +1,11 @@
 import { AppState } from "react-native";
 
-import { hasIdleTimeoutElapsed, setLastActivityTime } from "./activityClock";
-import { expireSession } from "./sessionLifecycle";
-import { useSessionStore } from "./sessionStore";
 import { reportActivity } from "../../services/auth/authApi";
 import { logWarning } from "../../shared/utils/logger";
 import { subscribeToUserActivity } from "../../shared/utils/userActivity";
+import { hasIdleTimeoutElapsed, setLastActivityTime } from "./activityClock";
+import { expireSession } from "./sessionLifecycle";
+import { useSessionStore } from "./sessionStore";
 
 const CHECK_INTERVAL_MS = 5000;
 const REPORT_INTERVAL_MS = 60_000;

@@ -1,6 +1,6 @@
-import { useSettingsStore } from "./settingsStore";
 import type { Formatters } from "../../shared/i18n/formatters";
 import { useFormatters } from "../../shared/i18n/useFormatters";
+import { useSettingsStore } from "./settingsStore";
 
 const MASKED_AMOUNT = "••••••";
 

@@ -1,12 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "node:crypto";
 
-import { RecordStore } from "./RecordStore";
-import { getVisibleData } from "./syncEntry";
 import { buildProduct } from "../../../test/builders/records";
 import { corruptStoredValue, failStorageMethod, repairStorage } from "../../../test/storageFaults";
 import { getUserStorage } from "../../services/storage/storage";
 import type { ChangePage } from "../../services/sync/records";
+import { RecordStore } from "./RecordStore";
+import { getVisibleData } from "./syncEntry";
 
 const wheat = buildProduct({ name: "Buğday" });
 const barley = buildProduct({ name: "Arpa" });

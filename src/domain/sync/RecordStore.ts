@@ -1,14 +1,14 @@
 import { randomUUID } from "expo-crypto";
 
+import type { KeyValueStorage } from "../../services/storage/storage";
+import type { ChangePage, RecordData, RecordKind } from "../../services/sync/records";
+import { createSerialQueue } from "../../shared/utils/createSerialQueue";
 import {
   computeMinUpdatedAt,
   type AnyRecordData,
   type ClockReading,
   type SyncEntry,
 } from "./syncEntry";
-import type { KeyValueStorage } from "../../services/storage/storage";
-import type { ChangePage, RecordData, RecordKind } from "../../services/sync/records";
-import { createSerialQueue } from "../../shared/utils/createSerialQueue";
 
 const ENTRY_KEY_PREFIX = "record/";
 const CHECKPOINT_KEY = "syncCheckpoint";

@@ -1,12 +1,12 @@
 import { create } from "zustand";
 
-import { RecordStore } from "./RecordStore";
-import { getVisibleData, type SyncEntry } from "./syncEntry";
 import { getUserStorage } from "../../services/storage/storage";
 import type { RecordData, RecordKind } from "../../services/sync/records";
 import type { SyncStatus } from "../../shared/components/SyncMark";
 import { deleteOrphanedNoteDrafts } from "../notes/draftCleanup";
 import { deleteSyncedPhotos } from "../notes/photoCleanup";
+import { RecordStore } from "./RecordStore";
+import { getVisibleData, type SyncEntry } from "./syncEntry";
 
 export type LocalRecord<Kind extends RecordKind> = RecordData[Kind] & { syncStatus: SyncStatus };
 

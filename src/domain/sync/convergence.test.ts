@@ -1,8 +1,8 @@
 import fc from "fast-check";
 
-import type { AnyRecordData } from "./syncEntry";
 import { createScheduleArbitrary } from "../../../test/sync/scheduleArbitrary";
 import { SyncSimulation } from "../../../test/sync/SyncSimulation";
+import type { AnyRecordData } from "./syncEntry";
 
 const PARAMETERS = {
   numRuns: Number(process.env.SYNC_SCHEDULE_COUNT ?? 200),

@@ -1,5 +1,5 @@
-import { hasSameContent } from "./hasSameContent";
 import { buildBudgetEntry, buildField } from "../../../test/builders/records";
+import { hasSameContent } from "./hasSameContent";
 
 const field = buildField({ name: "Kuyubaşı" });
 

@@ -1,8 +1,8 @@
 import { randomUUID } from "expo-crypto";
 
+import type { RecordData, RecordKind } from "../../services/sync/records";
 import { getRecordStore } from "./activeRecords";
 import { requestSync } from "./syncScheduler";
-import type { RecordData, RecordKind } from "../../services/sync/records";
 
 export type { RecordData };
 

@@ -1,8 +1,6 @@
 import { onlineManager } from "@tanstack/react-query";
 import { waitFor } from "@testing-library/react-native";
 
-import { getRecordStore } from "./activeRecords";
-import { saveRecords } from "./recordActions";
 import { buildBudgetEntry, buildProduct } from "../../../test/builders/records";
 import { createFakeApi } from "../../../test/fakeApi";
 import { signInFarmer } from "../../../test/renderApp";
@@ -11,6 +9,8 @@ import type { Schemas } from "../../services/api/apiTypes";
 import { setDraft, useDraftStore } from "../drafts/draftStore";
 import { expireSession, signOut } from "../session/sessionLifecycle";
 import { useSessionStore } from "../session/sessionStore";
+import { getRecordStore } from "./activeRecords";
+import { saveRecords } from "./recordActions";
 
 const PRODUCT_PATH = "/products/{product_id}";
 const product = buildProduct();

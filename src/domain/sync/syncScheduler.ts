@@ -1,8 +1,6 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { create } from "zustand";
 
-import { getRecordStore } from "./activeRecords";
-import { synchronizeRecords, type Acknowledgement } from "./synchronizeRecords";
 import { createSyncTransport } from "../../services/sync/syncTransport";
 import { showToast } from "../../shared/components/Toast";
 import { i18n } from "../../shared/i18n/i18n";
@@ -10,6 +8,8 @@ import { ApiError } from "../../shared/utils/ApiError";
 import { createSerialQueue } from "../../shared/utils/createSerialQueue";
 import { invalidateTopics } from "../cache/queryClient";
 import { deleteUnreferencedPhotos } from "../notes/photoCleanup";
+import { getRecordStore } from "./activeRecords";
+import { synchronizeRecords, type Acknowledgement } from "./synchronizeRecords";
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_DELAY_MS = 5 * 60_000;

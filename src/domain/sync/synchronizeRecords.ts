@@ -1,10 +1,10 @@
+import type { RecordKind, RecordVersion, SyncTransport } from "../../services/sync/records";
+import { isRefusal, isUnreachable } from "../../shared/utils/ApiError";
 import { computeUpdatedAt } from "./computeUpdatedAt";
 import { hasSameContent } from "./hasSameContent";
 import type { EntryUpdate, RecordStore } from "./RecordStore";
 import type { PendingWrite, SyncEntry } from "./syncEntry";
 import { hasPendingParent, sortForUpload } from "./uploadOrder";
-import type { RecordKind, RecordVersion, SyncTransport } from "../../services/sync/records";
-import { isRefusal, isUnreachable } from "../../shared/utils/ApiError";
 
 // These concern the session or the connection, not the record that was sent.
 const RUN_FAILURE_STATUSES = [401, 408, 429];

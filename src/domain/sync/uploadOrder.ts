@@ -1,6 +1,6 @@
+import type { RecordKind } from "../../services/sync/records";
 import type { RecordStore } from "./RecordStore";
 import type { AnyRecordData, SyncEntry } from "./syncEntry";
-import type { RecordKind } from "../../services/sync/records";
 
 // Field deletions free room under the field limit, parents precede their children, and a product
 // can be deleted only after its entries have moved.

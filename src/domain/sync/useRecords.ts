@@ -1,5 +1,5 @@
-import { useActiveRecords, type LocalRecord } from "./activeRecords";
 import type { RecordKind } from "../../services/sync/records";
+import { useActiveRecords, type LocalRecord } from "./activeRecords";
 
 const NO_RECORDS: never[] = [];
 

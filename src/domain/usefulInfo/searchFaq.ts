@@ -1,5 +1,5 @@
-import type { FaqItem } from "./useUsefulInfo";
 import { matchesSearch } from "../../shared/utils/search";
+import type { FaqItem } from "./useUsefulInfo";
 
 /** Returns the items whose question matches `query`, then those that match with their answer. */
 export function searchFaq(items: FaqItem[], query: string): FaqItem[] {

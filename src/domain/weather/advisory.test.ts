@@ -1,10 +1,10 @@
-import { HOUR_MS, selectCurrentAdvice, type Advisory } from "./advisory";
 import {
   buildAdvisory,
   buildAdvisoryHours,
   buildDiseaseRisk,
   getAdvisoryTime,
 } from "../../../test/builders/advisory";
+import { HOUR_MS, selectCurrentAdvice, type Advisory } from "./advisory";
 
 // Years away from the server's time, as on a phone with a wrong clock.
 const RECEIVED_AT = Date.parse("2019-01-01T00:00:00Z");

@@ -1,6 +1,6 @@
+import { buildAdvisoryHours, getAdvisoryTime } from "../../../test/builders/advisory";
 import type { AdvisoryHour } from "./advisory";
 import { groupSprayingPeriods } from "./sprayingPeriods";
-import { buildAdvisoryHours, getAdvisoryTime } from "../../../test/builders/advisory";
 
 function buildPeriod(result: string, startHour: number, endHour: number) {
   const [startsAt, endsAt] = [startHour, endHour].map((hour) => Date.parse(getAdvisoryTime(hour)));

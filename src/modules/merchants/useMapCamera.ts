@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useState, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
 
-import { computeTownBounds } from "./cameraTargets";
 import { useLocateDevice } from "../../domain/location/useLocateDevice";
 import { storeDevicePosition, type Origin } from "../../domain/merchants/useOrigin";
 import { useProfile } from "../../domain/session/sessionStore";
@@ -13,6 +12,7 @@ import {
   type Bounds,
   type Coordinate,
 } from "../../shared/utils/geometry";
+import { computeTownBounds } from "./cameraTargets";
 
 const PAN_THRESHOLD_METERS = 1000;
 

@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 
-import { CLUSTER_SIZE, ClusterMarker } from "./components/ClusterMarker";
-import { DEVICE_DOT_SIZE, DeviceDot } from "./components/DeviceDot";
-import { getPinSize, MerchantPin } from "./components/MerchantPin";
 import type { MerchantCluster } from "../../domain/merchants/MerchantIndex";
 import type { Merchant } from "../../domain/merchants/useMerchants";
 import type { Origin } from "../../domain/merchants/useOrigin";
 import type { MapMarker } from "../../shared/device/map";
 import { useTheme } from "../../shared/styles/ThemeProvider";
+import { CLUSTER_SIZE, ClusterMarker } from "./components/ClusterMarker";
+import { DEVICE_DOT_SIZE, DeviceDot } from "./components/DeviceDot";
+import { getPinSize, MerchantPin } from "./components/MerchantPin";
 
 interface MarkerOptions {
   clusters: MerchantCluster[];

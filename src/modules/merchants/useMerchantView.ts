@@ -1,7 +1,7 @@
 import { useState } from "react";
 
-import type { MerchantSelection } from "./components/MerchantSheet";
 import type { MerchantCategory } from "../../domain/merchants/useMerchants";
+import type { MerchantSelection } from "./components/MerchantSheet";
 
 interface MerchantViewState {
   showsMap: boolean;

@@ -1,10 +1,10 @@
 import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from "axios";
 
-import type { ApiPath, HttpMethod, RequestOptions, ResponseBody, Schemas } from "./apiTypes";
 import { getDeviceAdapters } from "../../shared/device/deviceAdapters";
 import { i18n } from "../../shared/i18n/i18n";
 import { ApiError } from "../../shared/utils/ApiError";
 import { subscribeToUserActivity } from "../../shared/utils/userActivity";
+import type { ApiPath, HttpMethod, RequestOptions, ResponseBody, Schemas } from "./apiTypes";
 
 const REQUEST_TIMEOUT_MS = 15_000;
 // A request that starts later than this after a touch was not caused by the user.

@@ -2,8 +2,8 @@ import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Marker } from "react-native-maps";
 
-import { fromLatLng, toLatLng } from "./mapCoordinates";
 import type { MapMarker } from "../../shared/device/map";
+import { fromLatLng, toLatLng } from "./mapCoordinates";
 
 // While tracking is on, Android redraws the marker every 40 ms.
 const TRACKING_DURATION_MS = 500;

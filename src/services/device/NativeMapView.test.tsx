@@ -2,9 +2,9 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { createRef, useImperativeHandle, type Ref } from "react";
 import { View, type ViewProps } from "react-native";
 
+import type { MapHandle, MapMarker, MapViewProps } from "../../shared/device/map";
 import { toRegion } from "./mapCoordinates";
 import { NativeMapView } from "./NativeMapView";
-import type { MapHandle, MapMarker, MapViewProps } from "../../shared/device/map";
 
 const animateToRegion = jest.fn();
 

@@ -2,11 +2,11 @@ import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import MapView, { Overlay, Polygon, Polyline, PROVIDER_GOOGLE, UrlTile } from "react-native-maps";
 
-import { fromLatLng, fromRegion, toLatLng, toRegion } from "./mapCoordinates";
-import { NativeMapMarker } from "./NativeMapMarker";
 import type { MapShape, MapViewProps } from "../../shared/device/map";
 import { darkColors } from "../../shared/styles/colors";
 import { durations } from "../../shared/styles/tokens";
+import { fromLatLng, fromRegion, toLatLng, toRegion } from "./mapCoordinates";
+import { NativeMapMarker } from "./NativeMapMarker";
 
 const LIGHT_MAP_STYLE = [{ featureType: "poi", stylers: [{ visibility: "off" }] }];
 const DARK_MAP_STYLE = [

@@ -1,8 +1,8 @@
-import { parseOffer } from "./fetchOffers";
-import type { LoanRequest } from "./quoteApi";
 import { parseMinorUnits, serializeMinorUnits } from "../../shared/utils/money";
 import { requestApi } from "../api/apiClient";
 import type { Schemas } from "../api/apiTypes";
+import { parseOffer } from "./fetchOffers";
+import type { LoanRequest } from "./quoteApi";
 
 export type ApplicationStatus = Schemas["ApplicationStatus"];
 /** Amounts are integer kuruş. */

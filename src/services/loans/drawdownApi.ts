@@ -1,9 +1,9 @@
-import { parseQuote } from "./quoteApi";
 import type { SmsChallenge } from "../../shared/components/form/SmsCodeForm";
 import { parseMinorUnits, serializeMinorUnits } from "../../shared/utils/money";
 import { requestApi } from "../api/apiClient";
 import type { Schemas } from "../api/apiTypes";
 import { toSmsChallenge } from "../auth/authApi";
+import { parseQuote } from "./quoteApi";
 
 /** Amounts are integer kuruş. */
 export type Drawdown = ReturnType<typeof parseDrawdown>;

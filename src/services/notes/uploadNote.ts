@@ -1,7 +1,7 @@
-import { findPhotoUri } from "./photoFiles";
 import { getDeviceAdapters } from "../../shared/device/deviceAdapters";
 import { requestApi } from "../api/apiClient";
 import type { Schemas } from "../api/apiTypes";
+import { findPhotoUri } from "./photoFiles";
 
 async function uploadMissingPhotos(userId: string, noteId: string, signal: AbortSignal) {
   const { files } = getDeviceAdapters();

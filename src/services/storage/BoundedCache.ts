@@ -1,5 +1,5 @@
-import type { KeyValueStorage } from "./storage";
 import { createSerialQueue } from "../../shared/utils/createSerialQueue";
+import type { KeyValueStorage } from "./storage";
 
 const KEY_PREFIX = "cache/";
 const INDEX_KEY = "cacheIndex";

@@ -1,6 +1,6 @@
-import { deviceStorage, getUserStorage } from "./storage";
 import { getDeviceAdapters } from "../../shared/device/deviceAdapters";
 import type { Profile, Session } from "../auth/authApi";
+import { deviceStorage, getUserStorage } from "./storage";
 
 const SESSION_SECRET = "session";
 const PROFILE_KEY = "profile";

@@ -1,10 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "node:crypto";
 
-import { createCodecLoader } from "./encryption";
-import { getUserStorage } from "./storage";
 import { corruptStoredValue } from "../../../test/storageFaults";
 import { getDeviceAdapters } from "../../shared/device/deviceAdapters";
+import { createCodecLoader } from "./encryption";
+import { getUserStorage } from "./storage";
 
 let userId: string;
 

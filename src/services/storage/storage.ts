@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-import { createCodecLoader, type TextCodec } from "./encryption";
 import { StorageError } from "../../shared/utils/StorageError";
+import { createCodecLoader, type TextCodec } from "./encryption";
 
 // Part of every key. Raising it needs a migration of the stored values.
 const FORMAT_VERSION = 1;

@@ -1,9 +1,9 @@
-import type { RecordKind, RecordVersion, SyncTransport } from "./records";
 import { ApiError } from "../../shared/utils/ApiError";
 import { parseMinorUnits, serializeMinorUnits } from "../../shared/utils/money";
 import { requestApi } from "../api/apiClient";
 import type { Schemas } from "../api/apiTypes";
 import { uploadNote } from "../notes/uploadNote";
+import type { RecordKind, RecordVersion, SyncTransport } from "./records";
 
 type ServerRecord = Schemas["ChangePage"]["items"][number]["record"];
 

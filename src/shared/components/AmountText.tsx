@@ -1,8 +1,8 @@
 import { StyleSheet, Text, View } from "react-native";
 
-import { AppText, type AppTextProps } from "./AppText";
 import { useLayoutWidth } from "../hooks/useLayoutWidth";
 import { typography } from "../styles/tokens";
+import { AppText, type AppTextProps } from "./AppText";
 
 // The mean advance of Inter Bold's digits and separators, relative to the font size.
 const CHARACTER_WIDTH_RATIO = 0.6;

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "./AppText";
-import { IconButton, type IconButtonProps } from "./IconButton";
 import { useAppNavigation } from "../navigation/useAppNavigation";
 import { sizes, spacing } from "../styles/tokens";
+import { AppText } from "./AppText";
+import { IconButton, type IconButtonProps } from "./IconButton";
 
 // The bar does not scroll, and larger titles would break inside a word between its buttons.
 const MAX_FONT_SCALE = 1.3;

@@ -2,9 +2,9 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
-import { Rings } from "./Rings";
 import { useTheme } from "../styles/ThemeProvider";
 import { radii, shadows, spacing } from "../styles/tokens";
+import { Rings } from "./Rings";
 
 interface BalanceCardProps {
   /** `accent` is gold and means available credit. Text on it is `onAccent`; on `hero`, `onHero`. */

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { AmountText } from "./AmountText";
-import { AppText } from "./AppText";
 import { createThemedStyles } from "../styles/ThemeProvider";
 import { spacing } from "../styles/tokens";
+import { AmountText } from "./AmountText";
+import { AppText } from "./AppText";
 
 interface Statistic {
   label: string;

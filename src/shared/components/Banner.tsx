@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "./AppText";
-import { Icon, type IconName } from "./Icon";
-import { Touchable } from "./Touchable";
 import { useAnnouncement } from "../hooks/useAnnouncement";
 import type { Tone } from "../styles/colors";
 import { useTheme } from "../styles/ThemeProvider";
 import { radii, sizes, spacing } from "../styles/tokens";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
 
 interface BannerProps {
   tone: Tone;

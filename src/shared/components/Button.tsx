@@ -1,11 +1,11 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
-import { AppText } from "./AppText";
-import { Icon, type IconName } from "./Icon";
-import { Touchable } from "./Touchable";
 import type { ColorName } from "../styles/colors";
 import { useTheme } from "../styles/ThemeProvider";
 import { radii, sizes, spacing } from "../styles/tokens";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
 
 type ButtonVariant = "primary" | "secondary" | "brand" | "danger" | "text" | "dangerText";
 

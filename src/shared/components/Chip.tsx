@@ -1,9 +1,9 @@
-import { AppText } from "./AppText";
-import { Icon, type IconName } from "./Icon";
-import { Touchable } from "./Touchable";
 import { createThemedStyles } from "../styles/ThemeProvider";
 import { radii, shadows, sizes, spacing } from "../styles/tokens";
 import { playHaptic } from "../utils/haptics";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
 
 interface ChipProps {
   label: string;

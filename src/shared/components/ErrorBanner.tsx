@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { Banner } from "./Banner";
 import { getErrorMessage } from "../utils/getErrorMessage";
+import { Banner } from "./Banner";
 
 /** Shows why an action failed, or nothing while `error` is null. */
 export function ErrorBanner({ error }: { error: unknown }) {

@@ -1,9 +1,9 @@
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { spacing } from "../styles/tokens";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
-import { spacing } from "../styles/tokens";
 
 /** A centred line of secondary text with an icon. */
 export function Footnote({ icon, children }: PropsWithChildren<{ icon: IconName }>) {

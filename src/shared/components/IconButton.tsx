@@ -1,9 +1,9 @@
 import { ActivityIndicator } from "react-native";
 
-import { Icon, type IconName } from "./Icon";
-import { Touchable } from "./Touchable";
 import { createThemedStyles, useTheme } from "../styles/ThemeProvider";
 import { radii, shadows, sizes } from "../styles/tokens";
+import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
 
 export interface IconButtonProps {
   icon: IconName;

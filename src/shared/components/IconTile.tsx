@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
-import { Icon, type IconName } from "./Icon";
 import type { Tone } from "../styles/colors";
 import { useTheme } from "../styles/ThemeProvider";
 import { radii, sizes } from "../styles/tokens";
+import { Icon, type IconName } from "./Icon";
 
 interface IconTileProps {
   icon: IconName;

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "./AppText";
 import type { ColorName } from "../styles/colors";
 import { sizes, spacing } from "../styles/tokens";
+import { AppText } from "./AppText";
 
 interface KeyValueRowProps {
   label: string;

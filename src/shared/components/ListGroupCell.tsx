@@ -1,9 +1,9 @@
 import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 
-import { Divider } from "./Divider";
 import { createThemedStyles } from "../styles/ThemeProvider";
 import { radii, spacing } from "../styles/tokens";
+import { Divider } from "./Divider";
 
 interface ListGroupCellProps {
   index: number;

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import type { ColorName } from "../styles/colors";
+import { sizes, spacing } from "../styles/tokens";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
-import type { ColorName } from "../styles/colors";
-import { sizes, spacing } from "../styles/tokens";
 
 interface ListItemProps {
   title: string;

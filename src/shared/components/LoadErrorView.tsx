@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
-import { StateView } from "./StateView";
 import { useIsOnline } from "../hooks/useIsOnline";
 import { useAppNavigation } from "../navigation/useAppNavigation";
 import { hasErrorCode, isRefusal, isUnreachable } from "../utils/ApiError";
 import { getErrorMessage } from "../utils/getErrorMessage";
+import { StateView } from "./StateView";
 
 interface LoadErrorViewProps {
   error: unknown;

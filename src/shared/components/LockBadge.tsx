@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
-import { Icon } from "./Icon";
 import { createThemedStyles } from "../styles/ThemeProvider";
 import { radii } from "../styles/tokens";
+import { Icon } from "./Icon";
 
 /** Marks its parent's bottom right corner as needing a sign-in. */
 export function LockBadge() {

@@ -10,10 +10,10 @@ import Animated, {
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { AppText } from "./AppText";
-import { IconButton } from "./IconButton";
 import { createThemedStyles } from "../styles/ThemeProvider";
 import { durations, radii, shadows, spacing } from "../styles/tokens";
+import { AppText } from "./AppText";
+import { IconButton } from "./IconButton";
 
 const SLIDE_DISTANCE = 240;
 

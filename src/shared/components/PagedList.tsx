@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { spacing } from "../styles/tokens";
 import { Banner } from "./Banner";
 import { Button } from "./Button";
 import { PullToRefresh } from "./PullToRefresh";
@@ -10,7 +11,6 @@ import { QueryView } from "./QueryView";
 import { ScrollContent } from "./ScrollContent";
 import { ListSkeleton } from "./Skeleton";
 import { StaleDataBanner, type QueryState } from "./StaleDataBanner";
-import { spacing } from "../styles/tokens";
 
 /** The part of an infinite query's result that `PagedList` reads. `data` holds all loaded pages. */
 export interface PagedQuery<Item> extends QueryState<Item[]> {

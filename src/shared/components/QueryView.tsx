@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { spacing } from "../styles/tokens";
 import { LoadErrorView } from "./LoadErrorView";
 import { StaleDataBanner, type QueryState } from "./StaleDataBanner";
-import { spacing } from "../styles/tokens";
 
 interface QueryViewProps<Data> {
   query: QueryState<Data | null>;

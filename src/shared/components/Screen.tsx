@@ -4,10 +4,10 @@ import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { FocusedStatusBar } from "./FocusedStatusBar";
-import { ScrollContent } from "./ScrollContent";
 import { createThemedStyles } from "../styles/ThemeProvider";
 import { spacing } from "../styles/tokens";
+import { FocusedStatusBar } from "./FocusedStatusBar";
+import { ScrollContent } from "./ScrollContent";
 
 interface ScreenProps {
   /** Fixed above the content: an `AppBar` or a `TabHeader`, and any tabs. */

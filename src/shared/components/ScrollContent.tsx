@@ -2,8 +2,8 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
-import { PullToRefresh } from "./PullToRefresh";
 import { spacing } from "../styles/tokens";
+import { PullToRefresh } from "./PullToRefresh";
 
 // Room for the rest of the focused input and its error message.
 const KEYBOARD_CLEARANCE = 64;

@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from "react";
 import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from "react-native";
 
-import { AppText } from "./AppText";
-import { Touchable } from "./Touchable";
 import { createThemedStyles } from "../styles/ThemeProvider";
 import { radii, sizes, spacing } from "../styles/tokens";
 import { playHaptic } from "../utils/haptics";
+import { AppText } from "./AppText";
+import { Touchable } from "./Touchable";
 
 interface ScrollableTabsProps<Value extends string> {
   tabs: { value: Value; label: string }[];

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
+import { sizes, spacing } from "../styles/tokens";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
-import { sizes, spacing } from "../styles/tokens";
 
 interface SectionHeaderProps {
   title: string;

@@ -1,12 +1,12 @@
 import { View } from "react-native";
 
-import { AppText } from "./AppText";
-import { Icon, type IconName } from "./Icon";
-import { Touchable } from "./Touchable";
 import type { ColorName } from "../styles/colors";
 import { createThemedStyles, useTheme } from "../styles/ThemeProvider";
 import { radii, sizes, spacing } from "../styles/tokens";
 import { playHaptic } from "../utils/haptics";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
 
 interface SegmentedControlProps<Value extends string> {
   accessibilityLabel: string;

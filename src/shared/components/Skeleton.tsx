@@ -8,9 +8,9 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
-import { ListGroup } from "./ListGroup";
 import { useTheme } from "../styles/ThemeProvider";
 import { durations, radii, sizes, spacing } from "../styles/tokens";
+import { ListGroup } from "./ListGroup";
 
 interface SkeletonProps {
   width?: DimensionValue;

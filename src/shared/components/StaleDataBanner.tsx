@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
-import { Banner } from "./Banner";
 import { useIsOnline } from "../hooks/useIsOnline";
 import { useFormatters } from "../i18n/useFormatters";
 import { useAppNavigation } from "../navigation/useAppNavigation";
 import { hasErrorCode, isRefusal, isUnreachable } from "../utils/ApiError";
 import { getErrorMessage } from "../utils/getErrorMessage";
+import { Banner } from "./Banner";
 
 /** The part of a TanStack Query result that the state components read. */
 export interface QueryState<Data> {

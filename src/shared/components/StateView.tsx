@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "./AppText";
-import { Button, type ButtonProps } from "./Button";
-import { Icon, type IconName } from "./Icon";
 import type { Tone } from "../styles/colors";
 import { useTheme } from "../styles/ThemeProvider";
 import { radii, spacing } from "../styles/tokens";
+import { AppText } from "./AppText";
+import { Button, type ButtonProps } from "./Button";
+import { Icon, type IconName } from "./Icon";
 
 interface StateViewProps {
   icon: IconName;

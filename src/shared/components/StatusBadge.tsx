@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "./AppText";
-import { Icon, type IconName } from "./Icon";
 import type { Tone } from "../styles/colors";
 import { useTheme } from "../styles/ThemeProvider";
 import { radii, spacing } from "../styles/tokens";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
 
 export interface StatusBadgeProps {
   label: string;

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { spacing } from "../styles/tokens";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
-import { spacing } from "../styles/tokens";
 
 export type SyncStatus = "synced" | "pending" | "refused";
 

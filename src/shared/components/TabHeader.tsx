@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "./AppText";
 import { sizes, spacing } from "../styles/tokens";
+import { AppText } from "./AppText";
 
 /** The large title of a bottom tab's screen. `children` is its main action. */
 export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>) {

@@ -4,11 +4,11 @@ import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
 
-import { AppText } from "./AppText";
-import { Icon } from "./Icon";
 import { createThemedStyles } from "../styles/ThemeProvider";
 import { radii, shadows, spacing } from "../styles/tokens";
 import { playHaptic } from "../utils/haptics";
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
 
 const TOAST_DURATION_MS = 4000;
 // Clears the tab bar or a footer button.

@@ -1,8 +1,8 @@
 import type { ComponentType, PropsWithChildren } from "react";
 
+import type { CalendarDate } from "../utils/dates";
 import type { MapViewProps } from "./map";
 import type { NotificationAdapter } from "./notifications";
-import type { CalendarDate } from "../utils/dates";
 
 /** Mounted while the picker is open. */
 export interface DatePickerProps {

@@ -1,7 +1,5 @@
 import "dayjs/locale/tr";
 
-import { i18n } from "./i18n";
-import type { Language } from "./language";
 import {
   getIstanbulDate,
   parseCalendarDate,
@@ -9,6 +7,8 @@ import {
   type CalendarDate,
   type Instant,
 } from "../utils/dates";
+import { i18n } from "./i18n";
+import type { Language } from "./language";
 
 const CURRENCY_SYMBOLS: Record<string, string> = { TRY: "₺", USD: "$", EUR: "€", GBP: "£" };
 const DATE_PATTERNS = {

@@ -1,7 +1,7 @@
-import type { AccessLevel } from "./routeAccess";
-import type { AppNavigation } from "./useAppNavigation";
 import type { IconName } from "../components/Icon";
 import type { Tone } from "../styles/colors";
+import type { AccessLevel } from "./routeAccess";
+import type { AppNavigation } from "./useAppNavigation";
 
 export const MODULE_IDS = [
   "card_loan",

@@ -1,5 +1,7 @@
 import fc from "fast-check";
 
+import { i18n } from "../i18n/i18n";
+import type { Language } from "../i18n/language";
 import {
   applyAmountEdit,
   createAmountSchema,
@@ -7,8 +9,6 @@ import {
   parseAmountInput,
 } from "./amountInput";
 import { serializeMinorUnits } from "./money";
-import { i18n } from "../i18n/i18n";
-import type { Language } from "../i18n/language";
 
 const PROPERTY_OPTIONS = { seed: 20270513, numRuns: 500 };
 const amounts = fc.oneof(

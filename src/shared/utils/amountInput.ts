@@ -1,8 +1,8 @@
 import type { TFunction } from "i18next";
 import { z } from "zod";
 
-import { serializeMinorUnits } from "./money";
 import type { Language } from "../i18n/language";
+import { serializeMinorUnits } from "./money";
 
 const MAX_WHOLE_DIGITS = 12;
 const SEPARATORS = { tr: { group: ".", decimal: "," }, en: { group: ",", decimal: "." } };

@@ -3,7 +3,6 @@ import { Controller, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { PasswordField } from "./PasswordField";
 import {
   extractNationalId,
   formatNationalId,
@@ -19,6 +18,7 @@ import { Icon } from "../../../shared/components/Icon";
 import { useCountdown } from "../../../shared/hooks/useCountdown";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { hasErrorCode } from "../../../shared/utils/ApiError";
+import { PasswordField } from "./PasswordField";
 
 export function CredentialsForm({ onCodeSent }: { onCodeSent: () => void }) {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AccountSheet } from "./AccountSheet";
 import { abbreviateIban } from "../../../domain/banking/accounts";
 import type { Account } from "../../../domain/banking/useBankOverview";
 import { useFormatBalance } from "../../../domain/settings/useFormatBalance";
 import { AppText } from "../../../shared/components/AppText";
 import { IconTile } from "../../../shared/components/IconTile";
 import { ListItem } from "../../../shared/components/ListItem";
+import { AccountSheet } from "./AccountSheet";
 
 const KIND_ICONS = {
   deposit: { icon: "wallet", tone: "primary" },

@@ -1,8 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { AccountRow } from "./AccountRow";
-import { BalanceMaskButton } from "./BalanceMaskButton";
 import { sumByCurrency } from "../../../domain/banking/accounts";
 import type { Account } from "../../../domain/banking/useBankOverview";
 import { useFormatBalance } from "../../../domain/settings/useFormatBalance";
@@ -14,6 +12,8 @@ import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
 import { spacing } from "../../../shared/styles/tokens";
 import { HeroAmountCard } from "../../loans/components/HeroAmountCard";
+import { AccountRow } from "./AccountRow";
+import { BalanceMaskButton } from "./BalanceMaskButton";
 
 const EMPTY_TOTAL = { currency: "TRY", balance: 0 };
 

@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { BankOverview } from "../../../domain/banking/useBankOverview";
+import { SegmentedControl } from "../../../shared/components/SegmentedControl";
 import { AssetsSection } from "./AssetsSection";
 import { LiabilitiesSection } from "./LiabilitiesSection";
 import { LoanHistoryLinks } from "./LoanHistoryLinks";
 import { ReadyLoansSection } from "./ReadyLoansSection";
-import type { BankOverview } from "../../../domain/banking/useBankOverview";
-import { SegmentedControl } from "../../../shared/components/SegmentedControl";
 
 const TABS = ["assets", "liabilities"] as const;
 

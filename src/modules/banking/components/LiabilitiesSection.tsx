@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import { BalanceMaskButton } from "./BalanceMaskButton";
 import { getLiabilityName, isOverdue } from "../../../domain/banking/liabilities";
 import type { Liability } from "../../../domain/banking/useBankOverview";
 import { useFormatBalance } from "../../../domain/settings/useFormatBalance";
@@ -12,6 +11,7 @@ import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { AmountListItem } from "../../loans/components/AmountListItem";
 import { HeroAmountCard } from "../../loans/components/HeroAmountCard";
 import { LoanIcon } from "../../loans/components/LoanIcon";
+import { BalanceMaskButton } from "./BalanceMaskButton";
 
 function LiabilityRow({ liability }: { liability: Liability }) {
   const { t } = useTranslation();

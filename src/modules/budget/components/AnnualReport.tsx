@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 
-import { MonthlyProfitChart } from "./MonthlyProfitChart";
-import { ReportCard } from "./ReportCard";
-import { UnitFigures } from "./UnitFigures";
 import { useBudgetLabels } from "../../../domain/budget/budgetLabels";
 import { getMonthStart } from "../../../domain/budget/periods";
 import type { BudgetReport } from "../../../domain/budget/useBudgetReport";
 import { AppText } from "../../../shared/components/AppText";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
+import { MonthlyProfitChart } from "./MonthlyProfitChart";
+import { ReportCard } from "./ReportCard";
+import { UnitFigures } from "./UnitFigures";
 
 /** The cards that cover twelve months: profit over time, per decare and break-even prices. */
 export function AnnualReport({ report }: { report: BudgetReport }) {

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
 
-import { SplitRow } from "./SplitRow";
 import { useBudgetLabels } from "../../../domain/budget/budgetLabels";
 import type { CategoryTotals } from "../../../domain/budget/totals";
 import { AppText } from "../../../shared/components/AppText";
@@ -9,6 +8,7 @@ import { ProgressBar } from "../../../shared/components/ProgressBar";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { spacing } from "../../../shared/styles/tokens";
 import { getCategoryTile } from "../budgetIcons";
+import { SplitRow } from "./SplitRow";
 
 interface CategoryBreakdownProps {
   categoryTotals: CategoryTotals[];

@@ -2,9 +2,6 @@ import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
 import { View } from "react-native";
 
-import { EntryRow } from "./EntryRow";
-import { SignedAmount } from "./SignedAmount";
-import { SplitRow } from "./SplitRow";
 import { useBudgetLabels } from "../../../domain/budget/budgetLabels";
 import { groupEntries } from "../../../domain/budget/budgetRecords";
 import { getMonthStart } from "../../../domain/budget/periods";
@@ -16,6 +13,9 @@ import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
 import { radii, spacing } from "../../../shared/styles/tokens";
 import type { CalendarDate } from "../../../shared/utils/dates";
+import { EntryRow } from "./EntryRow";
+import { SignedAmount } from "./SignedAmount";
+import { SplitRow } from "./SplitRow";
 
 type Entry = LocalRecord<"budget_entry">;
 type ListRow =

@@ -1,8 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { SignedAmount } from "./SignedAmount";
-import { SplitRow } from "./SplitRow";
 import type { BudgetLabels } from "../../../domain/budget/budgetLabels";
 import { getSignedAmount } from "../../../domain/budget/budgetRecords";
 import type { LocalRecord } from "../../../domain/sync/activeRecords";
@@ -15,6 +13,8 @@ import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { spacing } from "../../../shared/styles/tokens";
 import { getIstanbulDate, parseCalendarDate } from "../../../shared/utils/dates";
 import { getCategoryTile } from "../budgetIcons";
+import { SignedAmount } from "./SignedAmount";
+import { SplitRow } from "./SplitRow";
 
 interface EntryRowProps {
   entry: LocalRecord<"budget_entry">;

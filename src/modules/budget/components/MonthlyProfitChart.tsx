@@ -2,9 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 
-import { ProfitBar } from "./ProfitBar";
-import { SignedAmount } from "./SignedAmount";
-import { SplitRow } from "./SplitRow";
 import type { MonthTotals } from "../../../domain/budget/totals";
 import { AppText } from "../../../shared/components/AppText";
 import { Divider } from "../../../shared/components/Divider";
@@ -14,6 +11,9 @@ import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
 import { spacing } from "../../../shared/styles/tokens";
 import type { CalendarDate } from "../../../shared/utils/dates";
 import { playHaptic } from "../../../shared/utils/haptics";
+import { ProfitBar } from "./ProfitBar";
+import { SignedAmount } from "./SignedAmount";
+import { SplitRow } from "./SplitRow";
 
 const MIN_LABEL_WIDTH = 30;
 

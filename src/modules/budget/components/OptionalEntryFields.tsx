@@ -2,7 +2,6 @@ import { Controller, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { FieldPair } from "./FieldPair";
 import { useBudgetLabels } from "../../../domain/budget/budgetLabels";
 import { UNITS } from "../../../domain/budget/budgetRecords";
 import { computeUnitPrice, MAX_NOTE_LENGTH } from "../../../domain/budget/entryForm";
@@ -14,6 +13,7 @@ import { TextField, type TextFieldProps } from "../../../shared/components/form/
 import { useAmountInput } from "../../../shared/components/form/useAmountInput";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { spacing } from "../../../shared/styles/tokens";
+import { FieldPair } from "./FieldPair";
 
 function QuantityField({ value, onChangeText, ...fieldProps }: TextFieldProps) {
   const inputProps = useAmountInput(value, onChangeText);

@@ -1,14 +1,14 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { BudgetReport } from "../../../domain/budget/useBudgetReport";
+import { SectionHeader } from "../../../shared/components/SectionHeader";
+import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { AnnualReport } from "./AnnualReport";
 import { CategoryBreakdown } from "./CategoryBreakdown";
 import { ProductProfitChart } from "./ProductProfitChart";
 import { RecentEntries } from "./RecentEntries";
 import { ReportCard } from "./ReportCard";
-import type { BudgetReport } from "../../../domain/budget/useBudgetReport";
-import { SectionHeader } from "../../../shared/components/SectionHeader";
-import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 
 export const PeriodReport = memo(function PeriodReport({ report }: { report: BudgetReport }) {
   const { t } = useTranslation();

@@ -1,14 +1,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ChipRow } from "./ChipRow";
-import { ProductSheet } from "./ProductSheet";
 import type { Product } from "../../../domain/budget/budgetRecords";
 import { useProductSuggestions } from "../../../domain/budget/useProductSuggestions";
 import { Chip } from "../../../shared/components/Chip";
 import { ErrorBanner } from "../../../shared/components/ErrorBanner";
 import { FormField, type FormFieldProps } from "../../../shared/components/form/FormField";
 import { PRODUCT_TILES } from "../budgetIcons";
+import { ChipRow } from "./ChipRow";
+import { ProductSheet } from "./ProductSheet";
 
 interface ProductPickerProps extends FormFieldProps {
   products: Product[];

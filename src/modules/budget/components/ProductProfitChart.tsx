@@ -1,13 +1,13 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { ProfitBar } from "./ProfitBar";
-import { SignedAmount } from "./SignedAmount";
-import { SplitRow } from "./SplitRow";
 import { useBudgetLabels } from "../../../domain/budget/budgetLabels";
 import type { ProductTotals } from "../../../domain/budget/totals";
 import { AppText } from "../../../shared/components/AppText";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { spacing } from "../../../shared/styles/tokens";
+import { ProfitBar } from "./ProfitBar";
+import { SignedAmount } from "./SignedAmount";
+import { SplitRow } from "./SplitRow";
 
 // The mean advance of a character of body text.
 const CHARACTER_WIDTH = 10.5;

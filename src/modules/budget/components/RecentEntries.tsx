@@ -1,10 +1,10 @@
 import { useMemo } from "react";
 
-import { EntryRow } from "./EntryRow";
 import { useBudgetLabels } from "../../../domain/budget/budgetLabels";
 import { listLastCreated, type BudgetEntry } from "../../../domain/budget/budgetRecords";
 import { useRecords } from "../../../domain/sync/useRecords";
 import { ListGroup } from "../../../shared/components/ListGroup";
+import { EntryRow } from "./EntryRow";
 
 const RECENT_ENTRY_COUNT = 4;
 

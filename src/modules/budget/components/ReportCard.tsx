@@ -1,10 +1,10 @@
 import type { PropsWithChildren } from "react";
 
-import { SplitRow } from "./SplitRow";
 import type { Period } from "../../../domain/budget/periods";
 import { AppText } from "../../../shared/components/AppText";
 import { Card } from "../../../shared/components/Card";
 import { usePeriodName } from "../usePeriodName";
+import { SplitRow } from "./SplitRow";
 
 interface ReportCardProps {
   title: string;

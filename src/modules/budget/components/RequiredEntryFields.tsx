@@ -1,8 +1,6 @@
 import { Controller, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { FieldPair } from "./FieldPair";
-import { ProductPicker } from "./ProductPicker";
 import {
   CATEGORIES_BY_TYPE,
   MAX_ENTRY_DATE,
@@ -17,6 +15,8 @@ import { SelectField } from "../../../shared/components/form/SelectField";
 import { Icon } from "../../../shared/components/Icon";
 import { SegmentedControl } from "../../../shared/components/SegmentedControl";
 import { getCategoryTile } from "../budgetIcons";
+import { FieldPair } from "./FieldPair";
+import { ProductPicker } from "./ProductPicker";
 
 export function RequiredEntryFields({ form }: { form: EntryForm }) {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { SplitRow } from "./SplitRow";
 import { AmountText } from "../../../shared/components/AmountText";
 import { AppText } from "../../../shared/components/AppText";
 import { Divider } from "../../../shared/components/Divider";
 import type { ColorName } from "../../../shared/styles/colors";
 import { spacing } from "../../../shared/styles/tokens";
+import { SplitRow } from "./SplitRow";
 
 const MIN_FIGURE_WIDTH = 110;
 

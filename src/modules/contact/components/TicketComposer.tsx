@@ -2,7 +2,6 @@ import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
-import { CallCenterCard } from "./CallCenterCard";
 import {
   countMessageCharacters,
   MAX_MESSAGE_LENGTH,
@@ -28,6 +27,7 @@ import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { APP_MODULES, MODULE_IDS } from "../../../shared/navigation/appModules";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { playHaptic } from "../../../shared/utils/haptics";
+import { CallCenterCard } from "./CallCenterCard";
 
 /** The Contact screen of a signed-in farmer. */
 export function TicketComposer() {

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { CandidateNotices } from "./CandidateNotices";
 import type { ImportCandidate } from "../../../domain/fieldImport/importCandidates";
 import { AppText } from "../../../shared/components/AppText";
 import { Card } from "../../../shared/components/Card";
@@ -12,6 +11,7 @@ import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
 import { spacing } from "../../../shared/styles/tokens";
 import { FieldThumbnail } from "../../fields/components/FieldThumbnail";
+import { CandidateNotices } from "./CandidateNotices";
 
 const THUMBNAIL_SIZE = 56;
 const SQUARE_METERS_PER_HECTARE = 10_000;

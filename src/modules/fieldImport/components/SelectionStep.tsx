@@ -2,8 +2,6 @@ import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { CandidateCard } from "./CandidateCard";
-import { CandidateMap } from "./CandidateMap";
 import type { ImportCandidate } from "../../../domain/fieldImport/importCandidates";
 import { useRemainingFieldCount } from "../../../domain/fields/useFields";
 import { AppBar } from "../../../shared/components/AppBar";
@@ -16,6 +14,8 @@ import { SectionHeader } from "../../../shared/components/SectionHeader";
 import { spacing } from "../../../shared/styles/tokens";
 import { playHaptic } from "../../../shared/utils/haptics";
 import { FieldTotals } from "../../fields/components/FieldTotals";
+import { CandidateCard } from "./CandidateCard";
+import { CandidateMap } from "./CandidateMap";
 
 interface SelectionFooterProps {
   selectedCandidates: ImportCandidate[];

@@ -2,11 +2,11 @@ import { useId } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import Svg, { ClipPath, Defs, G, Image, Path, Polygon } from "react-native-svg";
 
-import { FarmlandBackground } from "./FarmlandBackground";
-import { projectBoundary } from "./projectBoundary";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
 import { radii } from "../../../shared/styles/tokens";
 import type { Bounds, Coordinate } from "../../../shared/utils/geometry";
+import { FarmlandBackground } from "./FarmlandBackground";
+import { projectBoundary } from "./projectBoundary";
 
 // Furrows on a colour outside the vegetation ramp: without imagery, no health value is implied.
 const GROUND_COLOR = "#86B08A";

@@ -2,8 +2,6 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useBoundaryMarkers } from "./useBoundaryMarkers";
-import { useEditorCamera } from "./useEditorCamera";
 import { MIN_POINT_COUNT } from "../../../domain/fields/boundaryRules";
 import type { BoundaryEditor } from "../../../domain/fields/useBoundaryEditor";
 import type { Field } from "../../../domain/fields/useFields";
@@ -14,6 +12,8 @@ import { MapLabel } from "../../../shared/components/map/MapLabel";
 import type { MapHandle } from "../../../shared/device/map";
 import { radii, sizes, spacing } from "../../../shared/styles/tokens";
 import { BOUNDARY_STYLES } from "../components/boundaryStyles";
+import { useBoundaryMarkers } from "./useBoundaryMarkers";
+import { useEditorCamera } from "./useEditorCamera";
 
 // The map continues under the rounded corners of the header and the summary.
 const OVERLAP = radii.sheet;

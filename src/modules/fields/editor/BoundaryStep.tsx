@@ -3,8 +3,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { BoundaryMap } from "./BoundaryMap";
-import { BoundarySummary, getBoundaryStatus } from "./BoundarySummary";
 import { findBoundaryProblem } from "../../../domain/fields/boundaryRules";
 import { useBoundaryEditor } from "../../../domain/fields/useBoundaryEditor";
 import type { FieldFormValues } from "../../../domain/fields/useFieldForm";
@@ -19,6 +17,8 @@ import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
 import { radii, shadows, spacing } from "../../../shared/styles/tokens";
 import { playHaptic } from "../../../shared/utils/haptics";
+import { BoundaryMap } from "./BoundaryMap";
+import { BoundarySummary, getBoundaryStatus } from "./BoundarySummary";
 
 interface BoundaryStepProps {
   /** Undefined for a new field. */

@@ -1,8 +1,6 @@
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { BoundaryCard } from "./BoundaryCard";
-import { DeleteFieldButton } from "./DeleteFieldButton";
 import { MAX_NAME_LENGTH, type FieldFormValues } from "../../../domain/fields/useFieldForm";
 import type { Field } from "../../../domain/fields/useFields";
 import { AppBar } from "../../../shared/components/AppBar";
@@ -12,6 +10,8 @@ import { TextField } from "../../../shared/components/form/TextField";
 import { Screen } from "../../../shared/components/Screen";
 import { useAndroidBack } from "../../../shared/hooks/useAndroidBack";
 import { CultivationInputs } from "../components/CultivationInputs";
+import { BoundaryCard } from "./BoundaryCard";
+import { DeleteFieldButton } from "./DeleteFieldButton";
 
 interface DetailsStepProps {
   /** Undefined for a new field. */

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import { CornerHandle, EdgeLabel, LocationDot, type CornerState } from "./markerViews";
 import { listEdges } from "../../../domain/fields/ring";
 import type { BoundaryEditor } from "../../../domain/fields/useBoundaryEditor";
 import type { MapMarker } from "../../../shared/device/map";
@@ -13,6 +12,7 @@ import {
   type Bounds,
   type Coordinate,
 } from "../../../shared/utils/geometry";
+import { CornerHandle, EdgeLabel, LocationDot, type CornerState } from "./markerViews";
 
 // On an edge shorter than this part of the map's width, a label would cover the corners.
 const MIN_LABELLED_EDGE_RATIO = 0.3;

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { EmptyFieldsIllustration } from "./EmptyFieldsIllustration";
 import { AppText } from "../../../shared/components/AppText";
 import { Button } from "../../../shared/components/Button";
 import { IconTile } from "../../../shared/components/IconTile";
@@ -9,6 +8,7 @@ import { Screen } from "../../../shared/components/Screen";
 import { TabHeader } from "../../../shared/components/TabHeader";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { spacing } from "../../../shared/styles/tokens";
+import { EmptyFieldsIllustration } from "./EmptyFieldsIllustration";
 
 const MIN_TALL_WINDOW_HEIGHT = 740;
 const BENEFITS = [

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { FieldHealthSummary } from "./FieldHealthSummary";
 import type { Field } from "../../../domain/fields/useFields";
 import { useFieldHealth } from "../../../domain/imagery/useFieldHealth";
 import { useOverlay } from "../../../domain/imagery/useOverlay";
@@ -14,6 +13,7 @@ import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { spacing } from "../../../shared/styles/tokens";
 import { FieldThumbnail } from "../components/FieldThumbnail";
+import { FieldHealthSummary } from "./FieldHealthSummary";
 
 const THUMBNAIL_SIZE = 82;
 const COVER_ASPECT_RATIO = 1.95;

@@ -1,10 +1,3 @@
-import { GreetingBar } from "./GreetingBar";
-import { LatestNews } from "./LatestNews";
-import { LimitCard } from "./LimitCard";
-import { ModuleGrid } from "./ModuleGrid";
-import { SummarySkeleton } from "./SummarySkeleton";
-import { TodayCard } from "./TodayCard";
-import { WeatherCard } from "./WeatherCard";
 import { useHome } from "../../../domain/home/useHome";
 import { useHasAccess } from "../../../domain/session/sessionStore";
 import { requestSync } from "../../../domain/sync/syncScheduler";
@@ -17,6 +10,13 @@ import { useIsOnline } from "../../../shared/hooks/useIsOnline";
 import { DrawdownAttemptBanner } from "../../loans/components/DrawdownAttemptNotice";
 import { SyncBanner } from "../../sync/components/SyncBanner";
 import { WeatherAttribution } from "../../weather/components/WeatherSourceFooter";
+import { GreetingBar } from "./GreetingBar";
+import { LatestNews } from "./LatestNews";
+import { LimitCard } from "./LimitCard";
+import { ModuleGrid } from "./ModuleGrid";
+import { SummarySkeleton } from "./SummarySkeleton";
+import { TodayCard } from "./TodayCard";
+import { WeatherCard } from "./WeatherCard";
 
 const CARD_OVERLAP = 76;
 

@@ -2,9 +2,6 @@ import { Fragment, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { ComparisonRow } from "./ComparisonRow";
-import { IndexChart } from "./IndexChart";
-import { useFormatIndex } from "./useFormatIndex";
 import type { Field } from "../../../domain/fields/useFields";
 import { filterByRange, type DateRange } from "../../../domain/imagery/comparison";
 import { listHealthPoints } from "../../../domain/imagery/observations";
@@ -16,6 +13,9 @@ import { QueryView } from "../../../shared/components/QueryView";
 import { Skeleton } from "../../../shared/components/Skeleton";
 import { radii, spacing } from "../../../shared/styles/tokens";
 import type { CalendarDate } from "../../../shared/utils/dates";
+import { ComparisonRow } from "./ComparisonRow";
+import { IndexChart } from "./IndexChart";
+import { useFormatIndex } from "./useFormatIndex";
 
 const CHART_HEIGHT = 250;
 const SKELETON_HEIGHT = 400;

@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 import Svg from "react-native-svg";
 
-import { useFormatIndex } from "./useFormatIndex";
 import type { Observation } from "../../../domain/imagery/observations";
 import type { ImageryState } from "../../../domain/imagery/useFieldImagery";
 import { AppText } from "../../../shared/components/AppText";
 import { SeriesPath } from "../../../shared/components/chart/SeriesPath";
 import { ListItem } from "../../../shared/components/ListItem";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
+import { useFormatIndex } from "./useFormatIndex";
 
 const KEY_WIDTH = 48;
 const KEY_HEIGHT = 16;

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import { useMapHeight } from "./OverlayMap";
 import { refreshImagery, type ImageryState } from "../../../domain/imagery/useFieldImagery";
 import { QueryView } from "../../../shared/components/QueryView";
 import { ScrollContent } from "../../../shared/components/ScrollContent";
@@ -8,6 +7,7 @@ import { Skeleton } from "../../../shared/components/Skeleton";
 import { StateView } from "../../../shared/components/StateView";
 import { radii, sizes } from "../../../shared/styles/tokens";
 import { UnsyncedFieldView } from "../../fields/components/UnsyncedFieldView";
+import { useMapHeight } from "./OverlayMap";
 
 const STATUS_STYLES = {
   analysing: { icon: "mci:satellite-variant", tone: "primary" },

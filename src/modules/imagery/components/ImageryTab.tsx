@@ -1,13 +1,13 @@
 import { useState, type ComponentType } from "react";
 
-import { DateStrip } from "./DateStrip";
-import { ImageryBanners, ImageryFootnotes } from "./ImageryNotices";
-import { ImageryPlaceholder } from "./ImageryPlaceholder";
 import type { Field } from "../../../domain/fields/useFields";
 import type { Observation } from "../../../domain/imagery/observations";
 import { refreshImagery, useFieldImagery } from "../../../domain/imagery/useFieldImagery";
 import { ScrollContent } from "../../../shared/components/ScrollContent";
 import type { CalendarDate } from "../../../shared/utils/dates";
+import { DateStrip } from "./DateStrip";
+import { ImageryBanners, ImageryFootnotes } from "./ImageryNotices";
+import { ImageryPlaceholder } from "./ImageryPlaceholder";
 
 export interface ObservationProps {
   field: Field;

@@ -2,8 +2,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { IndexChart } from "./IndexChart";
-import { useFormatIndex } from "./useFormatIndex";
 import { AppText } from "../../../shared/components/AppText";
 import { Card } from "../../../shared/components/Card";
 import type { ChartPoint } from "../../../shared/components/chart/chartSeries";
@@ -11,6 +9,8 @@ import { Icon } from "../../../shared/components/Icon";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { spacing } from "../../../shared/styles/tokens";
 import type { CalendarDate } from "../../../shared/utils/dates";
+import { IndexChart } from "./IndexChart";
+import { useFormatIndex } from "./useFormatIndex";
 
 const CHART_HEIGHT = 136;
 

@@ -1,9 +1,9 @@
 import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useFormatIndex } from "./useFormatIndex";
 import { LineChart } from "../../../shared/components/chart/LineChart";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
+import { useFormatIndex } from "./useFormatIndex";
 
 type IndexChartProps = Omit<
   ComponentProps<typeof LineChart>,

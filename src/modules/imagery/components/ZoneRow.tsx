@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { ZoneNumber } from "./ZoneNumber";
 import type { Field } from "../../../domain/fields/useFields";
 import { locateInField } from "../../../domain/imagery/locateInField";
 import type { ProblemZone } from "../../../domain/imagery/observations";
@@ -11,6 +10,7 @@ import { ListItem } from "../../../shared/components/ListItem";
 import { StatusBadge } from "../../../shared/components/StatusBadge";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
+import { ZoneNumber } from "./ZoneNumber";
 
 interface ZoneRowProps {
   field: Field;

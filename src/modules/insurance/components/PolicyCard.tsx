@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { PolicyStatus } from "./PolicyStatus";
 import { computePolicyTerm } from "../../../domain/insurance/computePolicyTerm";
 import type { Policy } from "../../../domain/insurance/usePolicies";
 import { AppText } from "../../../shared/components/AppText";
@@ -12,6 +11,7 @@ import { Touchable } from "../../../shared/components/Touchable";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { spacing } from "../../../shared/styles/tokens";
 import { getIstanbulDate } from "../../../shared/utils/dates";
+import { PolicyStatus } from "./PolicyStatus";
 
 const TYPE_TILES = {
   life: { icon: "heart", tone: "tertiary" },

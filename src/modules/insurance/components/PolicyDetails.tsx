@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { PolicyStatus } from "./PolicyStatus";
 import { computePolicyTerm } from "../../../domain/insurance/computePolicyTerm";
 import type { Policy } from "../../../domain/insurance/usePolicies";
 import { useFormatBalance } from "../../../domain/settings/useFormatBalance";
@@ -16,6 +15,7 @@ import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { spacing } from "../../../shared/styles/tokens";
 import { getIstanbulDate } from "../../../shared/utils/dates";
 import { CallCenterCard } from "../../contact/components/CallCenterCard";
+import { PolicyStatus } from "./PolicyStatus";
 
 export function PolicyDetails({ policy }: { policy: Policy }) {
   const { t } = useTranslation();

@@ -1,10 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { APPLICATION_STATUS_STYLES } from "./applicationStatusStyles";
-import { ApplicationTimeline } from "./ApplicationTimeline";
-import { LoanIcon } from "./LoanIcon";
-import { ReadyOfferCard } from "./OfferCard";
 import { isOfferReady, type Offer } from "../../../domain/banking/useBankOverview";
 import { formatRate } from "../../../domain/loans/formatRate";
 import type { LoanApplication } from "../../../domain/loans/useApplications";
@@ -19,6 +15,10 @@ import { Divider } from "../../../shared/components/Divider";
 import { StatusBadge } from "../../../shared/components/StatusBadge";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { spacing } from "../../../shared/styles/tokens";
+import { APPLICATION_STATUS_STYLES } from "./applicationStatusStyles";
+import { ApplicationTimeline } from "./ApplicationTimeline";
+import { LoanIcon } from "./LoanIcon";
+import { ReadyOfferCard } from "./OfferCard";
 
 interface ApplicationCardProps {
   application: LoanApplication;

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { APPLICATION_STATUS_STYLES } from "./applicationStatusStyles";
 import { isApplicationOpen, type LoanApplication } from "../../../domain/loans/useApplications";
 import { AppText } from "../../../shared/components/AppText";
 import { Icon, type IconName } from "../../../shared/components/Icon";
@@ -9,6 +8,7 @@ import { useFormatters } from "../../../shared/i18n/useFormatters";
 import type { ColorName } from "../../../shared/styles/colors";
 import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
 import { spacing } from "../../../shared/styles/tokens";
+import { APPLICATION_STATUS_STYLES } from "./applicationStatusStyles";
 
 interface TimelineStep {
   label: string;

@@ -1,9 +1,6 @@
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { DrawdownStepBar } from "./DrawdownStepBar";
-import { OfferCard } from "./OfferCard";
-import { OnlineOnlyButton } from "./OnlineOnlyButton";
 import { abbreviateIban } from "../../../domain/banking/accounts";
 import type { Account, Offer } from "../../../domain/banking/useBankOverview";
 import { formatRate } from "../../../domain/loans/formatRate";
@@ -21,6 +18,9 @@ import { useIsOnline } from "../../../shared/hooks/useIsOnline";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { formatAmountInput } from "../../../shared/utils/amountInput";
 import { playHaptic } from "../../../shared/utils/haptics";
+import { DrawdownStepBar } from "./DrawdownStepBar";
+import { OfferCard } from "./OfferCard";
+import { OnlineOnlyButton } from "./OnlineOnlyButton";
 
 interface DrawdownAmountStepProps {
   offer: Offer;

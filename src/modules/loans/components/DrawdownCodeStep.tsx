@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import { DrawdownStepBar } from "./DrawdownStepBar";
 import { useSubmitDrawdown } from "../../../domain/loans/useDrawdownAttempt";
 import { useRequestDrawdownCode, type DrawdownDetails } from "../../../domain/loans/useDrawdowns";
 import { Banner } from "../../../shared/components/Banner";
@@ -8,6 +7,7 @@ import { SmsCodeForm, type SmsChallenge } from "../../../shared/components/form/
 import { Screen } from "../../../shared/components/Screen";
 import { useIsOnline } from "../../../shared/hooks/useIsOnline";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
+import { DrawdownStepBar } from "./DrawdownStepBar";
 
 interface DrawdownCodeStepProps {
   clientRequestId: string;

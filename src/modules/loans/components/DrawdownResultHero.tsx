@@ -14,7 +14,6 @@ import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
 import { spacing } from "../../../shared/styles/tokens";
 
-
 const CARD_OVERLAP = 32;
 const MARK_HEIGHT_RATIO = 0.2;
 

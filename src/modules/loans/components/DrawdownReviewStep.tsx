@@ -1,10 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import { DrawdownStepBar } from "./DrawdownStepBar";
-import { HeroAmountSkeleton } from "./HeroAmountCard";
-import { OnlineOnlyButton } from "./OnlineOnlyButton";
-import { QuoteCard } from "./QuoteCard";
-import { RepaymentSchedule } from "./RepaymentSchedule";
 import { useIsBankReachable } from "../../../domain/banking/useIsBankReachable";
 import { useRequestDrawdownCode, type DrawdownDetails } from "../../../domain/loans/useDrawdowns";
 import { useDrawdownQuote } from "../../../domain/loans/useQuotes";
@@ -15,6 +10,11 @@ import { ListGroup } from "../../../shared/components/ListGroup";
 import { QueryView } from "../../../shared/components/QueryView";
 import { Screen } from "../../../shared/components/Screen";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
+import { DrawdownStepBar } from "./DrawdownStepBar";
+import { HeroAmountSkeleton } from "./HeroAmountCard";
+import { OnlineOnlyButton } from "./OnlineOnlyButton";
+import { QuoteCard } from "./QuoteCard";
+import { RepaymentSchedule } from "./RepaymentSchedule";
 
 interface DrawdownReviewStepProps {
   details: DrawdownDetails;

@@ -1,15 +1,15 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { DrawdownAmountStep } from "./DrawdownAmountStep";
-import { DrawdownCodeStep } from "./DrawdownCodeStep";
-import { DrawdownReviewStep } from "./DrawdownReviewStep";
-import { DrawdownUnavailableView } from "./DrawdownUnavailableView";
 import { useDrawdownOptions } from "../../../domain/banking/useBankOverview";
 import type { DrawdownDetails } from "../../../domain/loans/useDrawdowns";
 import { AppBar } from "../../../shared/components/AppBar";
 import type { SmsChallenge } from "../../../shared/components/form/SmsCodeForm";
 import { Screen } from "../../../shared/components/Screen";
+import { DrawdownAmountStep } from "./DrawdownAmountStep";
+import { DrawdownCodeStep } from "./DrawdownCodeStep";
+import { DrawdownReviewStep } from "./DrawdownReviewStep";
+import { DrawdownUnavailableView } from "./DrawdownUnavailableView";
 
 interface DrawdownStepsProps {
   offerId: string;

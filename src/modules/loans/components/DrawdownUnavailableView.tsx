@@ -1,11 +1,11 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
-import { HeroAmountSkeleton } from "./HeroAmountCard";
 import type { DrawdownOptions } from "../../../domain/banking/useBankOverview";
 import { LoadErrorView } from "../../../shared/components/LoadErrorView";
 import { StateView } from "../../../shared/components/StateView";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
+import { HeroAmountSkeleton } from "./HeroAmountCard";
 
 /** Says why Draw Loan has no form: `query` is not loaded, or lacks the offer or an account. */
 export function DrawdownUnavailableView({ query }: { query: UseQueryResult<DrawdownOptions> }) {

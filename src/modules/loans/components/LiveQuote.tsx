@@ -1,12 +1,12 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
-import { HeroAmountSkeleton } from "./HeroAmountCard";
-import { QuoteCard } from "./QuoteCard";
 import type { Quote } from "../../../domain/loans/useQuotes";
 import { Banner } from "../../../shared/components/Banner";
 import { Footnote } from "../../../shared/components/Footnote";
 import { getErrorMessage } from "../../../shared/utils/getErrorMessage";
+import { HeroAmountSkeleton } from "./HeroAmountCard";
+import { QuoteCard } from "./QuoteCard";
 
 export function LiveQuote({ query }: { query: UseQueryResult<Quote> }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
-import { CostBreakdown } from "./CostBreakdown";
-import { HeroAmountCard } from "./HeroAmountCard";
 import type { Quote } from "../../../domain/loans/useQuotes";
 import { BalanceStatistics } from "../../../shared/components/BalanceStatistics";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
+import { CostBreakdown } from "./CostBreakdown";
+import { HeroAmountCard } from "./HeroAmountCard";
 
 /** The instalment of a loan that is not drawn yet, and what the loan costs in total. */
 export function QuoteCard({ label, quote }: { label: string; quote: Quote }) {

@@ -1,8 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { FeaturedPriceCard } from "./FeaturedPriceCard";
-import { PriceList } from "./PriceList";
 import { sortFavoritesFirst, useFavoriteIds } from "../../../domain/markets/useFavorites";
 import type { usePrices } from "../../../domain/markets/usePrices";
 import { AppText } from "../../../shared/components/AppText";
@@ -13,6 +11,8 @@ import { ListSkeleton, Skeleton } from "../../../shared/components/Skeleton";
 import { StaleDataBanner } from "../../../shared/components/StaleDataBanner";
 import { StateView } from "../../../shared/components/StateView";
 import { radii, spacing } from "../../../shared/styles/tokens";
+import { FeaturedPriceCard } from "./FeaturedPriceCard";
+import { PriceList } from "./PriceList";
 
 const FEATURED_CARD_HEIGHT = 126;
 

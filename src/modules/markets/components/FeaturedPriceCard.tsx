@@ -1,10 +1,6 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
 
-import { PriceChange } from "./PriceChange";
-import { Sparkline } from "./Sparkline";
-import { StalePriceMark } from "./StalePriceMark";
-import { UnitPrice } from "./UnitPrice";
 import type { PriceItem } from "../../../domain/markets/usePrices";
 import { AppText } from "../../../shared/components/AppText";
 import { Icon } from "../../../shared/components/Icon";
@@ -14,6 +10,10 @@ import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
 import { radii, spacing } from "../../../shared/styles/tokens";
 import { usePriceLabels } from "../usePriceLabels";
+import { PriceChange } from "./PriceChange";
+import { Sparkline } from "./Sparkline";
+import { StalePriceMark } from "./StalePriceMark";
+import { UnitPrice } from "./UnitPrice";
 
 const SPARKLINE_HEIGHT = 68;
 const MIN_SPARKLINE_WIDTH = 60;

@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { PriceChange } from "./PriceChange";
 import { computePriceHistory } from "../../../domain/markets/priceHistory";
 import { useFormatPrice } from "../../../domain/markets/useFormatPrice";
 import type { PriceItem } from "../../../domain/markets/usePrices";
@@ -15,6 +14,7 @@ import { ListItem } from "../../../shared/components/ListItem";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { spacing } from "../../../shared/styles/tokens";
 import type { CalendarDate } from "../../../shared/utils/dates";
+import { PriceChange } from "./PriceChange";
 
 const CHART_HEIGHT = 260;
 // From this price range in lira, the axis ticks are whole numbers.

@@ -1,8 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { PriceChange } from "./PriceChange";
-import { UnitPrice } from "./UnitPrice";
 import { getAgeDays } from "../../../domain/markets/priceHistory";
 import { useFormatPrice } from "../../../domain/markets/useFormatPrice";
 import type { PriceItem } from "../../../domain/markets/usePrices";
@@ -12,6 +10,8 @@ import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
 import { radii, spacing } from "../../../shared/styles/tokens";
 import { getTrend } from "../getTrend";
+import { PriceChange } from "./PriceChange";
+import { UnitPrice } from "./UnitPrice";
 
 export function PriceHeadline({ item }: { item: PriceItem }) {
   const { t } = useTranslation();

@@ -2,11 +2,11 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { PriceRow } from "./PriceRow";
 import type { PriceItem } from "../../../domain/markets/usePrices";
 import { ListGroupCell } from "../../../shared/components/ListGroupCell";
 import { PullToRefresh } from "../../../shared/components/PullToRefresh";
 import { spacing } from "../../../shared/styles/tokens";
+import { PriceRow } from "./PriceRow";
 
 interface PriceListProps {
   items: PriceItem[];

@@ -1,8 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { PriceChange } from "./PriceChange";
-import { Sparkline } from "./Sparkline";
-import { StalePriceMark } from "./StalePriceMark";
 import { useFormatPrice } from "../../../domain/markets/useFormatPrice";
 import type { PriceItem } from "../../../domain/markets/usePrices";
 import { AppText } from "../../../shared/components/AppText";
@@ -12,6 +9,9 @@ import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { sizes, spacing } from "../../../shared/styles/tokens";
 import { getTrend } from "../getTrend";
 import { usePriceLabels } from "../usePriceLabels";
+import { PriceChange } from "./PriceChange";
+import { Sparkline } from "./Sparkline";
+import { StalePriceMark } from "./StalePriceMark";
 
 const MIN_NAME_WIDTH = 96;
 const NARROW_WINDOW_WIDTH = 360;

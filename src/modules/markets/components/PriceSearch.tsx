@@ -2,7 +2,6 @@ import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { PriceList } from "./PriceList";
 import { sortFavoritesFirst, useFavoriteIds } from "../../../domain/markets/useFavorites";
 import {
   useAllPrices,
@@ -15,6 +14,7 @@ import { ListSkeleton } from "../../../shared/components/Skeleton";
 import { StateView } from "../../../shared/components/StateView";
 import { spacing } from "../../../shared/styles/tokens";
 import { matchesSearch } from "../../../shared/utils/search";
+import { PriceList } from "./PriceList";
 
 /** Searches the names, categories and sources of all nine categories. */
 export function PriceSearch() {

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
-import { MerchantsErrorBanner } from "./MerchantsErrorBanner";
 import type { MerchantsQuery } from "../../../domain/merchants/useMerchants";
 import { Banner } from "../../../shared/components/Banner";
 import { StaleDataBanner } from "../../../shared/components/StaleDataBanner";
 import { getDeviceAdapters } from "../../../shared/device/deviceAdapters";
 import { useIsOnline } from "../../../shared/hooks/useIsOnline";
+import { MerchantsErrorBanner } from "./MerchantsErrorBanner";
 
 interface MapNoticeProps {
   query: MerchantsQuery;

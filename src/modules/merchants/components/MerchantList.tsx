@@ -2,7 +2,6 @@ import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { MerchantRow } from "./MerchantRow";
 import type { Merchant, MerchantsQuery } from "../../../domain/merchants/useMerchants";
 import type { Origin } from "../../../domain/merchants/useOrigin";
 import { Card } from "../../../shared/components/Card";
@@ -13,6 +12,7 @@ import { ListSkeleton } from "../../../shared/components/Skeleton";
 import { StaleDataBanner } from "../../../shared/components/StaleDataBanner";
 import { StateView } from "../../../shared/components/StateView";
 import { spacing } from "../../../shared/styles/tokens";
+import { MerchantRow } from "./MerchantRow";
 
 interface MerchantListProps {
   query: MerchantsQuery;

@@ -3,8 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { MapNotice } from "./MapNotice";
-import { MerchantSheet, type MerchantSelection } from "./MerchantSheet";
 import type { MerchantCluster } from "../../../domain/merchants/MerchantIndex";
 import { sortByDistance } from "../../../domain/merchants/sortByDistance";
 import type { MerchantsQuery } from "../../../domain/merchants/useMerchants";
@@ -19,6 +17,8 @@ import { playHaptic } from "../../../shared/utils/haptics";
 import { computeExpansionBounds, computePannedBounds, computeStreetBounds } from "../cameraTargets";
 import type { MapCamera } from "../useMapCamera";
 import { useMerchantMarkers } from "../useMerchantMarkers";
+import { MapNotice } from "./MapNotice";
+import { MerchantSheet, type MerchantSelection } from "./MerchantSheet";
 
 const ATTRIBUTION_HEIGHT = 32;
 

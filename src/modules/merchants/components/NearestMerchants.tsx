@@ -1,8 +1,6 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { MerchantRow } from "./MerchantRow";
-import { MerchantsErrorBanner } from "./MerchantsErrorBanner";
 import { sortByDistance } from "../../../domain/merchants/sortByDistance";
 import { useMerchants } from "../../../domain/merchants/useMerchants";
 import { useOrigin } from "../../../domain/merchants/useOrigin";
@@ -10,6 +8,8 @@ import { ListGroup } from "../../../shared/components/ListGroup";
 import { SectionHeader } from "../../../shared/components/SectionHeader";
 import { ListSkeleton } from "../../../shared/components/Skeleton";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
+import { MerchantRow } from "./MerchantRow";
+import { MerchantsErrorBanner } from "./MerchantsErrorBanner";
 
 const ROW_COUNT = 3;
 

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { NewsImage } from "./NewsImage";
 import type { Article } from "../../../domain/news/useArticle";
 import { AppText } from "../../../shared/components/AppText";
 import { StatusBadge } from "../../../shared/components/StatusBadge";
@@ -9,6 +8,7 @@ import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { radii, spacing, typography } from "../../../shared/styles/tokens";
 import { getIstanbulDate } from "../../../shared/utils/dates";
 import { NEWS_KIND_STYLES } from "../newsKindStyles";
+import { NewsImage } from "./NewsImage";
 
 const PARAGRAPH_SEPARATOR = /\n\s*\n/;
 

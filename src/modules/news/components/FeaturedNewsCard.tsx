@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
 
-import { NewsImage } from "./NewsImage";
 import type { NewsSummary } from "../../../domain/news/useArticle";
 import { AppText } from "../../../shared/components/AppText";
 import { Card } from "../../../shared/components/Card";
@@ -8,6 +7,7 @@ import { Touchable } from "../../../shared/components/Touchable";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { spacing } from "../../../shared/styles/tokens";
 import { useNewsCaption } from "../useNewsCaption";
+import { NewsImage } from "./NewsImage";
 
 export function FeaturedNewsCard({ item }: { item: NewsSummary }) {
   const navigation = useAppNavigation();

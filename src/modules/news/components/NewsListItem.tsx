@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
 
-import { NewsImage } from "./NewsImage";
 import { usePrefetchArticle, type NewsSummary } from "../../../domain/news/useArticle";
 import { AppText } from "../../../shared/components/AppText";
 import { Touchable } from "../../../shared/components/Touchable";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { sizes, spacing } from "../../../shared/styles/tokens";
 import { useNewsCaption } from "../useNewsCaption";
+import { NewsImage } from "./NewsImage";
 
 /** A row of a `ListGroup` that opens its article. */
 export function NewsListItem({ item }: { item: NewsSummary }) {

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { Modal, StyleSheet } from "react-native";
 
-import { NotesMap, type NotesMapProps } from "./NotesMap";
 import { AppBar } from "../../../shared/components/AppBar";
 import { Button } from "../../../shared/components/Button";
 import { Footnote } from "../../../shared/components/Footnote";
 import { Screen } from "../../../shared/components/Screen";
+import { NotesMap, type NotesMapProps } from "./NotesMap";
 
 interface FullScreenPinMapProps extends Omit<NotesMapProps, "style"> {
   onClose: () => void;

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { PhotoRow } from "./PhotoRow";
 import type { Note } from "../../../domain/notes/useNotes";
 import { AppText } from "../../../shared/components/AppText";
 import { Card } from "../../../shared/components/Card";
@@ -12,6 +11,7 @@ import { Touchable } from "../../../shared/components/Touchable";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { sizes, spacing } from "../../../shared/styles/tokens";
 import { TAG_STYLES } from "../tagStyles";
+import { PhotoRow } from "./PhotoRow";
 
 export function NoteCard({ note, onPress }: { note: Note; onPress: () => void }) {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { NoteInputs } from "./NoteInputs";
 import { useNoteEditor } from "../../../domain/notes/useNoteEditor";
 import { useNotePin } from "../../../domain/notes/useNotePin";
 import type { Note } from "../../../domain/notes/useNotes";
@@ -18,6 +17,7 @@ import { showToast } from "../../../shared/components/Toast";
 import type { RootStackParamList } from "../../../shared/navigation/routes";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { playHaptic } from "../../../shared/utils/haptics";
+import { NoteInputs } from "./NoteInputs";
 
 interface NoteFormProps {
   params: RootStackParamList["NoteEditor"];

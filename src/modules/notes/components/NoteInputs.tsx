@@ -2,8 +2,6 @@ import { useState } from "react";
 import { Controller, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { PhotosInput } from "./PhotosInput";
-import { PinInput } from "./PinInput";
 import { useFields } from "../../../domain/fields/useFields";
 import { countCharacters, MAX_TEXT_LENGTH, NOTE_TAGS } from "../../../domain/notes/noteRules";
 import type { NoteEditor } from "../../../domain/notes/useNoteEditor";
@@ -13,6 +11,8 @@ import { SelectField } from "../../../shared/components/form/SelectField";
 import { TextField } from "../../../shared/components/form/TextField";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { TAG_STYLES } from "../tagStyles";
+import { PhotosInput } from "./PhotosInput";
+import { PinInput } from "./PinInput";
 
 interface NoteInputsProps {
   editor: NoteEditor;

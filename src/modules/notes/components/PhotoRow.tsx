@@ -2,10 +2,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { PhotoThumbnail } from "./PhotoThumbnail";
-import { PhotoViewer } from "./PhotoViewer";
 import { MAX_PHOTO_COUNT } from "../../../domain/notes/noteRules";
 import { spacing } from "../../../shared/styles/tokens";
+import { PhotoThumbnail } from "./PhotoThumbnail";
+import { PhotoViewer } from "./PhotoViewer";
 
 interface PhotoRowProps {
   noteId: string;

@@ -3,7 +3,6 @@ import { Modal, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { ZoomablePhoto } from "./ZoomablePhoto";
 import { usePhotoUri } from "../../../domain/notes/useNotes";
 import { AppBar } from "../../../shared/components/AppBar";
 import { AppText } from "../../../shared/components/AppText";
@@ -12,6 +11,7 @@ import { Icon } from "../../../shared/components/Icon";
 import { IconButton } from "../../../shared/components/IconButton";
 import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
 import { spacing } from "../../../shared/styles/tokens";
+import { ZoomablePhoto } from "./ZoomablePhoto";
 
 interface PhotoViewerProps {
   noteId: string;

@@ -2,7 +2,6 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { PhotoRow } from "./PhotoRow";
 import { MAX_PHOTO_COUNT } from "../../../domain/notes/noteRules";
 import type { NoteEditor } from "../../../domain/notes/useNoteEditor";
 import { Banner } from "../../../shared/components/Banner";
@@ -11,6 +10,7 @@ import { FormField } from "../../../shared/components/form/FormField";
 import { getDeviceAdapters } from "../../../shared/device/deviceAdapters";
 import { spacing } from "../../../shared/styles/tokens";
 import { StorageError } from "../../../shared/utils/StorageError";
+import { PhotoRow } from "./PhotoRow";
 
 const SOURCES = [
   { source: "camera", icon: "camera" },

@@ -2,8 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
-import { FullScreenPinMap } from "./FullScreenPinMap";
-import { NotesMap } from "./NotesMap";
 import type { Field } from "../../../domain/fields/useFields";
 import { computePinDistanceMeters, type NoteTag } from "../../../domain/notes/noteRules";
 import type { NotePin } from "../../../domain/notes/useNotePin";
@@ -15,6 +13,8 @@ import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { radii, spacing } from "../../../shared/styles/tokens";
 import { computeBounds, computeCenter, type Coordinate } from "../../../shared/utils/geometry";
 import { playHaptic } from "../../../shared/utils/haptics";
+import { FullScreenPinMap } from "./FullScreenPinMap";
+import { NotesMap } from "./NotesMap";
 
 // Beyond GPS error and the road beside the field.
 const DISTANT_PIN_METERS = 100;

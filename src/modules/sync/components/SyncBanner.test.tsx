@@ -1,13 +1,13 @@
 import { NavigationContext } from "@react-navigation/native";
 import { render, screen, userEvent } from "@testing-library/react-native";
 
-import { SyncBanner } from "./SyncBanner";
 import { buildNote, buildProduct } from "../../../../test/builders/records";
 import { signInFarmer } from "../../../../test/renderApp";
 import { completeSync, createSyncApi } from "../../../../test/sync/createSyncApi";
 import { expireSession, startOfflineSession } from "../../../domain/session/sessionLifecycle";
 import { getRecordStore } from "../../../domain/sync/activeRecords";
 import { saveRecords } from "../../../domain/sync/recordActions";
+import { SyncBanner } from "./SyncBanner";
 
 function renderBanner() {
   const navigation = { navigate: jest.fn() };

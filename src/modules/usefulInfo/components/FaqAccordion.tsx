@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { NoContentView } from "./NoContentView";
 import { searchFaq } from "../../../domain/usefulInfo/searchFaq";
 import type { FaqItem } from "../../../domain/usefulInfo/useUsefulInfo";
 import { AppText } from "../../../shared/components/AppText";
@@ -10,6 +9,7 @@ import { Icon } from "../../../shared/components/Icon";
 import { ListGroup } from "../../../shared/components/ListGroup";
 import { Touchable } from "../../../shared/components/Touchable";
 import { sizes, spacing } from "../../../shared/styles/tokens";
+import { NoContentView } from "./NoContentView";
 
 function FaqRow({ item }: { item: FaqItem }) {
   const [isExpanded, setIsExpanded] = useState(false);

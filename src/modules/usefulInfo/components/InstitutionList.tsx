@@ -1,7 +1,6 @@
 import { openBrowserAsync } from "expo-web-browser";
 import { useTranslation } from "react-i18next";
 
-import { NoContentView } from "./NoContentView";
 import type { InfoLink } from "../../../domain/usefulInfo/useUsefulInfo";
 import { IconTile } from "../../../shared/components/IconTile";
 import { ListGroup } from "../../../shared/components/ListGroup";
@@ -9,6 +8,7 @@ import { ListItem } from "../../../shared/components/ListItem";
 import { showToast } from "../../../shared/components/Toast";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
 import { matchesSearch } from "../../../shared/utils/search";
+import { NoContentView } from "./NoContentView";
 
 function formatHostname(url: string): string {
   return new URL(url).hostname.replace(/^www\./, "");

@@ -1,8 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CardSkeleton, ExpiredWeatherView, PendingWeatherView } from "./AdvisoryStates";
-import { WeatherSourceFooter } from "./WeatherSourceFooter";
 import { invalidateTopics } from "../../../domain/cache/queryClient";
 import type { Field } from "../../../domain/fields/useFields";
 import {
@@ -19,6 +17,8 @@ import { useCurrentTime } from "../../../shared/hooks/useCurrentTime";
 import { useIsOnline } from "../../../shared/hooks/useIsOnline";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { UnsyncedFieldView } from "../../fields/components/UnsyncedFieldView";
+import { CardSkeleton, ExpiredWeatherView, PendingWeatherView } from "./AdvisoryStates";
+import { WeatherSourceFooter } from "./WeatherSourceFooter";
 
 interface AdvisoryViewProps {
   field: Field;

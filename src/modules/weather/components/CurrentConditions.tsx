@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { WeatherIcon } from "./WeatherIcon";
 import type { CurrentAdvice } from "../../../domain/weather/advisory";
 import { AppText } from "../../../shared/components/AppText";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { spacing } from "../../../shared/styles/tokens";
 import { useWeatherFormatters } from "../useWeatherFormatters";
+import { WeatherIcon } from "./WeatherIcon";
 
 // Short enough that a time without a day is unambiguous.
 const RAIN_NOTICE_HOUR_COUNT = 12;

@@ -2,14 +2,14 @@ import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { TemperatureBar, type TemperatureRange } from "./TemperatureBar";
-import { WeatherIcon } from "./WeatherIcon";
 import type { CurrentAdvice, ForecastDay } from "../../../domain/weather/advisory";
 import { AppText } from "../../../shared/components/AppText";
 import { Card } from "../../../shared/components/Card";
 import { Divider } from "../../../shared/components/Divider";
 import { sizes, spacing } from "../../../shared/styles/tokens";
 import { useDayFormatters, useWeatherFormatters } from "../useWeatherFormatters";
+import { TemperatureBar, type TemperatureRange } from "./TemperatureBar";
+import { WeatherIcon } from "./WeatherIcon";
 
 const MIN_WIDTH_FOR_FULL_DAY_NAMES = 380;
 // At the default font scale.

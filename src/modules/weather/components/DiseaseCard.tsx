@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { RiskCause } from "./RiskCause";
 import { getRiskResult, type DiseaseForecast } from "../../../domain/weather/diseaseRisks";
 import { AppText } from "../../../shared/components/AppText";
 import { Card } from "../../../shared/components/Card";
@@ -16,6 +15,7 @@ import type { CalendarDate } from "../../../shared/utils/dates";
 import { playHaptic } from "../../../shared/utils/haptics";
 import { RISK_APPEARANCE } from "../appearance";
 import { useDayFormatters } from "../useWeatherFormatters";
+import { RiskCause } from "./RiskCause";
 
 export function DiseaseCard({ todayRisk, dailyRisks }: DiseaseForecast) {
   const { t } = useTranslation();

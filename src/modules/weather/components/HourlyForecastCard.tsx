@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { WeatherIcon } from "./WeatherIcon";
 import type { AdvisoryHour } from "../../../domain/weather/advisory";
 import { AppText } from "../../../shared/components/AppText";
 import { Card } from "../../../shared/components/Card";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { spacing } from "../../../shared/styles/tokens";
 import { useWeatherFormatters } from "../useWeatherFormatters";
+import { WeatherIcon } from "./WeatherIcon";
 
 const HOUR_COUNT = 24;
 

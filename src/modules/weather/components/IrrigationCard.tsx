@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { CardHeader } from "./CardHeader";
 import type { CurrentAdvice } from "../../../domain/weather/advisory";
 import { AppText } from "../../../shared/components/AppText";
 import { Banner } from "../../../shared/components/Banner";
@@ -12,6 +11,7 @@ import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
 import { radii, spacing } from "../../../shared/styles/tokens";
 import { useWeatherFormatters } from "../useWeatherFormatters";
+import { CardHeader } from "./CardHeader";
 
 type WaterBalance = NonNullable<CurrentAdvice["irrigation"]["balance"]>;
 

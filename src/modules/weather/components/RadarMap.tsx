@@ -3,8 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
-import { RADAR_MARKER_SIZE, RadarMarker } from "./RadarMarker";
-import { RadarTimeline } from "./RadarTimeline";
 import type { Field } from "../../../domain/fields/useFields";
 import { useRadar, type RadarFrame } from "../../../domain/weather/useRadar";
 import { useRadarPlayback } from "../../../domain/weather/useRadarPlayback";
@@ -15,6 +13,8 @@ import { MapLegend } from "../../../shared/components/map/MapLegend";
 import type { MapTileLayer } from "../../../shared/device/map";
 import { durations, sizes, spacing } from "../../../shared/styles/tokens";
 import { computeBounds, computeBoundsAround, computeCenter } from "../../../shared/utils/geometry";
+import { RADAR_MARKER_SIZE, RadarMarker } from "./RadarMarker";
+import { RadarTimeline } from "./RadarTimeline";
 
 const MAP_HEIGHT = 260;
 const VIEW_RADIUS_METERS = 70_000;

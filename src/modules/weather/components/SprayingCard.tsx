@@ -2,9 +2,6 @@ import { useState } from "react";
 import { Trans, useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { CardHeader } from "./CardHeader";
-import { SprayingHourSheet } from "./SprayingHourSheet";
-import { SprayingStrip } from "./SprayingStrip";
 import { HOUR_MS, type AdvisoryHour, type CurrentAdvice } from "../../../domain/weather/advisory";
 import { groupSprayingPeriods, type SprayingResult } from "../../../domain/weather/sprayingPeriods";
 import { AppText } from "../../../shared/components/AppText";
@@ -13,6 +10,9 @@ import { Icon, type IconName } from "../../../shared/components/Icon";
 import { spacing } from "../../../shared/styles/tokens";
 import { getIstanbulDate } from "../../../shared/utils/dates";
 import { useDayFormatters } from "../useWeatherFormatters";
+import { CardHeader } from "./CardHeader";
+import { SprayingHourSheet } from "./SprayingHourSheet";
+import { SprayingStrip } from "./SprayingStrip";
 
 const RESULT_ICONS: Record<SprayingResult, IconName> = {
   suitable: "checkmark",

@@ -1,12 +1,12 @@
 import { memo } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 
-import { SprayingHourCell } from "./SprayingHourCell";
 import type { AdvisoryHour } from "../../../domain/weather/advisory";
 import { spacing } from "../../../shared/styles/tokens";
 import { getIstanbulDate, type CalendarDate } from "../../../shared/utils/dates";
 import { playHaptic } from "../../../shared/utils/haptics";
 import { useDayFormatters } from "../useWeatherFormatters";
+import { SprayingHourCell } from "./SprayingHourCell";
 
 const CELL_WIDTH = 56;
 const CELL_GAP = spacing.xs;

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { CardHeader } from "./CardHeader";
 import type { AdvisoryHour, CurrentAdvice } from "../../../domain/weather/advisory";
 import { AppText } from "../../../shared/components/AppText";
 import { Card } from "../../../shared/components/Card";
@@ -10,6 +9,7 @@ import { useTheme } from "../../../shared/styles/ThemeProvider";
 import { radii, spacing } from "../../../shared/styles/tokens";
 import { SUITABILITY_APPEARANCE } from "../appearance";
 import { useWeatherFormatters } from "../useWeatherFormatters";
+import { CardHeader } from "./CardHeader";
 
 type Assessment = AdvisoryHour["tractor"];
 

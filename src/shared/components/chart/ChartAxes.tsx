@@ -1,9 +1,9 @@
 import { G, Line, Text } from "react-native-svg";
 
-import type { ChartLayout } from "./computeChartLayout";
 import { useTheme } from "../../styles/ThemeProvider";
 import { typography } from "../../styles/tokens";
 import type { CalendarDate } from "../../utils/dates";
+import type { ChartLayout } from "./computeChartLayout";
 
 interface ChartAxesProps {
   layout: ChartLayout;

@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 
-import { LineChart } from "./LineChart";
 import { ThemeProvider } from "../../styles/ThemeProvider";
+import { LineChart } from "./LineChart";
 
 const POINTS = [
   { date: "2027-05-01", value: 1 },

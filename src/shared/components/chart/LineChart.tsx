@@ -2,14 +2,14 @@ import { useRef } from "react";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 import Svg from "react-native-svg";
 
-import { ChartAxes } from "./ChartAxes";
-import { ChartReadout } from "./ChartReadout";
-import { computeChartLayout, type ChartLayoutInput } from "./computeChartLayout";
-import { SeriesPath, type PixelPoint } from "./SeriesPath";
 import { useLayoutWidth } from "../../hooks/useLayoutWidth";
 import { useFormatters } from "../../i18n/useFormatters";
 import type { CalendarDate } from "../../utils/dates";
 import { playHaptic } from "../../utils/haptics";
+import { ChartAxes } from "./ChartAxes";
+import { ChartReadout } from "./ChartReadout";
+import { computeChartLayout, type ChartLayoutInput } from "./computeChartLayout";
+import { SeriesPath, type PixelPoint } from "./SeriesPath";
 
 const MAX_MARKERS_PER_SERIES = 12;
 const MIN_DRAG_DISTANCE = 10;

@@ -2,9 +2,9 @@ import { area, line, symbol } from "d3-shape";
 import { useId } from "react";
 import { Defs, LinearGradient, Path, Stop } from "react-native-svg";
 
-import { getSeriesStyle } from "./chartSeries";
 import type { ColorName } from "../../styles/colors";
 import { useTheme } from "../../styles/ThemeProvider";
+import { getSeriesStyle } from "./chartSeries";
 
 export type PixelPoint = [x: number, y: number];
 

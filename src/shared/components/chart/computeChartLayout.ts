@@ -1,7 +1,7 @@
 import { scaleLinear } from "d3-scale";
 
-import { getAxisTime, type ChartSeries } from "./chartSeries";
 import { parseCalendarDate, serializeCalendarDate, type CalendarDate } from "../../utils/dates";
+import { getAxisTime, type ChartSeries } from "./chartSeries";
 
 const MARGIN = { top: 10, topWithLabel: 44, bottom: 28, left: 8 };
 const AXIS_CHARACTER_WIDTH = 7.5;

@@ -1,6 +1,5 @@
 import { View } from "react-native";
 
-import { FormField, type FormFieldProps } from "./FormField";
 import type { Tone } from "../../styles/colors";
 import { createThemedStyles } from "../../styles/ThemeProvider";
 import { radii, sizes, spacing } from "../../styles/tokens";
@@ -8,6 +7,7 @@ import { playHaptic } from "../../utils/haptics";
 import { AppText } from "../AppText";
 import { Icon, type IconName } from "../Icon";
 import { Touchable } from "../Touchable";
+import { FormField, type FormFieldProps } from "./FormField";
 
 interface ChoiceTilesProps<Value extends string> extends FormFieldProps {
   options: { value: Value; label: string; icon: IconName; tone: Tone }[];

@@ -1,11 +1,11 @@
 import { useState, type ReactNode, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 
-import { FormField, type FormFieldProps } from "./FormField";
-import { useControlStyle } from "./useControlStyle";
 import { createThemedStyles, useTheme } from "../../styles/ThemeProvider";
 import { fontFamilies, sizes, spacing, typography } from "../../styles/tokens";
 import { emitUserActivity } from "../../utils/userActivity";
+import { FormField, type FormFieldProps } from "./FormField";
+import { useControlStyle } from "./useControlStyle";
 
 export interface TextControlProps extends TextInputProps {
   ref?: Ref<TextInput>;

@@ -1,8 +1,8 @@
 import { useState } from "react";
 
-import type { TextControlProps } from "./TextField";
 import { useFormatters } from "../../i18n/useFormatters";
 import { applyAmountEdit, formatAmountInput, parseAmountInput } from "../../utils/amountInput";
+import type { TextControlProps } from "./TextField";
 
 const MAX_TEXT_LENGTH = 24;
 

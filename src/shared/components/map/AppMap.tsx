@@ -2,12 +2,12 @@ import { useEffect, useState, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 
-import { MapLabel } from "./MapLabel";
 import { getDeviceAdapters } from "../../device/deviceAdapters";
 import type { MapViewProps } from "../../device/map";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { createThemedStyles } from "../../styles/ThemeProvider";
 import { spacing } from "../../styles/tokens";
+import { MapLabel } from "./MapLabel";
 
 const TILE_TIMEOUT_MS = 10_000;
 
