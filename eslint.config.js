@@ -25,7 +25,7 @@ function restrictImports(layer, directories) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(["server/", "**/dist/", "**/.expo/", "**/*.generated.d.ts"]),
+  globalIgnores(["server/", "test-results/", "**/dist/", "**/.expo/", "**/*.generated.d.ts"]),
   expoConfig,
   {
     files: ["**/*.ts", "**/*.tsx"],
