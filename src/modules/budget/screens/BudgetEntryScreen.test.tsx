@@ -1,8 +1,8 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 
 import { buildBudgetEntry, buildProduct } from "../../../../test/builders/records";
 import { renderApp, signInFarmer } from "../../../../test/renderApp";
+import { failStorageMethod } from "../../../../test/storageFaults";
 import { getRecordStore } from "../../../domain/sync/activeRecords";
 import { saveRecords } from "../../../domain/sync/recordActions";
 import { getVisibleData } from "../../../domain/sync/syncEntry";
@@ -72,7 +72,7 @@ test("a double tap saves one entry", async () => {
 
 test("a failed save is shown and keeps the form", async () => {
   await enterIncome("75");
-  jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error("SQLITE_FULL"));
+  failStorageMethod("multiSet");
 
   await pressButton("Geliri kaydet");
 

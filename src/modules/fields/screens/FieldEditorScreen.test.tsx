@@ -1,10 +1,10 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 import * as Location from "expo-location";
 
 import { buildCircle } from "../../../../test/builders/boundaries";
 import { buildBudgetEntry, buildField, buildNote } from "../../../../test/builders/records";
 import { renderApp, signInFarmer } from "../../../../test/renderApp";
+import { failStorageMethod } from "../../../../test/storageFaults";
 import { getRecordStore } from "../../../domain/sync/activeRecords";
 import { saveRecords } from "../../../domain/sync/recordActions";
 import type { MapViewProps } from "../../../shared/device/map";
@@ -179,7 +179,7 @@ describe("a saved field", () => {
 
   test("keeps the form when the phone's storage fails", async () => {
     await openSavedField();
-    jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error("disk full"));
+    failStorageMethod("multiSet");
 
     await pressButton("Tarlayı kaydet");
 
