@@ -5,7 +5,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { queryClient } from "../../domain/cache/queryClient";
 import { useSettingsStore } from "../../domain/settings/settingsStore";
-import { ToastHost } from "../../shared/components/Toast";
+import { ToastHost } from "../../shared/components/ToastHost";
 import { getDeviceAdapters } from "../../shared/device/deviceAdapters";
 import { ThemeProvider } from "../../shared/styles/ThemeProvider";
 import { ConnectivityProvider } from "./ConnectivityProvider";

@@ -1,8 +1,8 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
-import { showToast } from "../../shared/components/Toast";
 import { getDeviceAdapters } from "../../shared/device/deviceAdapters";
+import { showToast } from "../../shared/utils/toast";
 import { useBudgetLabels } from "./budgetLabels";
 import type { BudgetEntry } from "./budgetRecords";
 import { buildEntriesCsv } from "./entriesCsv";

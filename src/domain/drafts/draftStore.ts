@@ -1,10 +1,10 @@
 import { create } from "zustand";
 
 import { getUserStorage, type StoredEntries } from "../../services/storage/storage";
-import { showToast } from "../../shared/components/Toast";
 import { i18n } from "../../shared/i18n/i18n";
 import { createSerialQueue } from "../../shared/utils/createSerialQueue";
 import { logWarning } from "../../shared/utils/logger";
+import { showToast } from "../../shared/utils/toast";
 
 const KEY_PREFIX = "draft/";
 

@@ -1,9 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
-import { showToast } from "../../shared/components/Toast";
 import { getDeviceAdapters } from "../../shared/device/deviceAdapters";
 import { useFormatters } from "../../shared/i18n/useFormatters";
+import { showToast } from "../../shared/utils/toast";
 import { useProfile } from "../session/sessionStore";
 import { buildReceiptHtml } from "./buildReceiptHtml";
 import type { Drawdown } from "./useDrawdowns";

@@ -8,9 +8,9 @@ import {
   type PhotoSource,
   type PickedPhoto,
 } from "../../services/notes/photoPicker";
-import { showToast } from "../../shared/components/Toast";
 import { i18n } from "../../shared/i18n/i18n";
 import { logWarning } from "../../shared/utils/logger";
+import { showToast } from "../../shared/utils/toast";
 import { setDraft, useDraftStore } from "../drafts/draftStore";
 import { MAX_PHOTO_COUNT, type NoteFormValues } from "./noteRules";
 import { runPhotoTask } from "./photoCleanup";

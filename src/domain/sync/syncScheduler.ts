@@ -2,10 +2,10 @@ import { focusManager, onlineManager } from "@tanstack/react-query";
 import { create } from "zustand";
 
 import { createSyncTransport } from "../../services/sync/syncTransport";
-import { showToast } from "../../shared/components/Toast";
 import { i18n } from "../../shared/i18n/i18n";
 import { ApiError } from "../../shared/utils/ApiError";
 import { createSerialQueue } from "../../shared/utils/createSerialQueue";
+import { showToast } from "../../shared/utils/toast";
 import { invalidateTopics } from "../cache/queryClient";
 import { deleteUnreferencedPhotos } from "../notes/photoCleanup";
 import { getRecordStore } from "./activeRecords";

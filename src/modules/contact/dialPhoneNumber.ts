@@ -1,7 +1,7 @@
 import { Linking } from "react-native";
 
-import { showToast } from "../../shared/components/Toast";
 import { i18n } from "../../shared/i18n/i18n";
+import { showToast } from "../../shared/utils/toast";
 
 /** Opens the dialler with `phone`. A device that cannot call shows the number instead. */
 export function dialPhoneNumber(phone: string): void {

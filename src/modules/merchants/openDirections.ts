@@ -1,8 +1,8 @@
 import { Linking, Platform } from "react-native";
 
-import { showToast } from "../../shared/components/Toast";
 import { i18n } from "../../shared/i18n/i18n";
 import type { Coordinate } from "../../shared/utils/geometry";
+import { showToast } from "../../shared/utils/toast";
 
 /** Hands the destination to the phone's maps app, which finds the starting point itself. */
 export function openDirections({ lat, lng }: Coordinate): void {

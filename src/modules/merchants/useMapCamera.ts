@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { useLocateDevice } from "../../domain/location/useLocateDevice";
 import { storeDevicePosition, type Origin } from "../../domain/merchants/useOrigin";
 import { useProfile } from "../../domain/session/sessionStore";
-import { showToast } from "../../shared/components/Toast";
 import type { MapHandle } from "../../shared/device/map";
 import {
   computeCenter,
@@ -12,6 +11,7 @@ import {
   type Bounds,
   type Coordinate,
 } from "../../shared/utils/geometry";
+import { showToast } from "../../shared/utils/toast";
 import { computeTownBounds } from "./cameraTargets";
 
 const PAN_THRESHOLD_METERS = 1000;

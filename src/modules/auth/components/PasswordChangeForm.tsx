@@ -9,7 +9,7 @@ import { Banner } from "../../../shared/components/Banner";
 import { Button } from "../../../shared/components/Button";
 import { ErrorBanner } from "../../../shared/components/ErrorBanner";
 import { Screen } from "../../../shared/components/Screen";
-import { showToast } from "../../../shared/components/Toast";
+import { showToast } from "../../../shared/utils/toast";
 import { PasswordField } from "./PasswordField";
 
 const MIN_PASSWORD_LENGTH = 8;

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { Product } from "../../../domain/budget/budgetRecords";
 import { useDeleteProduct, useProductEntries } from "../../../domain/budget/useDeleteProduct";
 import { ConfirmDialog } from "../../../shared/components/ConfirmDialog";
-import { showToast } from "../../../shared/components/Toast";
+import { showToast } from "../../../shared/utils/toast";
 
 interface DeleteProductDialogProps {
   product: Product;

@@ -21,12 +21,12 @@ import { ListItem } from "../../../shared/components/ListItem";
 import { Screen } from "../../../shared/components/Screen";
 import { SectionHeader } from "../../../shared/components/SectionHeader";
 import { SegmentedControl } from "../../../shared/components/SegmentedControl";
-import { showToast } from "../../../shared/components/Toast";
 import { useIsOnline } from "../../../shared/hooks/useIsOnline";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { APP_MODULES, MODULE_IDS } from "../../../shared/navigation/appModules";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { playHaptic } from "../../../shared/utils/haptics";
+import { showToast } from "../../../shared/utils/toast";
 import { CallCenterCard } from "./CallCenterCard";
 
 /** The Contact screen of a signed-in farmer. */

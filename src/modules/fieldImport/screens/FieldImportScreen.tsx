@@ -7,8 +7,8 @@ import { useReadBoundaryFile } from "../../../domain/fieldImport/useReadBoundary
 import { useSaveFields } from "../../../domain/fields/useFieldActions";
 import { useRemainingFieldCount } from "../../../domain/fields/useFields";
 import { DiscardDraftGuard } from "../../../shared/components/form/DiscardDraftGuard";
-import { showToast } from "../../../shared/components/Toast";
 import type { ScreenProps } from "../../../shared/navigation/routes";
+import { showToast } from "../../../shared/utils/toast";
 import { FieldLimitView } from "../../fields/components/FieldLimitView";
 import { showFirstError } from "../../fields/components/showFirstError";
 import { CultivationStep } from "../components/CultivationStep";

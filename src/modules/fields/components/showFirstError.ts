@@ -1,4 +1,4 @@
-import { showToast } from "../../../shared/components/Toast";
+import { showToast } from "../../../shared/utils/toast";
 
 /** Repeats a form's first error as a toast, since its input may be scrolled out of view. */
 export function showFirstError(errors: Record<string, { message?: string } | undefined>): void {

@@ -10,13 +10,13 @@ import { useFields, type Field } from "../../../domain/fields/useFields";
 import { AppBar } from "../../../shared/components/AppBar";
 import { Button } from "../../../shared/components/Button";
 import { FocusedStatusBar } from "../../../shared/components/FocusedStatusBar";
-import { showToast } from "../../../shared/components/Toast";
 import { useAndroidBack } from "../../../shared/hooks/useAndroidBack";
 import { useIsShortWindow } from "../../../shared/hooks/useIsShortWindow";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
 import { radii, shadows, spacing } from "../../../shared/styles/tokens";
 import { playHaptic } from "../../../shared/utils/haptics";
+import { showToast } from "../../../shared/utils/toast";
 import { BoundaryMap } from "./BoundaryMap";
 import { BoundarySummary, getBoundaryStatus } from "./BoundarySummary";
 

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { useDefaultField } from "../../../domain/fields/useFields";
 import { useLocateDevice } from "../../../domain/location/useLocateDevice";
 import { useProfile } from "../../../domain/session/sessionStore";
-import { showToast } from "../../../shared/components/Toast";
 import type { MapHandle } from "../../../shared/device/map";
 import {
   computeBounds,
@@ -12,6 +11,7 @@ import {
   type Bounds,
   type Coordinate,
 } from "../../../shared/utils/geometry";
+import { showToast } from "../../../shared/utils/toast";
 
 const LOCATION_RADIUS_METERS = 250;
 const PROVINCE_RADIUS_METERS = 600;

@@ -5,8 +5,8 @@ import type { Field } from "../../../domain/fields/useFields";
 import { MAX_COMPARED_FIELD_COUNT } from "../../../domain/imagery/comparison";
 import { Chip } from "../../../shared/components/Chip";
 import { SectionHeader } from "../../../shared/components/SectionHeader";
-import { showToast } from "../../../shared/components/Toast";
 import { spacing } from "../../../shared/styles/tokens";
+import { showToast } from "../../../shared/utils/toast";
 
 interface FieldPickerProps {
   fields: Field[];

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { useCancelApplication, type LoanApplication } from "../../../domain/loans/useApplications";
 import { ConfirmDialog } from "../../../shared/components/ConfirmDialog";
-import { showToast } from "../../../shared/components/Toast";
+import { showToast } from "../../../shared/utils/toast";
 
 interface CancelApplicationDialogProps {
   application: LoanApplication;

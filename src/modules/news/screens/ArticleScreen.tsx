@@ -6,12 +6,12 @@ import { QueryView } from "../../../shared/components/QueryView";
 import { Screen } from "../../../shared/components/Screen";
 import { Skeleton } from "../../../shared/components/Skeleton";
 import { StateView } from "../../../shared/components/StateView";
-import { showToast } from "../../../shared/components/Toast";
 import { getDeviceAdapters } from "../../../shared/device/deviceAdapters";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import type { ScreenProps } from "../../../shared/navigation/routes";
 import { radii } from "../../../shared/styles/tokens";
 import { getIstanbulDate } from "../../../shared/utils/dates";
+import { showToast } from "../../../shared/utils/toast";
 import { ArticleContent } from "../components/ArticleContent";
 
 const SKELETON_LINE_WIDTHS = ["100%", "95%", "100%", "90%", "60%"] as const;

@@ -13,10 +13,10 @@ import { ErrorBanner } from "../../../shared/components/ErrorBanner";
 import { DiscardDraftGuard } from "../../../shared/components/form/DiscardDraftGuard";
 import { FieldError } from "../../../shared/components/form/FieldError";
 import { Screen } from "../../../shared/components/Screen";
-import { showToast } from "../../../shared/components/Toast";
 import type { RootStackParamList } from "../../../shared/navigation/routes";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { playHaptic } from "../../../shared/utils/haptics";
+import { showToast } from "../../../shared/utils/toast";
 import { NoteInputs } from "./NoteInputs";
 
 interface NoteFormProps {

@@ -8,9 +8,9 @@ import { Footnote } from "../../../shared/components/Footnote";
 import { GroupLabel } from "../../../shared/components/GroupLabel";
 import { IconTile } from "../../../shared/components/IconTile";
 import { ListGroup } from "../../../shared/components/ListGroup";
-import { showToast } from "../../../shared/components/Toast";
 import { useIsOnline } from "../../../shared/hooks/useIsOnline";
 import { getErrorMessage } from "../../../shared/utils/getErrorMessage";
+import { showToast } from "../../../shared/utils/toast";
 import { SwitchRow } from "./SwitchRow";
 
 const TOGGLES = [

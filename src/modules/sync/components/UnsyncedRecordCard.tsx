@@ -9,10 +9,10 @@ import { Card } from "../../../shared/components/Card";
 import { FieldError } from "../../../shared/components/form/FieldError";
 import { IconButton } from "../../../shared/components/IconButton";
 import { IconTile } from "../../../shared/components/IconTile";
-import { showToast } from "../../../shared/components/Toast";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { spacing } from "../../../shared/styles/tokens";
 import { getErrorMessage } from "../../../shared/utils/getErrorMessage";
+import { showToast } from "../../../shared/utils/toast";
 import { openCorrection } from "../openCorrection";
 import { useRecordTitle } from "../useRecordTitle";
 

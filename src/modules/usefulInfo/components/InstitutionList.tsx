@@ -5,9 +5,9 @@ import type { InfoLink } from "../../../domain/usefulInfo/useUsefulInfo";
 import { IconTile } from "../../../shared/components/IconTile";
 import { ListGroup } from "../../../shared/components/ListGroup";
 import { ListItem } from "../../../shared/components/ListItem";
-import { showToast } from "../../../shared/components/Toast";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
 import { matchesSearch } from "../../../shared/utils/search";
+import { showToast } from "../../../shared/utils/toast";
 import { NoContentView } from "./NoContentView";
 
 function formatHostname(url: string): string {

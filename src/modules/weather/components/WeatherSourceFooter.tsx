@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../../shared/components/AppText";
 import { Footnote } from "../../../shared/components/Footnote";
-import { showToast } from "../../../shared/components/Toast";
 import { Touchable } from "../../../shared/components/Touchable";
 import { sizes, spacing } from "../../../shared/styles/tokens";
+import { showToast } from "../../../shared/utils/toast";
 
 // The data's licence requires this link wherever its weather is shown.
 const ATTRIBUTION_URL = "https://open-meteo.com/";

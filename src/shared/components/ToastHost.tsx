@@ -1,35 +1,16 @@
 import { useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { create } from "zustand";
 
 import { createThemedStyles } from "../styles/ThemeProvider";
 import { radii, shadows, spacing } from "../styles/tokens";
-import { playHaptic } from "../utils/haptics";
+import { hideToast, useToastStore } from "../utils/toast";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 
 const TOAST_DURATION_MS = 4000;
 // Clears the tab bar or a footer button.
 const BOTTOM_OFFSET = 80;
-
-interface ToastMessage {
-  text: string;
-  kind: "success" | "error";
-}
-
-const useToastStore = create<{ message: ToastMessage | null }>(() => ({ message: null }));
-
-export function showToast(kind: ToastMessage["kind"], text: string): void {
-  playHaptic(kind);
-  AccessibilityInfo.announceForAccessibility(text);
-  useToastStore.setState({ message: { kind, text } });
-}
-
-export function hideToast(): void {
-  useToastStore.setState({ message: null });
-}
 
 export function ToastHost() {
   const styles = useStyles();
