@@ -4,35 +4,55 @@ import type { TFunction } from "i18next";
 
 import type { AppDriver } from "./AppDriver";
 import { expect, test } from "./fixtures";
+import { listLayoutFaults } from "./layoutChecks";
+
+const SETTLE_TIME_MS = 400;
+const THEME_SWITCH_TIME_MS = 150;
 
 const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
-const SETTLE_TIME_MS = 400;
+const COMMON_PHONE = { width: 360, height: 740 };
 
-// Every pair of language, theme and size occurs once.
 const VARIANTS = {
-  "tr-light-390": { locale: "tr-TR", colorScheme: "light", viewport: LARGE_PHONE },
-  "en-dark-390": { locale: "en-GB", colorScheme: "dark", viewport: LARGE_PHONE },
-  "tr-dark-320": { locale: "tr-TR", colorScheme: "dark", viewport: SMALL_PHONE },
-  "en-light-320": { locale: "en-GB", colorScheme: "light", viewport: SMALL_PHONE },
-} as const;
+  "tr-390": { locale: "tr-TR", viewport: LARGE_PHONE, fontScale: 1 },
+  "en-390": { locale: "en-GB", viewport: LARGE_PHONE, fontScale: 1 },
+  "tr-320": { locale: "tr-TR", viewport: SMALL_PHONE, fontScale: 1 },
+  "en-320": { locale: "en-GB", viewport: SMALL_PHONE, fontScale: 1 },
+  "tr-large-text": { locale: "tr-TR", viewport: COMMON_PHONE, fontScale: 2 },
+};
 
 interface ScenarioContext {
   app: AppDriver;
   page: Page;
   t: TFunction;
-  /** Writes `screenshots/<name>.<variant>.png` and fails on a serious accessibility finding. */
+  /**
+   * Writes `screenshots/<variant>-<theme>/<name>.png`, in both themes at the normal text size.
+   * Fails on a layout fault or a serious accessibility finding.
+   */
   captureScreen: (name: string) => Promise<void>;
 }
 
-async function listSeriousViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .exclude(".status-bar")
-    .analyze();
+async function listSeriousViolations(axe: AxeBuilder): Promise<string[]> {
+  const { violations } = await axe.setLegacyMode().exclude(".status-bar").analyze();
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+}
+
+async function captureLightTheme(page: Page, variant: string, name: string): Promise<void> {
+  await page.waitForTimeout(SETTLE_TIME_MS);
+  await page.screenshot({ path: `screenshots/${variant}-light/${name}.png` });
+  expect.soft(await page.evaluate(listLayoutFaults), name).toEqual([]);
+  expect.soft(await listSeriousViolations(new AxeBuilder({ page })), name).toEqual([]);
+}
+
+async function captureDarkTheme(page: Page, variant: string, name: string): Promise<void> {
+  await page.emulateMedia({ colorScheme: "dark" });
+  await page.waitForTimeout(THEME_SWITCH_TIME_MS);
+  await page.screenshot({ path: `screenshots/${variant}-dark/${name}.png` });
+  const contrastCheck = new AxeBuilder({ page }).withRules("color-contrast");
+  expect.soft(await listSeriousViolations(contrastCheck), `${name} (dark)`).toEqual([]);
+  await page.emulateMedia({ colorScheme: "light" });
 }
 
 /** Runs `runScenario` once for each variant. */
@@ -40,15 +60,18 @@ export function defineScreenshots(
   title: string,
   runScenario: (context: ScenarioContext) => Promise<void>,
 ): void {
-  for (const [variant, options] of Object.entries(VARIANTS)) {
+  for (const [variant, { fontScale, ...options }] of Object.entries(VARIANTS)) {
     test.describe(variant, () => {
       test.use({ ...options, deviceScaleFactor: 2, contextOptions: { reducedMotion: "reduce" } });
       test(title, async ({ app, page, t }) => {
         async function captureScreen(name: string) {
-          await page.waitForTimeout(SETTLE_TIME_MS);
-          await page.screenshot({ path: `screenshots/${name}.${variant}.png` });
-          expect.soft(await listSeriousViolations(page), name).toEqual([]);
+          await captureLightTheme(page, variant, name);
+          if (fontScale === 1) await captureDarkTheme(page, variant, name);
         }
+        await page.addInitScript(
+          (scale) => localStorage.setItem("fontScale", `${scale}`),
+          fontScale,
+        );
         await runScenario({ app, page, t, captureScreen });
       });
     });
