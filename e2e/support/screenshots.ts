@@ -41,7 +41,10 @@ async function listSeriousViolations(axe: AxeBuilder): Promise<string[]> {
 
 async function captureLightTheme(page: Page, variant: string, name: string): Promise<void> {
   await page.waitForTimeout(SETTLE_TIME_MS);
-  await page.screenshot({ path: `screenshots/${variant}-light/${name}.png` });
+  await page.screenshot({
+    path: `screenshots/${variant}-light/${name}.png`,
+    animations: "disabled",
+  });
   expect.soft(await page.evaluate(listLayoutFaults), name).toEqual([]);
   expect.soft(await listSeriousViolations(new AxeBuilder({ page })), name).toEqual([]);
 }
@@ -49,7 +52,10 @@ async function captureLightTheme(page: Page, variant: string, name: string): Pro
 async function captureDarkTheme(page: Page, variant: string, name: string): Promise<void> {
   await page.emulateMedia({ colorScheme: "dark" });
   await page.waitForTimeout(THEME_SWITCH_TIME_MS);
-  await page.screenshot({ path: `screenshots/${variant}-dark/${name}.png` });
+  await page.screenshot({
+    path: `screenshots/${variant}-dark/${name}.png`,
+    animations: "disabled",
+  });
   const contrastCheck = new AxeBuilder({ page }).withRules("color-contrast");
   expect.soft(await listSeriousViolations(contrastCheck), `${name} (dark)`).toEqual([]);
   await page.emulateMedia({ colorScheme: "light" });

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { clsx } from "clsx";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import Animated from "react-native-reanimated";
 
 import { useHasAccess } from "../../domain/session/sessionStore";
 import { AppText } from "../../shared/components/AppText";
@@ -10,6 +11,7 @@ import { LockBadge } from "../../shared/components/LockBadge";
 import { Touchable } from "../../shared/components/Touchable";
 import { ROUTE_ACCESS } from "../../shared/navigation/routeAccess";
 import type { TabParamList } from "../../shared/navigation/routes";
+import { controlTransition, fadeInAnimation } from "../../shared/styles/motion";
 import { createThemedStyles } from "../../shared/styles/ThemeProvider";
 import { radii, spacing } from "../../shared/styles/tokens";
 
@@ -42,8 +44,8 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps) {
       onPress={onPress}
       style={styles.tab}
     >
-      {isSelected && <View style={styles.indicator} />}
-      <View style={[styles.pill, isSelected && styles.selectedPill]}>
+      {isSelected && <Animated.View style={[styles.indicator, fadeInAnimation]} />}
+      <Animated.View style={[styles.pill, controlTransition, isSelected && styles.selectedPill]}>
         <View style={styles.icon}>
           <Icon
             name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
@@ -52,7 +54,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps) {
           />
           {isLocked && <LockBadge />}
         </View>
-      </View>
+      </Animated.View>
       <AppText
         variant="caption"
         weight={isSelected ? "bold" : "medium"}

@@ -5,9 +5,15 @@ import { useTheme } from "../styles/ThemeProvider";
 import { fontFamilies, typography } from "../styles/tokens";
 
 // Large styles scale less, so that a heading still fits a line at the 200% system setting.
-const LARGE_FONT_SIZE = 22;
-const MAX_LARGE_FONT_SCALE = 1.4;
-const MAX_FONT_SCALE = 2;
+const MAX_FONT_SCALES: Record<keyof typeof typography, number> = {
+  display: 1.4,
+  title1: 1.4,
+  title2: 1.5,
+  title3: 1.75,
+  body: 2,
+  label: 2,
+  caption: 2,
+};
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
@@ -28,10 +34,9 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
-  const isLarge = typography[variant].fontSize >= LARGE_FONT_SIZE;
   return (
     <Text
-      maxFontSizeMultiplier={isLarge ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
         typography[variant],

@@ -1,10 +1,12 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { createThemedStyles } from "../styles/ThemeProvider";
 import { spacing } from "../styles/tokens";
 import { AmountText } from "./AmountText";
 import { AppText } from "./AppText";
+
+const MIN_TWO_COLUMN_WIDTH = 260;
 
 interface Statistic {
   label: string;
@@ -15,10 +17,16 @@ interface Statistic {
 /** The divided figures at the bottom of a hero `BalanceCard`. */
 export function BalanceStatistics({ statistics }: { statistics: Statistic[] }) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
   return (
-    <View style={styles.row}>
+    <View style={[styles.statistics, hasColumns && styles.row]}>
       {statistics.map(({ label, value, leading }, index) => (
-        <View key={label} accessible style={[styles.statistic, index > 0 && styles.divided]}>
+        <View
+          key={label}
+          accessible
+          style={hasColumns && [styles.column, index > 0 && styles.divided]}
+        >
           <View style={styles.labelRow}>
             {leading}
             <AppText variant="label" color="onHeroSecondary" style={styles.label}>
@@ -33,15 +41,15 @@ export function BalanceStatistics({ statistics }: { statistics: Statistic[] }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: "row",
+  statistics: {
     gap: spacing.md,
     marginTop: spacing.md,
     paddingTop: spacing.md,
     borderTopWidth: 1,
     borderColor: colors.heroBorder,
   },
-  statistic: { flex: 1, justifyContent: "space-between" },
+  row: { flexDirection: "row" },
+  column: { flex: 1, justifyContent: "space-between" },
   divided: { paddingLeft: spacing.lg, borderLeftWidth: 1, borderColor: colors.heroBorder },
   labelRow: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   label: { flexShrink: 1 },

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useAnnouncement } from "../hooks/useAnnouncement";
 import type { Tone } from "../styles/colors";
@@ -7,6 +7,8 @@ import { radii, sizes, spacing } from "../styles/tokens";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
+
+const MIN_TEXT_WIDTH = 150;
 
 interface BannerProps {
   tone: Tone;
@@ -18,6 +20,7 @@ interface BannerProps {
 
 export function Banner({ tone, icon, title, message, action }: BannerProps) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   useAnnouncement(tone === "danger" ? (title ?? message) : undefined);
   return (
     <View
@@ -26,7 +29,7 @@ export function Banner({ tone, icon, title, message, action }: BannerProps) {
     >
       <Icon name={icon} color={tone} />
       <View style={styles.body}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           {title ? (
             <AppText weight="semibold" color={tone}>
               {title}
@@ -66,7 +69,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: spacing.md,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: 10 },
+  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
   action: {
     flexShrink: 1,
     minHeight: sizes.touchTarget,

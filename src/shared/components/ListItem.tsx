@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { ColorName } from "../styles/colors";
 import { sizes, spacing } from "../styles/tokens";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
+
+const MIN_TEXT_WIDTH = 110;
 
 interface ListItemProps {
   title: string;
@@ -30,11 +32,12 @@ export function ListItem({
   accessibilityLabel,
   onPress,
 }: ListItemProps) {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {leading}
       <View style={styles.body}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText weight="semibold" color={titleColor}>
             {title}
           </AppText>
@@ -74,5 +77,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

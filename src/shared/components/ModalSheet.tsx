@@ -37,6 +37,7 @@ export function ModalSheet({ title, onClose, children }: PropsWithChildren<Modal
   return (
     <Modal
       transparent
+      animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useToastClearance } from "../hooks/useToastClearance";
 import { createThemedStyles } from "../styles/ThemeProvider";
 import { spacing } from "../styles/tokens";
 import { FocusedStatusBar } from "./FocusedStatusBar";
@@ -31,9 +32,11 @@ export function Screen({
 }: PropsWithChildren<ScreenProps>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const footerHeight = footer ? measuredFooterHeight : 0;
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
+  useToastClearance(footerHeight);
 
   return (
     <View style={[styles.screen, { paddingBottom: bottomInset }]}>
@@ -44,7 +47,7 @@ export function Screen({
         <ScrollContent
           hero={hero}
           paddingTop={spacing.xs}
-          footerHeight={footer ? footerHeight : 0}
+          footerHeight={footerHeight}
           onRefresh={onRefresh}
         >
           {children}
@@ -55,7 +58,7 @@ export function Screen({
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
             style={styles.footer}
           >
             {footer}

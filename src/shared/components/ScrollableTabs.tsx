@@ -1,6 +1,8 @@
 import { useEffect, useRef, useState } from "react";
 import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from "react-native";
+import Animated, { useReducedMotion } from "react-native-reanimated";
 
+import { fadeInAnimation } from "../styles/motion";
 import { createThemedStyles } from "../styles/ThemeProvider";
 import { radii, sizes, spacing } from "../styles/tokens";
 import { playHaptic } from "../utils/haptics";
@@ -20,13 +22,15 @@ export function ScrollableTabs<Value extends string>({
 }: ScrollableTabsProps<Value>) {
   const styles = useStyles();
   const { width } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const [tabCenters, setTabCenters] = useState<Record<string, number>>({});
   const selectedCenter = tabCenters[value] ?? 0;
 
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedCenter - width / 2) });
-  }, [selectedCenter, width]);
+    const x = Math.max(0, selectedCenter - width / 2);
+    scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
+  }, [selectedCenter, width, isMotionReduced]);
 
   function recordCenter(tabValue: Value, layout: LayoutRectangle) {
     setTabCenters((centers) => ({ ...centers, [tabValue]: layout.x + layout.width / 2 }));
@@ -60,10 +64,11 @@ export function ScrollableTabs<Value extends string>({
               <AppText
                 weight={isSelected ? "semibold" : "medium"}
                 color={isSelected ? "primary" : "textSecondary"}
+                maxFontSizeMultiplier={1.4}
               >
                 {tab.label}
               </AppText>
-              {isSelected && <View style={styles.indicator} />}
+              {isSelected && <Animated.View style={[styles.indicator, fadeInAnimation]} />}
             </Touchable>
           );
         })}

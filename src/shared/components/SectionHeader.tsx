@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.md,
     paddingHorizontal: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   action: {
     minHeight: sizes.touchTarget,
     flexDirection: "row",

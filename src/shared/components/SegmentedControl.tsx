@@ -1,6 +1,8 @@
 import { View } from "react-native";
+import Animated from "react-native-reanimated";
 
 import type { ColorName } from "../styles/colors";
+import { controlTransition } from "../styles/motion";
 import { createThemedStyles, useTheme } from "../styles/ThemeProvider";
 import { radii, sizes, spacing } from "../styles/tokens";
 import { playHaptic } from "../utils/haptics";
@@ -45,9 +47,10 @@ export function SegmentedControl<Value extends string>({
             onPress={() => selectOption(option.value)}
             style={styles.target}
           >
-            <View
+            <Animated.View
               style={[
                 styles.segment,
+                controlTransition,
                 isSelected && (isDark ? styles.selectedDark : styles.selectedLight),
               ]}
             >
@@ -61,7 +64,7 @@ export function SegmentedControl<Value extends string>({
               >
                 {option.label}
               </AppText>
-            </View>
+            </Animated.View>
           </Touchable>
         );
       })}

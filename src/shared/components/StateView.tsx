@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useIsShortWindow } from "../hooks/useIsShortWindow";
 import type { Tone } from "../styles/colors";
 import { useTheme } from "../styles/ThemeProvider";
 import { radii, spacing } from "../styles/tokens";
@@ -19,11 +20,13 @@ interface StateViewProps {
 export function StateView({ icon, tone = "primary", title, message, action }: StateViewProps) {
   const { colors } = useTheme();
   const tint = colors[`${tone}Tint`];
+  // The action must stay in view on a short window.
+  const discSize = useIsShortWindow() ? 64 : 104;
   return (
     <View style={styles.container}>
       <View style={[styles.outerRing, { borderColor: tint }]}>
-        <View style={[styles.disc, { backgroundColor: tint }]}>
-          <Icon name={icon} size={48} color={tone} />
+        <View style={[styles.disc, { width: discSize, height: discSize, backgroundColor: tint }]}>
+          <Icon name={icon} size={discSize * 0.46} color={tone} />
         </View>
       </View>
       <AppText role="heading" variant="title2" align="center">
@@ -55,8 +58,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
   },
   disc: {
-    width: 104,
-    height: 104,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.full,

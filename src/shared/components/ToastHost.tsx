@@ -6,16 +6,17 @@ import { createThemedStyles } from "../styles/ThemeProvider";
 import { radii, shadows, spacing } from "../styles/tokens";
 import { hideToast, useToastStore } from "../utils/toast";
 import { AppText } from "./AppText";
+import { Crossfade } from "./Crossfade";
 import { Icon } from "./Icon";
 
 const TOAST_DURATION_MS = 4000;
-// Clears the tab bar or a footer button.
-const BOTTOM_OFFSET = 80;
+// Clears the tab bar.
+const MIN_CLEARANCE = 72;
 
 export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const message = useToastStore((state) => state.message);
+  const { message, clearance } = useToastStore();
 
   useEffect(() => {
     if (!message) return;
@@ -24,27 +25,25 @@ export function ToastHost() {
   }, [message]);
 
   if (!message) return null;
+  const bottom = insets.bottom + Math.max(clearance, MIN_CLEARANCE) + spacing.sm;
   return (
-    <KeyboardStickyView
-      pointerEvents="none"
-      style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}
-    >
-      <Icon
-        name={message.kind === "success" ? "checkmark-circle" : "alert-circle"}
-        color="background"
-      />
-      <AppText color="background" style={styles.text}>
-        {message.text}
-      </AppText>
+    <KeyboardStickyView pointerEvents="none" style={[styles.host, { bottom }]}>
+      <Crossfade contentKey={message.text} style={styles.toast}>
+        <Icon
+          name={message.kind === "success" ? "checkmark-circle" : "alert-circle"}
+          color="background"
+        />
+        <AppText color="background" maxFontSizeMultiplier={1.5} style={styles.text}>
+          {message.text}
+        </AppText>
+      </Crossfade>
     </KeyboardStickyView>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  host: { position: "absolute", left: spacing.lg, right: spacing.lg },
   toast: {
-    position: "absolute",
-    left: spacing.lg,
-    right: spacing.lg,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,

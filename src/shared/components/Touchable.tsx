@@ -1,3 +1,4 @@
+import { useState } from "react";
 import {
   Pressable,
   StyleSheet,
@@ -5,17 +6,23 @@ import {
   type StyleProp,
   type ViewStyle,
 } from "react-native";
+import { createAnimatedComponent, useReducedMotion } from "react-native-reanimated";
 
+import { controlTransition } from "../styles/motion";
 import { emitUserActivity } from "../utils/userActivity";
 
-interface TouchableProps extends Omit<PressableProps, "style"> {
+const AnimatedPressable = createAnimatedComponent(Pressable);
+
+interface TouchableProps extends Omit<PressableProps, "style" | "onPressIn" | "onPressOut"> {
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of everything that can be tapped. It shows the pressed state. */
 export function Touchable({ style, role = "button", onPress, ...pressableProps }: TouchableProps) {
+  const [isPressed, setIsPressed] = useState(false);
+  const isMotionReduced = useReducedMotion();
   return (
-    <Pressable
+    <AnimatedPressable
       role={role}
       {...pressableProps}
       onPress={(event) => {
@@ -23,11 +30,19 @@ export function Touchable({ style, role = "button", onPress, ...pressableProps }
         emitUserActivity();
         onPress?.(event);
       }}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      style={[
+        style,
+        controlTransition,
+        isPressed && styles.dimmed,
+        isPressed && !isMotionReduced && styles.scaled,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  pressed: { opacity: 0.8, transform: [{ scale: 0.98 }] },
+  dimmed: { opacity: 0.8 },
+  scaled: { transform: [{ scale: 0.98 }] },
 });

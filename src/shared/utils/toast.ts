@@ -8,7 +8,13 @@ interface ToastMessage {
   kind: "success" | "error";
 }
 
-export const useToastStore = create<{ message: ToastMessage | null }>(() => ({ message: null }));
+interface ToastState {
+  message: ToastMessage | null;
+  /** The height of the focused screen's footer. */
+  clearance: number;
+}
+
+export const useToastStore = create<ToastState>(() => ({ message: null, clearance: 0 }));
 
 export function showToast(kind: ToastMessage["kind"], text: string): void {
   playHaptic(kind);
