@@ -1,4 +1,10 @@
-import { buildParcel, FieldsDriver, RECTANGLE, SELF_INTERSECTING_RING } from "./support/fields";
+import {
+  buildParcel,
+  FieldsDriver,
+  RECTANGLE,
+  scrollToTop,
+  SELF_INTERSECTING_RING,
+} from "./support/fields";
 import { expect } from "./support/fixtures";
 import { defineScreenshots } from "./support/screenshots";
 
@@ -36,6 +42,10 @@ defineScreenshots("new field", async ({ app, page, t, captureScreen }) => {
   await fields.chooseCultivation();
   await fields.saveField();
   await captureScreen("fields-offline");
+
+  await app.openField("Büyükkarakaya", "health");
+  await app.getText(t("fieldDetail.unsynced.pending.title")).waitFor();
+  await captureScreen("field-detail-unsynced");
 });
 
 defineScreenshots("my fields", async ({ app, page, t, captureScreen }) => {
@@ -57,9 +67,13 @@ defineScreenshots("my fields", async ({ app, page, t, captureScreen }) => {
     timeout: ANALYSIS_TIMEOUT_MS,
   });
   await captureScreen("fields-full");
+  await scrollToTop(fields.getCard("Höyük Altı"));
+  await captureScreen("fields-full-rows");
 
   await fields.openEditor("Kuyubaşı");
   await captureScreen("field-editor-details");
+  await app.getButton(t("fields.deletion.action")).scrollIntoViewIfNeeded();
+  await captureScreen("field-editor-details-end");
 
   await page.getByRole("button", { name: t("fields.boundary.editTitle") }).click();
   await fields.getCorner(4).click();
@@ -96,6 +110,13 @@ defineScreenshots("boundary import", async ({ app, page, t, captureScreen }) => 
   ]);
   await app.getText(t("fieldImport.selectTitle")).waitFor();
   await captureScreen("field-import-selection");
+  await scrollToTop(app.getText("Karakaya 112/3"));
+  await captureScreen("field-import-selection-end");
+
+  await app.goBack();
+  await fields.chooseFeatures([well]);
+  await app.getText(t("fieldImport.selectTitle")).waitFor();
+  await captureScreen("field-import-unusable");
 
   await app.goBack();
   await fields.chooseFeatures(Array.from({ length: 51 }, (_, index) => buildParcel(index)));
@@ -104,8 +125,8 @@ defineScreenshots("boundary import", async ({ app, page, t, captureScreen }) => 
 
   await page.getByRole("checkbox").first().click();
   await fields.pressContinue();
-  await fields.chooseCultivation();
   await captureScreen("field-import-details");
+  await fields.chooseCultivation();
 
   await app.getButton(t("fieldImport.save", { count: 50 })).click();
   await fields.openNewField();

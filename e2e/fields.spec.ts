@@ -1,6 +1,12 @@
 import { computeCenter } from "../src/shared/utils/geometry";
 import type { Login } from "./support/AppDriver";
-import { buildParcel, FieldsDriver, RECTANGLE, SELF_INTERSECTING_RING } from "./support/fields";
+import {
+  buildParcel,
+  FieldsDriver,
+  readMapBounds,
+  RECTANGLE,
+  SELF_INTERSECTING_RING,
+} from "./support/fields";
 import { expect, test } from "./support/fixtures";
 
 const LIVE_AREA = /^[\d,]+ ha \([\d,]+ dekar\)$/;
@@ -65,7 +71,7 @@ test("the map of a first field starts on the phone's location", async ({ context
   await fields.openNewField();
 
   await expect
-    .poll(async () => computeCenter(await fields.readMapBounds()))
+    .poll(async () => computeCenter(await readMapBounds(fields.getMap())))
     .toEqual({ lat: expect.closeTo(38.25, 3), lng: expect.closeTo(33.1, 3) });
 });
 

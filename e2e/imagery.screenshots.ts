@@ -1,3 +1,4 @@
+import { scrollToTop } from "./support/fields";
 import { getImageDate, openComparison, overrideImagery, waitForBackfill } from "./support/imagery";
 import { defineScreenshots } from "./support/screenshots";
 
@@ -9,9 +10,14 @@ defineScreenshots("imagery tabs", async ({ app, page, t, captureScreen }) => {
   for (const tab of ["health", "waterStress", "problems"] as const) {
     await page.getByRole("tab", { name: t(`fieldDetail.tabs.${tab}`) }).click();
     await captureScreen(`imagery-${tab}-full`);
+    await scrollToTop(getImageDate(page, t, 0));
+    await captureScreen(`imagery-${tab}-details`);
     await page.getByText(/Copernicus/).scrollIntoViewIfNeeded();
     await captureScreen(`imagery-${tab}-scrolled`);
   }
+  await app.getButton(t("imagery.problems.zone", { number: 1 })).click();
+  await captureScreen("imagery-problems-zone");
+
   await app.setOffline(true);
   await page.getByRole("tab", { name: t("fieldDetail.tabs.health") }).click();
   await getImageDate(page, t, 1).click();
@@ -20,7 +26,7 @@ defineScreenshots("imagery tabs", async ({ app, page, t, captureScreen }) => {
   await app.goBack();
 
   await app.openField("Söğütlü", "waterStress");
-  await app.getText(t("imagery.notAssessable")).waitFor();
+  await app.getText(t("imagery.notAssessable")).scrollIntoViewIfNeeded();
   await captureScreen("imagery-waterStress-not-assessable");
   await page.getByRole("tab", { name: t("fieldDetail.tabs.problems") }).click();
   await captureScreen("imagery-problems-none");
@@ -36,6 +42,8 @@ defineScreenshots("imagery tabs", async ({ app, page, t, captureScreen }) => {
   await page.getByRole("radio", { name: t("imagery.compare.presets.year") }).click();
   await page.getByRole("radio", { name: t("imagery.compare.presets.custom") }).click();
   await captureScreen("compare-four");
+  await app.getText("Söğütlü").last().scrollIntoViewIfNeeded();
+  await captureScreen("compare-four-end");
 });
 
 defineScreenshots("imagery states", async ({ app, page, t, captureScreen }) => {
@@ -48,10 +56,17 @@ defineScreenshots("imagery states", async ({ app, page, t, captureScreen }) => {
 
   await app.interceptApi(/\/analysis$/, "noResponse");
   await app.signInNewFarmer("populated");
+  await openComparison(app, t);
+  await captureScreen("compare-loading");
+  await app.goBack();
   await captureHealthTab("loading");
   await app.interceptApi(/\/analysis$/, "serverError");
+  await openComparison(app, t);
+  await app.getButton(t("common.retry")).waitFor();
+  await captureScreen("compare-error");
+  await app.goBack();
   await captureHealthTab("error");
-  for (const status of ["analysing", "up_to_date", "delayed"] as const) {
+  for (const status of ["analysing", "up_to_date", "delayed", "unsupported"] as const) {
     await overrideImagery(page, status, () => []);
     await captureHealthTab(status);
   }

@@ -1,3 +1,4 @@
+import { readMapBounds } from "./support/fields";
 import { expect, test } from "./support/fixtures";
 import { getImageDate, getOverlayImage, openComparison, waitForBackfill } from "./support/imagery";
 
@@ -24,6 +25,26 @@ test("Problems lists the weak patches and starts a note on one", async ({ app, p
   await app.getButton("Buraya not ekle: 1. bölge").click();
 
   await expect(page.getByRole("textbox")).toBeVisible();
+});
+
+test("the Problems map zooms to a chosen zone and back to the field", async ({ app, page }) => {
+  await app.openField("Kuyubaşı", "problems");
+  const map = page.getByTestId("map");
+  async function readLongitudeSpan() {
+    const { west, east } = await readMapBounds(map);
+    return east - west;
+  }
+  await app.getButton("2. bölge").waitFor();
+  const fieldSpan = await readLongitudeSpan();
+
+  await app.getButton(/^2\. bölgeyi haritada göster/).click();
+
+  await expect.poll(readLongitudeSpan).toBeLessThan(fieldSpan / 2);
+  await expect(map).toBeInViewport({ ratio: 1 });
+
+  await app.getButton("Tüm tarla").click();
+
+  await expect.poll(readLongitudeSpan).toBeCloseTo(fieldSpan, 4);
 });
 
 test("Water Stress shows the map and level of a green field", async ({ app, page }) => {

@@ -1,5 +1,6 @@
 import type { FieldDetailTab } from "../src/shared/navigation/routes";
 import { buildPendingAdvisory } from "../test/builders/advisory";
+import { scrollToTop } from "./support/fields";
 import { defineScreenshots } from "./support/screenshots";
 import { ADVISORY_PATH, getSprayingHours, overrideAdvisory } from "./support/weather";
 
@@ -8,16 +9,28 @@ function getTimeFromNow(hourOffset: number): string {
 }
 
 defineScreenshots("weather tabs", async ({ app, page, t, captureScreen }) => {
+  const middleTitles = {
+    operations: t("weather.spraying.title"),
+    weather: t("weather.forecast.dailyTitle"),
+    disease: t("weather.diseases.yellow_rust.name"),
+  };
   await app.signInNewFarmer("populated");
 
   for (const tab of ["operations", "weather", "disease"] as const) {
     await app.openField("Kuyubaşı", tab);
     await app.getText(t("weather.attribution")).waitFor();
     await captureScreen(`${tab}-full`);
+    await scrollToTop(app.getText(middleTitles[tab]));
+    await captureScreen(`${tab}-full-middle`);
     await app.getText(t("weather.attribution")).scrollIntoViewIfNeeded();
     await captureScreen(`${tab}-full-end`);
     await app.goBack();
   }
+
+  await app.openField("Kuyubaşı", "weather");
+  await page.getByRole("slider").scrollIntoViewIfNeeded();
+  await captureScreen("weather-radar");
+  await app.goBack();
 
   await app.openField("Höyük Altı", "disease");
   await app.getText(t("weather.attribution")).waitFor();

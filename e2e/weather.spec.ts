@@ -12,6 +12,15 @@ test("acceptance 9: an hour with 6 m/s wind is not marked suitable", async ({ ap
   await expect(getSprayingHours(page).first()).toHaveAccessibleName(/İlaçlamaya uygun/);
 });
 
+test("the spraying hours render as the strip scrolls", async ({ app, page }) => {
+  await app.openField("Kuyubaşı", "operations");
+  await getSprayingHours(page).first().hover();
+
+  await page.mouse.wheel(1500, 0);
+
+  await expect(getSprayingHours(page).nth(27)).toBeInViewport();
+});
+
 test("Operations shows the irrigation need with its inputs", async ({ app }) => {
   await app.openField("Kuyubaşı", "operations");
 

@@ -1,4 +1,4 @@
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
 import type { Bounds } from "../../src/shared/utils/geometry";
@@ -38,6 +38,14 @@ export function buildParcel(index: number, sideDegrees = 0.002) {
   };
 }
 
+export async function scrollToTop(locator: Locator): Promise<void> {
+  await locator.evaluate((element) => element.scrollIntoView({ block: "start" }));
+}
+
+export async function readMapBounds(map: Locator): Promise<Bounds> {
+  return JSON.parse((await map.getAttribute("data-bounds")) ?? "null");
+}
+
 /** The steps on My Fields, the field editor and the boundary import. */
 export class FieldsDriver {
   constructor(
@@ -52,10 +60,6 @@ export class FieldsDriver {
 
   getCorner(number: number) {
     return this.app.getButton(this.t("fields.boundary.corner", { number }));
-  }
-
-  async readMapBounds(): Promise<Bounds> {
-    return JSON.parse((await this.getMap().getAttribute("data-bounds")) ?? "null");
   }
 
   async openNewField(): Promise<void> {
@@ -122,7 +126,7 @@ export class FieldsDriver {
     return this.chooseFile(JSON.stringify({ type: "FeatureCollection", features }));
   }
 
-  private getMap() {
+  getMap() {
     return this.page.getByRole("group", { name: this.t("fields.boundary.map") }).getByTestId("map");
   }
 }

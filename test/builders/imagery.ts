@@ -2,6 +2,7 @@ import type { Schemas } from "../../src/services/api/apiTypes";
 import type { RecordData } from "../../src/services/sync/records";
 import { getIstanbulDate } from "../../src/shared/utils/dates";
 import type { FakeApi, RecordedRequest } from "../fakeApi";
+import { serveFields } from "./fields";
 
 const MS_PER_DAY = 86_400_000;
 
@@ -45,15 +46,10 @@ export function serveImagery(api: FakeApi, stubs: FieldImageryStub[]): void {
     return stub;
   }
 
-  api.setResponse("get", "/sync/changes", {
-    items: stubs.map(({ field }) => ({
-      kind: "field" as const,
-      record: { ...field, updatedAt: field.createdAt },
-    })),
-    nextCursor: "1",
-    hasMore: false,
-    serverTime: new Date().toISOString(),
-  });
+  serveFields(
+    api,
+    stubs.map(({ field }) => field),
+  );
   api.setResponse("get", "/fields/{field_id}/analysis", (request) => {
     const { field, analysis } = findStub(request);
     const { id: fieldId, areaHa } = field;

@@ -31,11 +31,16 @@ function createFieldSchema(t: TFunction) {
 type FieldSchema = ReturnType<typeof createFieldSchema>;
 export type FieldFormValues = z.input<FieldSchema>;
 
+/** A new field starts on the map, and a saved one on its details. */
+export function getFirstStep(field: Field | undefined): FieldFormValues["step"] {
+  return field ? "details" : "boundary";
+}
+
 /** The form of `field`, or of a new field. The step is part of the draft, so it is restored too. */
 export function useFieldForm(field?: Field): DraftForm<FieldFormValues, z.output<FieldSchema>> {
   const { t } = useTranslation();
   const defaultValues: FieldFormValues = {
-    step: field ? "details" : "boundary",
+    step: getFirstStep(field),
     name: field?.name ?? "",
     polygon: field?.polygon ?? [],
     crop: field?.crop ?? null,

@@ -5,8 +5,15 @@ import { getIstanbulDate, parseCalendarDate } from "../../shared/utils/dates";
 export type { Observation };
 export type ProblemZone = Observation["problemZones"][number];
 
-export function computeAgeDays(observation: Observation): number {
-  return parseCalendarDate(getIstanbulDate()).diff(parseCalendarDate(observation.date), "day");
+const MAX_RECENT_AGE_DAYS = 14;
+
+export function computeAgeDays({ date }: Pick<Observation, "date">): number {
+  return parseCalendarDate(getIstanbulDate()).diff(parseCalendarDate(date), "day");
+}
+
+/** True when the field may no longer look as it does in `image`. */
+export function isOutdated(image: Pick<Observation, "date">): boolean {
+  return computeAgeDays(image) > MAX_RECENT_AGE_DAYS;
 }
 
 export function getWaterStressOverlay(observation: Observation): OverlayReference | undefined {

@@ -12,14 +12,15 @@ export class FileTooLargeError extends Error {
   override name = "FileTooLargeError";
 }
 
-/** Resolves to a URI, or to null on cancellation. An oversized file is refused before upload. */
-export async function pickBoundaryFile(): Promise<string | null> {
+/** Resolves to URIs, and to none on cancellation. An oversized file is refused before upload. */
+export async function pickBoundaryFiles(): Promise<string[]> {
   // Every type is offered: phones know no media type for GeoJSON, and often none for KML.
-  const file = (await getDocumentAsync()).assets?.[0];
-  if (file?.size && file.size > MAX_FILE_BYTES) {
-    throw new FileTooLargeError(`size=${file.size}, maximum ${MAX_FILE_BYTES}`);
+  const files = (await getDocumentAsync({ multiple: true })).assets ?? [];
+  for (const { size = 0 } of files) {
+    if (size > MAX_FILE_BYTES)
+      throw new FileTooLargeError(`size=${size}, maximum ${MAX_FILE_BYTES}`);
   }
-  return file?.uri ?? null;
+  return files.map(({ uri }) => uri);
 }
 
 export async function fetchImportedShapes(uri: string): Promise<ImportedShape[]> {

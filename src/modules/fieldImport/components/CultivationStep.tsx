@@ -8,7 +8,6 @@ import { Button } from "../../../shared/components/Button";
 import { Card } from "../../../shared/components/Card";
 import { ErrorBanner } from "../../../shared/components/ErrorBanner";
 import { Screen } from "../../../shared/components/Screen";
-import { useAndroidBack } from "../../../shared/hooks/useAndroidBack";
 import { spacing } from "../../../shared/styles/tokens";
 import { CultivationInputs } from "../../fields/components/CultivationInputs";
 import { FieldThumbnail } from "../../fields/components/FieldThumbnail";
@@ -21,29 +20,16 @@ interface CultivationStepProps {
   candidates: ImportCandidate[];
   isSaving: boolean;
   saveError: unknown;
-  onBack: () => void;
   onSave: () => void;
 }
 
-export function CultivationStep({
-  candidates,
-  isSaving,
-  saveError,
-  onBack,
-  onSave,
-}: CultivationStepProps) {
+export function CultivationStep({ candidates, isSaving, saveError, onSave }: CultivationStepProps) {
   const { t } = useTranslation();
-
-  useAndroidBack(onBack);
 
   return (
     <Screen
       header={
-        <AppBar
-          title={t("fieldImport.detailsTitle")}
-          subtitle={t("fields.step", { step: 2 })}
-          onNavigate={onBack}
-        />
+        <AppBar title={t("fieldImport.detailsTitle")} subtitle={t("fields.step", { step: 2 })} />
       }
       footer={
         <>

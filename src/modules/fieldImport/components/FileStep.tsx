@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { FileTooLargeError } from "../../../domain/fieldImport/useReadBoundaryFile";
+import { FileTooLargeError } from "../../../domain/fieldImport/useReadBoundaryFiles";
 import { AppBar } from "../../../shared/components/AppBar";
 import { AppText } from "../../../shared/components/AppText";
 import { BalanceCard } from "../../../shared/components/BalanceCard";
@@ -15,6 +15,7 @@ import { ListGroup } from "../../../shared/components/ListGroup";
 import { ListItem } from "../../../shared/components/ListItem";
 import { Screen } from "../../../shared/components/Screen";
 import { useIsOnline } from "../../../shared/hooks/useIsOnline";
+import { useIsShortWindow } from "../../../shared/hooks/useIsShortWindow";
 import { spacing } from "../../../shared/styles/tokens";
 
 const INSTRUCTIONS = [
@@ -32,6 +33,8 @@ interface FileStepProps {
 export function FileStep({ isReading, error, onChooseFile }: FileStepProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  // The picture would push the instructions out of a short window.
+  const isShortWindow = useIsShortWindow();
 
   return (
     <Screen
@@ -43,9 +46,11 @@ export function FileStep({ isReading, error, onChooseFile }: FileStepProps) {
           ) : (
             <ErrorBanner error={error} />
           )}
-          <Footnote icon={isOnline ? "document-outline" : "information-circle-outline"}>
-            {t(isOnline ? "fieldImport.formats" : "fieldImport.needsConnection")}
-          </Footnote>
+          {!isOnline && (
+            <Footnote icon="information-circle-outline">
+              {t("fieldImport.needsConnection")}
+            </Footnote>
+          )}
           <Button
             icon={isOnline ? "folder-open-outline" : "cloud-offline-outline"}
             label={t(isReading ? "fieldImport.reading" : "fieldImport.chooseFile")}
@@ -56,15 +61,17 @@ export function FileStep({ isReading, error, onChooseFile }: FileStepProps) {
         </>
       }
     >
-      <BalanceCard variant="hero" style={styles.card}>
-        <Landscape offset={40} />
-        <View style={styles.introduction}>
-          <AppText role="heading" variant="title2" color="onHero">
-            {t("fieldImport.introTitle")}
-          </AppText>
-          <AppText color="onHeroSecondary">{t("fieldImport.introMessage")}</AppText>
-        </View>
-      </BalanceCard>
+      {!isShortWindow && (
+        <BalanceCard variant="hero" style={styles.card}>
+          <Landscape offset={40} />
+          <View style={styles.introduction}>
+            <AppText role="heading" variant="title2" color="onHero">
+              {t("fieldImport.introTitle")}
+            </AppText>
+            <AppText color="onHeroSecondary">{t("fieldImport.introMessage")}</AppText>
+          </View>
+        </BalanceCard>
+      )}
       <ListGroup>
         {INSTRUCTIONS.map(({ name, icon, tone }, index) => (
           <ListItem
@@ -75,6 +82,7 @@ export function FileStep({ isReading, error, onChooseFile }: FileStepProps) {
           />
         ))}
       </ListGroup>
+      <Footnote icon="document-outline">{t("fieldImport.formats")}</Footnote>
     </Screen>
   );
 }

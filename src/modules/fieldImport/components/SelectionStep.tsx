@@ -3,51 +3,24 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { ImportCandidate } from "../../../domain/fieldImport/importCandidates";
-import { useRemainingFieldCount } from "../../../domain/fields/useFields";
 import { AppBar } from "../../../shared/components/AppBar";
+import { AppText } from "../../../shared/components/AppText";
 import { Banner } from "../../../shared/components/Banner";
 import { Button } from "../../../shared/components/Button";
-import { Footnote } from "../../../shared/components/Footnote";
-import { FieldError } from "../../../shared/components/form/FieldError";
 import { Screen } from "../../../shared/components/Screen";
-import { SectionHeader } from "../../../shared/components/SectionHeader";
-import { spacing } from "../../../shared/styles/tokens";
+import { useIsShortWindow } from "../../../shared/hooks/useIsShortWindow";
+import { sizes, spacing } from "../../../shared/styles/tokens";
 import { playHaptic } from "../../../shared/utils/haptics";
-import { FieldTotals } from "../../fields/components/FieldTotals";
 import { CandidateCard } from "./CandidateCard";
 import { CandidateMap } from "./CandidateMap";
+import { SelectionFooter } from "./SelectionFooter";
 
-interface SelectionFooterProps {
-  selectedCandidates: ImportCandidate[];
-  onContinue: () => void;
-}
-
-function SelectionFooter({ selectedCandidates, onContinue }: SelectionFooterProps) {
-  const { t } = useTranslation();
-  const remainingCount = useRemainingFieldCount();
-  const isEmpty = selectedCandidates.length === 0;
-  const isOverLimit = selectedCandidates.length > remainingCount;
-  return (
-    <>
-      {isOverLimit && <FieldError message={t("fieldImport.overLimit", { remainingCount })} />}
-      {isEmpty ? (
-        <Footnote icon="information-circle-outline">{t("fieldImport.nothingSelected")}</Footnote>
-      ) : (
-        <FieldTotals fields={selectedCandidates} variant="label" weight="semibold" align="center" />
-      )}
-      <Button
-        label={t("common.continue")}
-        isDisabled={isEmpty || isOverLimit}
-        onPress={onContinue}
-      />
-    </>
-  );
-}
-
-interface SelectionStepProps extends SelectionFooterProps {
+interface SelectionStepProps {
   candidates: ImportCandidate[];
+  selectedCandidates: ImportCandidate[];
   onSelectionChange: (selectedIds: string[]) => void;
   onDiscardFile: () => void;
+  onContinue: () => void;
 }
 
 export function SelectionStep({
@@ -58,9 +31,13 @@ export function SelectionStep({
   onContinue,
 }: SelectionStepProps) {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const selectedIds = selectedCandidates.map(({ id }) => id);
   const usableCandidates = candidates.filter(({ error }) => !error);
   const hasUsableCandidate = usableCandidates.length > 0;
+  const map = hasUsableCandidate ? (
+    <CandidateMap candidates={usableCandidates} selectedIds={selectedIds} />
+  ) : null;
   const selectionAction =
     selectedIds.length === usableCandidates.length
       ? { label: t("fieldImport.selectNone"), onPress: () => onSelectionChange([]) }
@@ -82,11 +59,7 @@ export function SelectionStep({
     <Screen
       isScrollable={false}
       header={
-        <AppBar
-          title={t("fieldImport.selectTitle")}
-          subtitle={t("fields.step", { step: 1 })}
-          onNavigate={onDiscardFile}
-        />
+        <AppBar title={t("fieldImport.selectTitle")} subtitle={t("fields.step", { step: 1 })} />
       }
       footer={
         hasUsableCandidate ? (
@@ -103,17 +76,22 @@ export function SelectionStep({
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.header}>
-            {hasUsableCandidate ? (
-              <CandidateMap candidates={usableCandidates} selectedIds={selectedIds} />
-            ) : (
+            {!hasUsableCandidate && (
               <Banner tone="warning" icon="warning" message={t("fieldImport.nothingUsable")} />
             )}
-            <SectionHeader
-              title={t("fieldImport.shapeCount", { count: candidates.length })}
-              action={usableCandidates.length > 1 ? selectionAction : undefined}
-            />
+            {!isShortWindow && map}
+            <View style={styles.titleRow}>
+              <AppText role="heading" variant="title3">
+                {t("fieldImport.shapeCount", { count: candidates.length })}
+              </AppText>
+              {usableCandidates.length > 1 && (
+                <Button variant="text" {...selectionAction} style={styles.selectionButton} />
+              )}
+            </View>
           </View>
         }
+        // Above the list, the map would leave a short window no room for a boundary.
+        ListFooterComponent={isShortWindow ? map : null}
         renderItem={({ item }) => (
           <CandidateCard
             candidate={item}
@@ -128,5 +106,16 @@ export function SelectionStep({
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.lg },
-  header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  header: { gap: spacing.xs, paddingTop: spacing.xs },
+  titleRow: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
+  selectionButton: { paddingHorizontal: 0 },
 });

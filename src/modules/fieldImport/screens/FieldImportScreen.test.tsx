@@ -1,3 +1,4 @@
+import { StackActions } from "@react-navigation/native";
 import { onlineManager } from "@tanstack/react-query";
 import { act, screen, userEvent } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
@@ -6,6 +7,7 @@ import { buildCircle } from "../../../../test/builders/boundaries";
 import { buildField } from "../../../../test/builders/records";
 import { createFakeApi, type FakeApi } from "../../../../test/fakeApi";
 import { renderApp, signInFarmer } from "../../../../test/renderApp";
+import { navigationRef } from "../../../app/navigation/navigationRef";
 import { saveRecords } from "../../../domain/sync/recordActions";
 import type { ImportedShape } from "../../../services/fieldImport/boundaryFiles";
 
@@ -22,16 +24,21 @@ const SHAPE: ImportedShape = {
 
 let api: FakeApi;
 
-async function chooseFile(size = 500) {
-  const file = { uri: "file:///cache/parsel.kml", name: "parsel.kml", size, lastModified: 0 };
-  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [file] });
+async function chooseFiles(sizes = [500]) {
+  const assets = sizes.map((size, index) => ({
+    uri: `file:///cache/${index}.kml`,
+    name: `${index}.kml`,
+    size,
+    lastModified: 0,
+  }));
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
   await renderApp("FieldImport");
   await userEvent.press(screen.getByRole("button", { name: "Dosya seç" }));
 }
 
 async function previewShapes(shapes: ImportedShape[]) {
   api.setResponse("post", "/field-imports", shapes);
-  await chooseFile();
+  await chooseFiles();
   await screen.findByText("Tarlaları seçin");
 }
 
@@ -50,7 +57,7 @@ test("says that it needs a connection", async () => {
 });
 
 test("refuses an oversized file without uploading it", async () => {
-  await chooseFile(5 * 1024 * 1024 + 1);
+  await chooseFiles([500, 5 * 1024 * 1024 + 1]);
 
   expect(await screen.findByText(/^Dosya çok büyük/)).toBeOnTheScreen();
   expect(api.listRequests("post", "/field-imports")).toEqual([]);
@@ -59,9 +66,34 @@ test("refuses an oversized file without uploading it", async () => {
 test("shows the server's reason for refusing a file", async () => {
   api.setProblem("post", "/field-imports", { status: 422, detail: "Dosya bozuk." });
 
-  await chooseFile();
+  await chooseFiles();
 
   expect(await screen.findByText("Dosya bozuk.")).toBeOnTheScreen();
+});
+
+test("lists the shapes of several files together", async () => {
+  api.setResponse("post", "/field-imports", [SHAPE]);
+
+  await chooseFiles([500, 500]);
+
+  expect(await screen.findByText("2 sınır bulundu")).toBeOnTheScreen();
+});
+
+test("returns from the details to the selection on a swipe back", async () => {
+  await previewShapes([SHAPE]);
+  await userEvent.press(screen.getByRole("button", { name: "Devam et" }));
+
+  act(() => navigationRef.dispatch(StackActions.pop()));
+
+  expect(screen.getByRole("checkbox", { name: SHAPE.name })).toBeChecked();
+});
+
+test("returns from the selection to the choice of a file on Android back", async () => {
+  await previewShapes([SHAPE]);
+
+  act(() => navigationRef.goBack());
+
+  expect(screen.getByRole("button", { name: "Dosya seç" })).toBeOnTheScreen();
 });
 
 test("lists an unusable shape with its reason and without a checkbox", async () => {
@@ -94,16 +126,23 @@ test("leaves a boundary that is already a field unselected", async () => {
   ).not.toBeChecked();
 });
 
-test("continues only with a selection that fits under 50 fields", async () => {
-  await saveRecords(
-    "field",
-    Array.from({ length: 49 }, () => buildField()),
-  );
-  await previewShapes([SHAPE, { ...SHAPE, name: "Karakaya 112/8" }]);
-  expect(screen.getByText(/1 tarla daha ekleyebilirsiniz/)).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "Devam et" })).toBeDisabled();
+describe("two shapes for a farmer with 49 fields", () => {
+  beforeEach(async () => {
+    await saveRecords(
+      "field",
+      Array.from({ length: 49 }, () => buildField()),
+    );
+    await previewShapes([SHAPE, { ...SHAPE, name: "Karakaya 112/8" }]);
+  });
 
-  await userEvent.press(screen.getByRole("checkbox", { name: "Karakaya 112/8" }));
+  test("cannot both be imported", () => {
+    expect(screen.getByText(/Seçimden 1 tarla çıkarın/)).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Devam et" })).toBeDisabled();
+  });
 
-  expect(screen.getByRole("button", { name: "Devam et" })).toBeEnabled();
+  test("can continue once one is unselected", async () => {
+    await userEvent.press(screen.getByRole("checkbox", { name: "Karakaya 112/8" }));
+
+    expect(screen.getByRole("button", { name: "Devam et" })).toBeEnabled();
+  });
 });

@@ -3,37 +3,38 @@ import { useTranslation } from "react-i18next";
 
 import type { ImportCandidate } from "../../../domain/fieldImport/importCandidates";
 import { useImportForm } from "../../../domain/fieldImport/useImportForm";
-import { useReadBoundaryFile } from "../../../domain/fieldImport/useReadBoundaryFile";
+import { useReadBoundaryFiles } from "../../../domain/fieldImport/useReadBoundaryFiles";
 import { useSaveFields } from "../../../domain/fields/useFieldActions";
 import { useRemainingFieldCount } from "../../../domain/fields/useFields";
-import { DiscardDraftGuard } from "../../../shared/components/form/DiscardDraftGuard";
-import type { ScreenProps } from "../../../shared/navigation/routes";
 import { showToast } from "../../../shared/utils/toast";
 import { FieldLimitView } from "../../fields/components/FieldLimitView";
 import { showFirstError } from "../../fields/components/showFirstError";
+import { StepGuard } from "../../fields/components/StepGuard";
 import { CultivationStep } from "../components/CultivationStep";
 import { FileStep } from "../components/FileStep";
 import { SelectionStep } from "../components/SelectionStep";
 
-export function FieldImportScreen({ navigation }: ScreenProps<"FieldImport">) {
+export function FieldImportScreen() {
   const { t } = useTranslation();
-  const { form, hasDraft, discardDraft } = useImportForm();
+  const { form, discardDraft } = useImportForm();
   const [step, candidates, selectedIds] = useWatch({
     control: form.control,
     name: ["step", "candidates", "selectedIds"],
   });
-  const reading = useReadBoundaryFile();
+  const reading = useReadBoundaryFiles();
   const saving = useSaveFields();
   const remainingFieldCount = useRemainingFieldCount();
   const selectedCandidates = candidates.filter(({ id }) => selectedIds.includes(id));
   // Once saved, the candidates count against the limit themselves.
   const isSavingOrSaved = saving.isPending || saving.isSuccess;
   const isWithinLimit = isSavingOrSaved || selectedCandidates.length <= remainingFieldCount;
+  const isOnDetails = step === "details" && isWithinLimit;
 
   function replaceCandidates(newCandidates: ImportCandidate[]) {
     const defaultSelection = newCandidates.filter(
       ({ error, duplicateOf }) => !error && !duplicateOf,
     );
+    form.setValue("step", "selection");
     form.setValue("candidates", newCandidates);
     form.setValue(
       "selectedIds",
@@ -44,7 +45,11 @@ export function FieldImportScreen({ navigation }: ScreenProps<"FieldImport">) {
   function handleSaved() {
     showToast("success", t("fieldImport.saved", { count: selectedCandidates.length }));
     discardDraft();
-    navigation.goBack();
+  }
+
+  function showPreviousStep() {
+    if (isOnDetails) form.setValue("step", "selection");
+    else replaceCandidates([]);
   }
 
   const submitForm = form.handleSubmit(({ crop, sowingDate, irrigation }) => {
@@ -68,20 +73,17 @@ export function FieldImportScreen({ navigation }: ScreenProps<"FieldImport">) {
       <FileStep
         isReading={reading.isPending}
         error={reading.error}
-        onChooseFile={() =>
-          reading.mutate(undefined, { onSuccess: (result) => replaceCandidates(result ?? []) })
-        }
+        onChooseFile={() => reading.mutate(undefined, { onSuccess: replaceCandidates })}
       />
     );
   }
   return (
     <FormProvider {...form}>
-      {step === "details" && isWithinLimit ? (
+      {isOnDetails ? (
         <CultivationStep
           candidates={selectedCandidates}
           isSaving={saving.isPending}
           saveError={saving.error}
-          onBack={() => form.setValue("step", "selection")}
           onSave={submitForm}
         />
       ) : (
@@ -89,11 +91,11 @@ export function FieldImportScreen({ navigation }: ScreenProps<"FieldImport">) {
           candidates={candidates}
           selectedCandidates={selectedCandidates}
           onSelectionChange={(ids) => form.setValue("selectedIds", ids)}
-          onDiscardFile={() => replaceCandidates([])}
+          onDiscardFile={showPreviousStep}
           onContinue={() => form.setValue("step", "details")}
         />
       )}
-      <DiscardDraftGuard hasDraft={hasDraft} onDiscard={discardDraft} />
+      <StepGuard onStepBack={showPreviousStep} isComplete={saving.isSuccess} />
     </FormProvider>
   );
 }

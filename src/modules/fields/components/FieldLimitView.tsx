@@ -16,7 +16,10 @@ export function FieldLimitView({ title }: { title: string }) {
         tone="warning"
         title={t("fields.limit.title")}
         message={t("fields.limit.message")}
-        action={{ label: t("fields.limit.action"), onPress: navigation.goBack }}
+        action={{
+          label: t("fields.backToList"),
+          onPress: () => navigation.popTo("Tabs", { screen: "Fields" }),
+        }}
       />
     </Screen>
   );

@@ -7,7 +7,6 @@ import type { FieldFormValues } from "../../../domain/fields/useFieldForm";
 import { AppText } from "../../../shared/components/AppText";
 import { Banner } from "../../../shared/components/Banner";
 import { Card } from "../../../shared/components/Card";
-import { Icon } from "../../../shared/components/Icon";
 import { Touchable } from "../../../shared/components/Touchable";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { spacing } from "../../../shared/styles/tokens";
@@ -46,7 +45,6 @@ export function BoundaryCard({ onPress }: { onPress: () => void }) {
             {t("fields.boundary.edit")}
           </AppText>
         </View>
-        <Icon name="chevron-forward" size={18} color="textSecondary" />
       </Card>
     </Touchable>
   );

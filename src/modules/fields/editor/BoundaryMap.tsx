@@ -28,6 +28,8 @@ interface BoundaryMapProps {
   editor: BoundaryEditor;
   otherFields: Field[];
   isInvalid: boolean;
+  /** Keeps the controls on one line, below the map's attribution. */
+  isCompact: boolean;
 }
 
 function getHint({ polygon, isReshaping, selectedIndex }: BoundaryEditor) {
@@ -36,13 +38,18 @@ function getHint({ polygon, isReshaping, selectedIndex }: BoundaryEditor) {
   return isReshaping ? "reshape" : "move";
 }
 
-export function BoundaryMap({ editor, otherFields, isInvalid }: BoundaryMapProps) {
+export function BoundaryMap({ editor, otherFields, isInvalid, isCompact }: BoundaryMapProps) {
   const { t } = useTranslation();
   const mapRef = useRef<MapHandle>(null);
   const camera = useEditorCamera(mapRef, editor.polygon);
   const [visibleBounds, setVisibleBounds] = useState(camera.initialBounds);
   const markers = useBoundaryMarkers(editor, visibleBounds, camera.location);
   const hasSelection = editor.selectedIndex !== null;
+  const undoAction = {
+    icon: "arrow-undo",
+    label: t("fields.boundary.undo"),
+    onPress: editor.undoChange,
+  } as const;
 
   return (
     <AppMap
@@ -74,14 +81,12 @@ export function BoundaryMap({ editor, otherFields, isInvalid }: BoundaryMapProps
       </View>
       <View style={styles.controls}>
         <View style={styles.chips}>
-          {editor.canUndo && (
-            <Chip
-              isFloating
-              icon="arrow-undo"
-              label={t("fields.boundary.undo")}
-              onPress={editor.undoChange}
-            />
-          )}
+          {editor.canUndo &&
+            (isCompact ? (
+              <IconButton variant="floating" {...undoAction} />
+            ) : (
+              <Chip isFloating {...undoAction} />
+            ))}
           {editor.polygon.length > 0 && (
             <Chip
               isFloating

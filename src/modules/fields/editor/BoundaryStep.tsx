@@ -10,7 +10,6 @@ import { useFields, type Field } from "../../../domain/fields/useFields";
 import { AppBar } from "../../../shared/components/AppBar";
 import { Button } from "../../../shared/components/Button";
 import { FocusedStatusBar } from "../../../shared/components/FocusedStatusBar";
-import { useAndroidBack } from "../../../shared/hooks/useAndroidBack";
 import { useIsShortWindow } from "../../../shared/hooks/useIsShortWindow";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
@@ -48,18 +47,12 @@ export function BoundaryStep({ field, onShowDetails }: BoundaryStepProps) {
     onPointLimit: () => showToast("error", t("fields.boundaryProblems.too_many_points")),
   });
 
-  useAndroidBack(field && onShowDetails);
-
   return (
     <View style={styles.screen}>
       <FocusedStatusBar isOnDarkBackground />
       <View style={[styles.header, { paddingTop: insets.top }]}>
         {field ? (
-          <AppBar
-            variant="hero"
-            title={t("fields.boundary.editTitle")}
-            onNavigate={onShowDetails}
-          />
+          <AppBar variant="hero" title={t("fields.boundary.editTitle")} />
         ) : (
           <AppBar
             variant="hero"
@@ -74,7 +67,12 @@ export function BoundaryStep({ field, onShowDetails }: BoundaryStepProps) {
           />
         )}
       </View>
-      <BoundaryMap editor={editor} otherFields={otherFields} isInvalid={isInvalid} />
+      <BoundaryMap
+        editor={editor}
+        otherFields={otherFields}
+        isInvalid={isInvalid}
+        isCompact={isCompact}
+      />
       <View
         style={[
           styles.sheet,

@@ -8,7 +8,6 @@ import { Button } from "../../../shared/components/Button";
 import { ErrorBanner } from "../../../shared/components/ErrorBanner";
 import { TextField } from "../../../shared/components/form/TextField";
 import { Screen } from "../../../shared/components/Screen";
-import { useAndroidBack } from "../../../shared/hooks/useAndroidBack";
 import { CultivationInputs } from "../components/CultivationInputs";
 import { BoundaryCard } from "./BoundaryCard";
 import { DeleteFieldButton } from "./DeleteFieldButton";
@@ -33,19 +32,13 @@ export function DetailsStep({
 }: DetailsStepProps) {
   const { t } = useTranslation();
 
-  useAndroidBack(field ? undefined : onShowBoundary);
-
   return (
     <Screen
       header={
         field ? (
           <AppBar navigationIcon="close" title={t("fields.details.editTitle")} />
         ) : (
-          <AppBar
-            title={t("fields.details.title")}
-            subtitle={t("fields.step", { step: 2 })}
-            onNavigate={onShowBoundary}
-          />
+          <AppBar title={t("fields.details.title")} subtitle={t("fields.step", { step: 2 })} />
         )
       }
       footer={

@@ -20,8 +20,9 @@ const BENEFITS = [
 export function EmptyFields() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { height } = useWindowDimensions();
-  const isTall = height >= MIN_TALL_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const relativeHeight = height / Math.max(1, fontScale);
+  const isTall = relativeHeight >= MIN_TALL_WINDOW_HEIGHT;
 
   return (
     <Screen
@@ -43,7 +44,7 @@ export function EmptyFields() {
       }
     >
       <View style={styles.content}>
-        <EmptyFieldsIllustration height={height * (isTall ? 0.33 : 0.23)} />
+        <EmptyFieldsIllustration height={relativeHeight * (isTall ? 0.33 : 0.23)} />
         <AppText role="heading" variant={isTall ? "title1" : "title2"} align="center">
           {t("fields.empty.title")}
         </AppText>

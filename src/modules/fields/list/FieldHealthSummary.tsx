@@ -2,22 +2,20 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { Field } from "../../../domain/fields/useFields";
+import { isOutdated } from "../../../domain/imagery/observations";
 import { useFieldHealth } from "../../../domain/imagery/useFieldHealth";
 import { AppText } from "../../../shared/components/AppText";
 import { Skeleton } from "../../../shared/components/Skeleton";
 import { StatusBadge } from "../../../shared/components/StatusBadge";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
-import { spacing } from "../../../shared/styles/tokens";
-import { getIstanbulDate, parseCalendarDate } from "../../../shared/utils/dates";
 import { HealthBadge } from "../../imagery/components/HealthBadge";
-
-// An older index is shown with its date, so that it is not taken for today's.
-const MAX_RECENT_AGE_DAYS = 15;
+import { useFormatIndex } from "../../imagery/components/useFormatIndex";
 
 /** The latest health index with its badge, or why there is none. */
 export function FieldHealthSummary({ field }: { field: Field }) {
   const { t } = useTranslation();
-  const { formatNumber, formatDate } = useFormatters();
+  const { formatDate } = useFormatters();
+  const formatIndex = useFormatIndex();
   const { status, latest } = useFieldHealth(field);
 
   if (!latest) {
@@ -29,7 +27,6 @@ export function FieldHealthSummary({ field }: { field: Field }) {
       <StatusBadge tone="neutral" icon="cloudy" label={t("fields.noClearImage")} />
     );
   }
-  const ageDays = parseCalendarDate(getIstanbulDate()).diff(parseCalendarDate(latest.date), "day");
   return (
     <>
       <View style={styles.index}>
@@ -37,11 +34,11 @@ export function FieldHealthSummary({ field }: { field: Field }) {
           {t("fields.health")}
         </AppText>
         <AppText variant="title2" isTabular>
-          {formatNumber(latest.healthIndex, { fractionDigits: 2 })}
+          {formatIndex(latest.healthIndex)}
         </AppText>
       </View>
       <HealthBadge reading={latest} />
-      {ageDays > MAX_RECENT_AGE_DAYS && (
+      {isOutdated(latest) && (
         <AppText variant="caption" color="textSecondary">
           {formatDate(latest.date, "medium")}
         </AppText>
@@ -51,5 +48,5 @@ export function FieldHealthSummary({ field }: { field: Field }) {
 }
 
 const styles = StyleSheet.create({
-  index: { flexDirection: "row", alignItems: "baseline", gap: spacing.xs },
+  index: { flexDirection: "row", alignItems: "baseline", gap: 6 },
 });

@@ -1,10 +1,12 @@
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { StackActions } from "@react-navigation/native";
+import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import * as Location from "expo-location";
 
 import { buildCircle } from "../../../../test/builders/boundaries";
 import { buildBudgetEntry, buildField, buildNote } from "../../../../test/builders/records";
 import { renderApp, signInFarmer } from "../../../../test/renderApp";
 import { failStorageMethod } from "../../../../test/storageFaults";
+import { navigationRef } from "../../../app/navigation/navigationRef";
 import { getRecordStore } from "../../../domain/sync/activeRecords";
 import { saveRecords } from "../../../domain/sync/recordActions";
 import type { MapViewProps } from "../../../shared/device/map";
@@ -21,6 +23,9 @@ const pressButton = (name: string | RegExp) =>
 const getMapProps = () => screen.getByTestId("map").props as MapViewProps;
 const getDrawing = () => getMapProps().shapes?.at(-1)?.points;
 const getPendingData = (id: string) => getRecordStore().getEntry(id)?.pendingWrite?.data;
+
+// What the native stack dispatches for the iOS edge swipe.
+const swipeBack = () => act(() => navigationRef.dispatch(StackActions.pop()));
 
 function tapMap(points: Coordinate[]) {
   for (const point of points) fireEvent(screen.getByTestId("map"), "press", point);
@@ -115,6 +120,27 @@ describe("a new field", () => {
     expect(await screen.findByText("Kaydetmeden çıkılsın mı?")).toBeOnTheScreen();
   });
 
+  test("returns from the details to the drawing on a swipe back", async () => {
+    await renderApp("FieldEditor");
+    tapMap(FIELD.polygon);
+    await pressButton("Devam et");
+
+    swipeBack();
+
+    expect(getDrawing()).toEqual(FIELD.polygon);
+    expect(screen.queryByText("Kaydetmeden çıkılsın mı?")).toBeNull();
+  });
+
+  test("closes from the details for a navigation that is not a way back", async () => {
+    await renderApp("FieldEditor");
+    tapMap(FIELD.polygon);
+    await pressButton("Devam et");
+
+    await act(async () => navigationRef.dispatch(StackActions.popTo("Tabs", { screen: "Fields" })));
+
+    expect(navigationRef.getCurrentRoute()?.name).toBe("Fields");
+  });
+
   test("cannot be started by a farmer with 50 fields", async () => {
     await saveRecords(
       "field",
@@ -145,6 +171,24 @@ describe("a saved field", () => {
     });
   });
 
+  test("returns from the boundary to the details on a swipe back", async () => {
+    await openSavedField();
+    await pressButton("Sınırı düzenle");
+
+    swipeBack();
+
+    expect(screen.getByDisplayValue("Kuyubaşı")).toBeOnTheScreen();
+  });
+
+  test("closes once saved", async () => {
+    await openSavedField();
+    fireEvent.changeText(screen.getByDisplayValue("Kuyubaşı"), "Dere Kenarı");
+
+    await pressButton("Tarlayı kaydet");
+
+    await waitFor(() => expect(screen.queryByText("Tarlayı Düzenle")).toBeNull());
+  });
+
   test("loses the selected corner", async () => {
     await openSavedField();
     await pressButton("Sınırı düzenle");
@@ -173,7 +217,10 @@ describe("a saved field", () => {
 
     await pressButton("Tarlayı kaydet");
 
-    expect(screen.getAllByText("Sınır için en az 3 farklı köşe gerekir.")).not.toHaveLength(0);
+    // The banner, and the toast of the refused save.
+    await waitFor(() =>
+      expect(screen.getAllByText("Sınır için en az 3 farklı köşe gerekir.")).toHaveLength(2),
+    );
     expect(getPendingData(FIELD.id)).toEqual(FIELD);
   });
 

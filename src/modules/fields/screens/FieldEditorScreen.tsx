@@ -3,7 +3,7 @@ import { FormProvider, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useSaveFields } from "../../../domain/fields/useFieldActions";
-import { useFieldForm } from "../../../domain/fields/useFieldForm";
+import { getFirstStep, useFieldForm } from "../../../domain/fields/useFieldForm";
 import { useRemainingFieldCount } from "../../../domain/fields/useFields";
 import { createRecordIdentity } from "../../../domain/sync/recordActions";
 import { useRecord } from "../../../domain/sync/useRecords";
@@ -12,6 +12,7 @@ import type { ScreenProps } from "../../../shared/navigation/routes";
 import { showToast } from "../../../shared/utils/toast";
 import { FieldLimitView } from "../components/FieldLimitView";
 import { showFirstError } from "../components/showFirstError";
+import { StepGuard } from "../components/StepGuard";
 import { BoundaryStep } from "../editor/BoundaryStep";
 import { DetailsStep } from "../editor/DetailsStep";
 
@@ -24,11 +25,12 @@ export function FieldEditorScreen({ navigation, route }: ScreenProps<"FieldEdito
   const step = useWatch({ control: form.control, name: "step" });
   const saving = useSaveFields();
   const remainingFieldCount = useRemainingFieldCount();
+  const firstStep = getFirstStep(field);
+  const isOnFirstStep = step === firstStep;
 
   function handleSaved() {
     showToast("success", t("fields.details.saved"));
     discardDraft();
-    navigation.goBack();
   }
 
   function handleDeleted() {
@@ -62,7 +64,11 @@ export function FieldEditorScreen({ navigation, route }: ScreenProps<"FieldEdito
           onDeleted={handleDeleted}
         />
       )}
-      <DiscardDraftGuard hasDraft={hasDraft} onDiscard={discardDraft} />
+      <StepGuard
+        onStepBack={isOnFirstStep ? undefined : () => form.setValue("step", firstStep)}
+        isComplete={saving.isSuccess}
+      />
+      {isOnFirstStep && <DiscardDraftGuard hasDraft={hasDraft} onDiscard={discardDraft} />}
     </FormProvider>
   );
 }

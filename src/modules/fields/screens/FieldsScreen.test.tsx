@@ -1,6 +1,7 @@
 import { onlineManager } from "@tanstack/react-query";
 import { act, screen, userEvent } from "@testing-library/react-native";
 
+import { serveFields } from "../../../../test/builders/fields";
 import { buildField } from "../../../../test/builders/records";
 import { createFakeApi, type FakeApi } from "../../../../test/fakeApi";
 import { renderApp, signInFarmer } from "../../../../test/renderApp";
@@ -15,15 +16,7 @@ const SECOND_FIELD = buildField({ name: "Söğütlü", areaHa: 4.7 });
 let api: FakeApi;
 
 async function openFieldList(fields = [FIELD], profile: Partial<Profile> = {}) {
-  api.setResponse("get", "/sync/changes", {
-    items: fields.map((field) => ({
-      kind: "field" as const,
-      record: { ...field, updatedAt: field.createdAt },
-    })),
-    nextCursor: "1",
-    hasMore: false,
-    serverTime: new Date().toISOString(),
-  });
+  serveFields(api, fields);
   await signInFarmer(profile);
   await renderApp("Tabs", { screen: "Fields" });
   await screen.findByText("Varsayılan");
@@ -51,10 +44,15 @@ beforeEach(() => {
   api = createFakeApi();
 });
 
-test("totals the fields and offers to compare two", async () => {
+test("totals the fields", async () => {
   await openFieldList([FIELD, SECOND_FIELD]);
 
   expect(screen.getByText("2 tarla · 17,1 ha (171 dekar)")).toBeOnTheScreen();
+});
+
+test("offers to compare two fields", async () => {
+  await openFieldList([FIELD, SECOND_FIELD]);
+
   expect(screen.getByRole("button", { name: "Karşılaştır" })).toBeOnTheScreen();
 });
 

@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { refreshFields } from "../../../domain/fields/refreshFields";
 import { useDefaultField, useFields } from "../../../domain/fields/useFields";
@@ -19,27 +19,31 @@ import { EmptyFields } from "../list/EmptyFields";
 import { FieldCard } from "../list/FieldCard";
 import { HealthNotice } from "../list/HealthNotice";
 
+// Below this window width, relative to the text size, the header takes two lines and scrolls away.
+const MIN_FIXED_HEADER_WIDTH = 300;
+const MIN_TOTALS_WIDTH = 140;
+
 export function FieldsScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const fields = useFields();
   const defaultField = useDefaultField();
+  const { width, fontScale } = useWindowDimensions();
+  const isHeaderFixed = width / fontScale >= MIN_FIXED_HEADER_WIDTH;
 
   if (!defaultField) return <EmptyFields />;
+  const header = (
+    <TabHeader title={t("common.modules.fields")}>
+      <Button
+        isCompact
+        icon="add"
+        label={t("fields.addField")}
+        onPress={() => navigation.navigate("FieldEditor")}
+      />
+    </TabHeader>
+  );
   return (
-    <Screen
-      isScrollable={false}
-      header={
-        <TabHeader title={t("common.modules.fields")}>
-          <Button
-            isCompact
-            icon="add"
-            label={t("fields.addField")}
-            onPress={() => navigation.navigate("FieldEditor")}
-          />
-        </TabHeader>
-      }
-    >
+    <Screen isScrollable={false} header={isHeaderFixed && header}>
       <FlashList
         data={fields.filter((field) => field !== defaultField)}
         keyExtractor={({ id }) => id}
@@ -50,12 +54,17 @@ export function FieldsScreen() {
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <>
+            {!isHeaderFixed && <View style={styles.scrollingHeader}>{header}</View>}
             <View style={styles.notices}>
               <SyncBanner />
               <HealthNotice />
             </View>
             <View style={styles.summary}>
-              <FieldTotals fields={fields} color="textSecondary" style={styles.totals} />
+              <FieldTotals
+                fields={fields}
+                color="textSecondary"
+                style={[styles.totals, { flexBasis: MIN_TOTALS_WIDTH * fontScale }]}
+              />
               {fields.length > 1 && (
                 <Button
                   variant="text"
@@ -86,13 +95,17 @@ export function FieldsScreen() {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  scrollingHeader: { marginHorizontal: -spacing.lg },
   notices: { gap: spacing.sm },
   summary: {
     minHeight: sizes.touchTarget,
     flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    columnGap: spacing.xs,
     alignItems: "center",
     paddingHorizontal: spacing.xs,
   },
-  totals: { flex: 1 },
+  totals: { flexGrow: 1, flexShrink: 1 },
   compare: { gap: spacing.xs, paddingHorizontal: 0 },
 });

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import {
   getRecentRange,
@@ -13,6 +13,7 @@ import { spacing } from "../../../shared/styles/tokens";
 
 export const DEFAULT_MONTH_COUNT = 3;
 
+const MIN_DATE_WIDTH = 165;
 const MONTH_COUNTS = { quarter: DEFAULT_MONTH_COUNT, halfYear: 6, year: HISTORY_MONTH_COUNT };
 const PRESETS = ["quarter", "halfYear", "year", "custom"] as const;
 
@@ -26,6 +27,7 @@ interface DateRangePickerProps {
 export function DateRangePicker({ range, onChange }: DateRangePickerProps) {
   const { t } = useTranslation();
   const [preset, setPreset] = useState<Preset>("quarter");
+  const dateStyle = { flexGrow: 1, flexBasis: MIN_DATE_WIDTH * useWindowDimensions().fontScale };
   const history = getRecentRange(HISTORY_MONTH_COUNT);
 
   function selectPreset(selectedPreset: Preset) {
@@ -43,7 +45,7 @@ export function DateRangePicker({ range, onChange }: DateRangePickerProps) {
       />
       {preset === "custom" && (
         <View style={styles.dates}>
-          <View style={styles.date}>
+          <View style={dateStyle}>
             <DateField
               label={t("imagery.compare.startDate")}
               value={range.startDate}
@@ -52,7 +54,7 @@ export function DateRangePicker({ range, onChange }: DateRangePickerProps) {
               onChange={(startDate) => onChange({ ...range, startDate })}
             />
           </View>
-          <View style={styles.date}>
+          <View style={dateStyle}>
             <DateField
               label={t("imagery.compare.endDate")}
               value={range.endDate}
@@ -69,5 +71,4 @@ export function DateRangePicker({ range, onChange }: DateRangePickerProps) {
 
 const styles = StyleSheet.create({
   dates: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
-  date: { flexGrow: 1, flexBasis: 165 },
 });

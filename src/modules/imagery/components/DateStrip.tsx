@@ -1,6 +1,7 @@
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, useWindowDimensions } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 
 import type { Observation } from "../../../domain/imagery/observations";
 import { AppText } from "../../../shared/components/AppText";
@@ -33,6 +34,7 @@ export function DateStrip({
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlatList<Observation>>(null);
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const width = ITEM_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
@@ -42,8 +44,8 @@ export function DateStrip({
   const offset = Math.max(0, LIST_PADDING + (selectedIndex + 0.5) * length - windowWidth / 2);
 
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset });
-  }, [offset]);
+    listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced });
+  }, [offset, isMotionReduced]);
 
   function selectDate(date: CalendarDate) {
     playHaptic("selection");
@@ -93,6 +95,7 @@ export function DateStrip({
       keyExtractor={({ date }) => date}
       getItemLayout={(_, index) => ({ index, length, offset: LIST_PADDING + index * length })}
       renderItem={renderItem}
+      initialNumToRender={Math.ceil(windowWidth / length)}
       windowSize={5}
       style={styles.list}
       contentContainerStyle={styles.items}

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "../../../shared/components/AppText";
 import { Card } from "../../../shared/components/Card";
@@ -7,6 +7,9 @@ import type { IconName } from "../../../shared/components/Icon";
 import { IconTile } from "../../../shared/components/IconTile";
 import type { Tone } from "../../../shared/styles/colors";
 import { spacing } from "../../../shared/styles/tokens";
+
+// At the default font scale. With less room, the texts move below the icon.
+const MIN_TEXT_WIDTH = 170;
 
 interface ExplanationCardProps {
   icon: IconName;
@@ -22,11 +25,12 @@ export function ExplanationCard({
   message,
   children,
 }: PropsWithChildren<ExplanationCardProps>) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Card>
       <View style={styles.row}>
         <IconTile icon={icon} tone={tone} />
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText role="heading" variant="title3">
             {title}
           </AppText>
@@ -41,6 +45,6 @@ export function ExplanationCard({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: spacing.md },
-  texts: { flex: 1, gap: 2 },
+  row: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md, rowGap: spacing.sm },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import type { Field } from "../../../domain/fields/useFields";
 import { MAX_COMPARED_FIELD_COUNT } from "../../../domain/imagery/comparison";
 import { Chip } from "../../../shared/components/Chip";
-import { SectionHeader } from "../../../shared/components/SectionHeader";
+import { FormField } from "../../../shared/components/form/FormField";
 import { spacing } from "../../../shared/styles/tokens";
 import { showToast } from "../../../shared/utils/toast";
 
@@ -25,11 +25,13 @@ export function FieldPicker({ fields, selectedIds, onChange }: FieldPickerProps)
   }
 
   return (
-    <>
-      <SectionHeader
-        title={t("imagery.compare.fields", { selectedCount: selectedIds.length, maxCount })}
-      />
-      <View style={styles.chips}>
+    <FormField label={t("imagery.compare.fields", { selectedCount: selectedIds.length, maxCount })}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.chips}
+      >
         {fields.map(({ id, name }) => (
           <Chip
             key={id}
@@ -39,11 +41,12 @@ export function FieldPicker({ fields, selectedIds, onChange }: FieldPickerProps)
             onPress={() => toggleField(id)}
           />
         ))}
-      </View>
-    </>
+      </ScrollView>
+    </FormField>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  strip: { marginHorizontal: -spacing.lg },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

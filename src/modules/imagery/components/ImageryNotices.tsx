@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { computeAgeDays, type Observation } from "../../../domain/imagery/observations";
+import { computeAgeDays, isOutdated, type Observation } from "../../../domain/imagery/observations";
 import type { ImageryState } from "../../../domain/imagery/useFieldImagery";
 import { AppText } from "../../../shared/components/AppText";
 import { Banner } from "../../../shared/components/Banner";
@@ -10,7 +10,6 @@ import { StaleDataBanner } from "../../../shared/components/StaleDataBanner";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { spacing } from "../../../shared/styles/tokens";
 
-const MAX_RECENT_AGE_DAYS = 14;
 const MIN_REPORTED_HIDDEN_PERCENT = 1;
 
 interface NoticeProps {
@@ -23,7 +22,7 @@ export function ImageryBanners({ imagery, observation }: NoticeProps) {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormatters();
   const checkedAt = imagery.query.data?.analysis.checkedAt;
-  const dayCount = computeAgeDays(imagery.observations.at(-1) ?? observation);
+  const latest = imagery.observations.at(-1) ?? observation;
 
   return (
     <>
@@ -38,8 +37,12 @@ export function ImageryBanners({ imagery, observation }: NoticeProps) {
           }
         />
       )}
-      {dayCount > MAX_RECENT_AGE_DAYS && (
-        <Banner tone="info" icon="cloudy" message={t("imagery.notices.oldImage", { dayCount })} />
+      {isOutdated(latest) && (
+        <Banner
+          tone="info"
+          icon="cloudy"
+          message={t("imagery.notices.oldImage", { dayCount: computeAgeDays(latest) })}
+        />
       )}
       {observation.isLowConfidence && (
         <Banner

@@ -1,11 +1,12 @@
 import { useTranslation } from "react-i18next";
 
+import { refreshFields } from "../../../domain/fields/refreshFields";
 import { refreshImagery, type ImageryState } from "../../../domain/imagery/useFieldImagery";
 import { QueryView } from "../../../shared/components/QueryView";
-import { ScrollContent } from "../../../shared/components/ScrollContent";
 import { Skeleton } from "../../../shared/components/Skeleton";
 import { StateView } from "../../../shared/components/StateView";
 import { radii, sizes } from "../../../shared/styles/tokens";
+import { AdvisoryContent } from "../../fields/components/AdvisoryContent";
 import { UnsyncedFieldView } from "../../fields/components/UnsyncedFieldView";
 import { useMapHeight } from "./OverlayMap";
 
@@ -23,9 +24,9 @@ export function ImageryPlaceholder({ imagery }: { imagery: ImageryState }) {
   const { query, status } = imagery;
   if (status === "not_synced") {
     return (
-      <ScrollContent>
+      <AdvisoryContent onRefresh={refreshFields}>
         <UnsyncedFieldView field={imagery.field} />
-      </ScrollContent>
+      </AdvisoryContent>
     );
   }
   const statusView = status && (
@@ -43,13 +44,13 @@ export function ImageryPlaceholder({ imagery }: { imagery: ImageryState }) {
   );
 
   return (
-    <ScrollContent
+    <AdvisoryContent
       hero={query.isPending && <Skeleton height={mapHeight} radius={0} />}
       onRefresh={refreshImagery}
     >
       <QueryView query={query} skeleton={skeleton}>
         {() => statusView}
       </QueryView>
-    </ScrollContent>
+    </AdvisoryContent>
   );
 }

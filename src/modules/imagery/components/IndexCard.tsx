@@ -62,25 +62,23 @@ export function IndexCard({ title, badge, points, isHigherBetter, ...selection }
 
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
+      <View>
+        <AppText role="heading" variant="label" color="textSecondary">
+          {title}
+        </AppText>
         <View style={styles.reading}>
-          <AppText role="heading" variant="label" color="textSecondary">
-            {title}
-          </AppText>
           <AppText variant="display" isTabular>
             {formatIndex(point?.value)}
           </AppText>
-        </View>
-        <View style={styles.assessment}>
           {badge}
-          {point && previousPoint && (
-            <IndexChange
-              point={point}
-              previousPoint={previousPoint}
-              isHigherBetter={isHigherBetter}
-            />
-          )}
         </View>
+        {point && previousPoint && (
+          <IndexChange
+            point={point}
+            previousPoint={previousPoint}
+            isHigherBetter={isHigherBetter}
+          />
+        )}
       </View>
       <IndexChart series={[{ label: title, points }]} height={CHART_HEIGHT} {...selection} />
     </Card>
@@ -89,9 +87,7 @@ export function IndexCard({ title, badge, points, isHigherBetter, ...selection }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingTop: spacing.md, paddingBottom: spacing.sm },
-  header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
-  reading: { flexGrow: 1, flexBasis: 100 },
-  assessment: { flexShrink: 1, alignItems: "flex-end", gap: spacing.sm },
+  reading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
   change: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
   changeValue: { flexDirection: "row", alignItems: "center", gap: 2 },
 });

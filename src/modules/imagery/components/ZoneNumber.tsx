@@ -4,7 +4,7 @@ import { AppText } from "../../../shared/components/AppText";
 import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
 import { radii } from "../../../shared/styles/tokens";
 
-export const ZONE_NUMBER_SIZE = 28;
+const DISC_SIZE = 28;
 
 /** The number that links a zone on the map to its row in the list. */
 export function ZoneNumber({ number }: { number: number }) {
@@ -20,8 +20,8 @@ export function ZoneNumber({ number }: { number: number }) {
 
 const useStyles = createThemedStyles((colors) => ({
   disc: {
-    width: ZONE_NUMBER_SIZE,
-    height: ZONE_NUMBER_SIZE,
+    width: DISC_SIZE,
+    height: DISC_SIZE,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.full,

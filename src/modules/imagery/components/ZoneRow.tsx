@@ -1,3 +1,4 @@
+import { clsx } from "clsx";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -16,25 +17,28 @@ interface ZoneRowProps {
   field: Field;
   zone: ProblemZone;
   number: number;
+  onPress: () => void;
 }
 
-export function ZoneRow({ field, zone, number }: ZoneRowProps) {
+export function ZoneRow({ field, zone, number, onPress }: ZoneRowProps) {
   const { t } = useTranslation();
   const { formatArea } = useFormatters();
   const navigation = useAppNavigation();
+  const part = t(`imagery.problems.parts.${locateInField(zone.center, field.polygon)}`);
+  const area = formatArea(zone.areaHa);
+  const newLabel = zone.isNew && t("imagery.problems.new");
 
   return (
     <View>
       <Divider />
       <ListItem
         leading={<ZoneNumber number={number} />}
-        title={t(`imagery.problems.parts.${locateInField(zone.center, field.polygon)}`)}
-        subtitle={formatArea(zone.areaHa)}
-        trailing={
-          zone.isNew && (
-            <StatusBadge icon="alert-circle" tone="danger" label={t("imagery.problems.new")} />
-          )
-        }
+        title={part}
+        subtitle={area}
+        trailing={newLabel && <StatusBadge icon="alert-circle" tone="danger" label={newLabel} />}
+        actionIcon="mci:magnify-plus-outline"
+        accessibilityLabel={clsx(t("imagery.problems.showZone", { number, part, area }), newLabel)}
+        onPress={onPress}
       />
       <Button
         variant="secondary"

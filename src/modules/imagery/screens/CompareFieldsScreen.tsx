@@ -33,7 +33,7 @@ export function CompareFieldsScreen({ navigation }: ScreenProps<"CompareFields">
           message={t("imagery.compare.tooFewFieldsMessage")}
           action={{
             icon: "add",
-            label: t("imagery.compare.addField"),
+            label: t("fields.addField"),
             onPress: () => navigation.navigate("FieldEditor"),
           }}
         />
@@ -42,6 +42,11 @@ export function CompareFieldsScreen({ navigation }: ScreenProps<"CompareFields">
   }
   return (
     <Screen header={header} onRefresh={refreshImagery}>
+      <FieldPicker
+        fields={fields}
+        selectedIds={selectedFields.map(({ id }) => id)}
+        onChange={setPickedIds}
+      />
       <DateRangePicker range={range} onChange={setRange} />
       {selectedFields.length < MIN_COMPARED_FIELD_COUNT ? (
         <ExplanationCard
@@ -53,11 +58,6 @@ export function CompareFieldsScreen({ navigation }: ScreenProps<"CompareFields">
       ) : (
         <ComparisonChart fields={selectedFields} range={range} />
       )}
-      <FieldPicker
-        fields={fields}
-        selectedIds={selectedFields.map(({ id }) => id)}
-        onChange={setPickedIds}
-      />
     </Screen>
   );
 }

@@ -1,13 +1,16 @@
 import { useTranslation } from "react-i18next";
 
-import type { Field } from "../../../domain/fields/useFields";
 import { listHealthPoints } from "../../../domain/imagery/observations";
 import type { MapMarker } from "../../../shared/device/map";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { computeCenter } from "../../../shared/utils/geometry";
 import { ExplanationCard } from "../components/ExplanationCard";
 import { HealthBadge } from "../components/HealthBadge";
-import { ImageryTab, type ObservationProps } from "../components/ImageryTab";
+import {
+  ImageryLayout,
+  type ImageryTabProps,
+  type ObservationProps,
+} from "../components/ImageryLayout";
 import { IndexCard } from "../components/IndexCard";
 import { OverlayMap } from "../components/OverlayMap";
 import { useFormatIndex } from "../components/useFormatIndex";
@@ -54,13 +57,13 @@ function HealthDetails({ observation, observations, onSelectDate }: ObservationP
   );
 }
 
-export function HealthTab({ field }: { field: Field }) {
+export function HealthTab(tabProps: ImageryTabProps) {
   const formatIndex = useFormatIndex();
   return (
-    <ImageryTab
-      field={field}
-      MapComponent={HealthMap}
-      DetailsComponent={HealthDetails}
+    <ImageryLayout
+      {...tabProps}
+      renderMap={(props) => <HealthMap {...props} />}
+      renderDetails={(props) => <HealthDetails {...props} />}
       formatStripValue={({ healthIndex }) => formatIndex(healthIndex)}
     />
   );

@@ -1,106 +1,67 @@
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, type ScrollView } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 
-import type { Field } from "../../../domain/fields/useFields";
 import type { Observation } from "../../../domain/imagery/observations";
-import type { MapMarker, MapShape } from "../../../shared/device/map";
-import { useFormatters } from "../../../shared/i18n/useFormatters";
-import { useTheme } from "../../../shared/styles/ThemeProvider";
-import { ExplanationCard } from "../components/ExplanationCard";
-import { ImageryTab, type ObservationProps } from "../components/ImageryTab";
-import { OverlayMap } from "../components/OverlayMap";
+import { Crossfade } from "../../../shared/components/Crossfade";
+import { spacing } from "../../../shared/styles/tokens";
+import type { CalendarDate } from "../../../shared/utils/dates";
+import { playHaptic } from "../../../shared/utils/haptics";
+import { ImageryLayout, type ImageryTabProps } from "../components/ImageryLayout";
 import { MISSING_VALUE } from "../components/useFormatIndex";
-import { ZONE_NUMBER_SIZE, ZoneNumber } from "../components/ZoneNumber";
-import { ZoneRow } from "../components/ZoneRow";
+import { ZoneCards } from "../components/ZoneCards";
+import { ZoneMap } from "../components/ZoneMap";
 
-function ProblemsMap({ field, observation }: ObservationProps) {
-  const { colors } = useTheme();
-  const { date, overlay, problemZones } = observation;
-  const shapes = problemZones.map(({ polygon }, index): MapShape => ({
-    id: `${date}-${index}`,
-    points: polygon,
-    strokeColor: colors.mapLabel,
-    strokeWidth: 2,
-  }));
-  const markers = problemZones.map(({ polygon }, index): MapMarker => ({
-    id: `${date}-${index}`,
-    // Above the northernmost corner, the number does not cover a small zone.
-    coordinate: polygon.reduce((top, point) => (point.lat > top.lat ? point : top)),
-    anchor: "bottom",
-    content: <ZoneNumber number={index + 1} />,
-    width: ZONE_NUMBER_SIZE,
-    height: ZONE_NUMBER_SIZE,
-  }));
-  return (
-    <OverlayMap field={field} overlay={overlay} layer="health" shapes={shapes} markers={markers} />
-  );
-}
-
-function ProblemDetails({ field, observation }: ObservationProps) {
+export function ProblemsTab(tabProps: ImageryTabProps) {
   const { t } = useTranslation();
-  const { formatArea } = useFormatters();
-  const { problemZones, zoneLimitation } = observation;
-  const totalAreaHa = problemZones.reduce((sum, zone) => sum + zone.areaHa, 0);
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [selection, setSelection] = useState<{ date: CalendarDate; zoneIndex: number }>();
 
-  if (zoneLimitation) {
-    return (
-      <ExplanationCard
-        icon="eye-off"
-        tone="neutral"
-        title={t("imagery.notAssessable")}
-        message={t(`imagery.limitations.${zoneLimitation}`)}
-      />
-    );
+  function showZone({ date }: Observation, zoneIndex: number) {
+    playHaptic("selection");
+    setSelection({ date, zoneIndex });
+    scrollViewRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
   }
-  if (problemZones.length === 0) {
-    return (
-      <ExplanationCard
-        icon="checkmark-circle"
-        tone="primary"
-        title={t("imagery.problems.noneTitle")}
-        message={t("imagery.problems.noneMessage")}
-      />
-    );
-  }
-  return (
-    <>
-      <ExplanationCard
-        icon="warning"
-        tone="warning"
-        title={t("imagery.problems.title", { zoneCount: problemZones.length })}
-        message={t("imagery.problems.totalArea", { area: formatArea(totalAreaHa) })}
-      >
-        {problemZones.map((zone, index) => (
-          <ZoneRow key={index} field={field} zone={zone} number={index + 1} />
-        ))}
-      </ExplanationCard>
-      <ExplanationCard
-        icon="walk"
-        tone="primary"
-        title={t("imagery.meaning")}
-        message={t("imagery.problems.explanation")}
-      />
-    </>
-  );
-}
-
-export function ProblemsTab({ field }: { field: Field }) {
-  const { t } = useTranslation();
 
   function formatZoneCount({ problemZones, zoneLimitation }: Observation): string {
     if (zoneLimitation) return MISSING_VALUE;
-    const zoneCount = problemZones.length;
-    return (
-      [t("imagery.problems.noZone"), t("imagery.problems.oneZone")][zoneCount] ??
-      t("imagery.problems.manyZones", { zoneCount })
-    );
+    const count = problemZones.length;
+    return count === 0 ? t("imagery.problems.noZone") : t("imagery.problems.zoneCount", { count });
   }
 
   return (
-    <ImageryTab
-      field={field}
-      MapComponent={ProblemsMap}
-      DetailsComponent={ProblemDetails}
+    <ImageryLayout
+      {...tabProps}
+      scrollViewRef={scrollViewRef}
+      renderMap={({ field, observation }) => (
+        <ZoneMap
+          field={field}
+          observation={observation}
+          selectedZone={
+            selection?.date === observation.date
+              ? observation.problemZones[selection.zoneIndex]
+              : undefined
+          }
+          onSelectZone={(zoneIndex) => showZone(observation, zoneIndex)}
+          onClearSelection={() => setSelection(undefined)}
+        />
+      )}
+      renderDetails={({ field, observation }) => (
+        <Crossfade contentKey={observation.date} style={styles.cards}>
+          <ZoneCards
+            field={field}
+            observation={observation}
+            onSelectZone={(zoneIndex) => showZone(observation, zoneIndex)}
+          />
+        </Crossfade>
+      )}
       formatStripValue={formatZoneCount}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.md },
+});

@@ -1,14 +1,18 @@
 import { useTranslation } from "react-i18next";
 
-import type { Field } from "../../../domain/fields/useFields";
 import { getWaterStressOverlay, listWaterStressPoints } from "../../../domain/imagery/observations";
 import { Button } from "../../../shared/components/Button";
 import { Footnote } from "../../../shared/components/Footnote";
 import { StatusBadge } from "../../../shared/components/StatusBadge";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { ExplanationCard } from "../components/ExplanationCard";
-import { ImageryTab, type ObservationProps } from "../components/ImageryTab";
+import {
+  ImageryLayout,
+  type ImageryTabProps,
+  type ObservationProps,
+} from "../components/ImageryLayout";
 import { IndexCard } from "../components/IndexCard";
+import { LimitationCard } from "../components/LimitationCard";
 import { OverlayMap } from "../components/OverlayMap";
 import { useFormatIndex } from "../components/useFormatIndex";
 
@@ -29,16 +33,7 @@ function WaterStressDetails({ field, observation, observations, onSelectDate }: 
   const navigation = useAppNavigation();
   const { waterStressLevel: level, waterStressLimitation: limitation } = observation;
 
-  if (limitation) {
-    return (
-      <ExplanationCard
-        icon="eye-off"
-        tone="neutral"
-        title={t("imagery.notAssessable")}
-        message={t(`imagery.limitations.${limitation}`)}
-      />
-    );
-  }
+  if (limitation) return <LimitationCard limitation={limitation} />;
   return (
     <>
       <IndexCard
@@ -78,13 +73,13 @@ function WaterStressDetails({ field, observation, observations, onSelectDate }: 
   );
 }
 
-export function WaterStressTab({ field }: { field: Field }) {
+export function WaterStressTab(tabProps: ImageryTabProps) {
   const formatIndex = useFormatIndex();
   return (
-    <ImageryTab
-      field={field}
-      MapComponent={WaterStressMap}
-      DetailsComponent={WaterStressDetails}
+    <ImageryLayout
+      {...tabProps}
+      renderMap={(props) => <WaterStressMap {...props} />}
+      renderDetails={(props) => <WaterStressDetails {...props} />}
       formatStripValue={({ waterStressIndex }) => formatIndex(waterStressIndex)}
     />
   );

@@ -110,6 +110,30 @@ test("warns of low confidence", async () => {
   expect(await screen.findByText("Düşük güvenilirlik")).toBeOnTheScreen();
 });
 
+test("keeps the chosen date on another imagery tab", async () => {
+  const observations = [
+    buildObservation(6, { healthIndex: 0.5, problemZones: [ZONE] }),
+    buildObservation(1),
+  ];
+  await openTab("health", { observations });
+  await userEvent.press(await screen.findByRole("radio", { name: /0,50$/ }));
+
+  await userEvent.press(screen.getByRole("tab", { name: "Sorunlar" }));
+
+  expect(await screen.findByText("1 sorunlu bölge")).toBeOnTheScreen();
+});
+
+test("drops the zone selection on another date", async () => {
+  const observations = [buildObservation(6), buildObservation(1, { problemZones: [ZONE] })];
+  await openTab("problems", { observations });
+  await userEvent.press(await screen.findByRole("button", { name: "1. bölge" }));
+  await screen.findByRole("button", { name: "Tüm tarla" });
+
+  await userEvent.press(screen.getByRole("radio", { name: /Yok$/ }));
+
+  expect(screen.queryByRole("button", { name: "Tüm tarla" })).toBeNull();
+});
+
 test("names the part of the field that holds a zone", async () => {
   await openTab("problems", { observations: [buildObservation(1, { problemZones: [ZONE] })] });
 

@@ -12,10 +12,10 @@ import { useAdvisory } from "../../../domain/weather/useAdvisory";
 import { Banner } from "../../../shared/components/Banner";
 import { LoadErrorView } from "../../../shared/components/LoadErrorView";
 import { QueryView } from "../../../shared/components/QueryView";
-import { ScrollContent } from "../../../shared/components/ScrollContent";
 import { useCurrentTime } from "../../../shared/hooks/useCurrentTime";
 import { useIsOnline } from "../../../shared/hooks/useIsOnline";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
+import { AdvisoryContent } from "../../fields/components/AdvisoryContent";
 import { UnsyncedFieldView } from "../../fields/components/UnsyncedFieldView";
 import { CardSkeleton, ExpiredWeatherView, PendingWeatherView } from "./AdvisoryStates";
 import { WeatherSourceFooter } from "./WeatherSourceFooter";
@@ -81,8 +81,8 @@ export function AdvisoryView({ field, hero, skeletonHeights, children }: Advisor
   }
 
   return (
-    <ScrollContent hero={hero} onRefresh={() => invalidateTopics(["weather"])}>
+    <AdvisoryContent hero={hero} onRefresh={() => invalidateTopics(["weather"])}>
       {renderContent()}
-    </ScrollContent>
+    </AdvisoryContent>
   );
 }

@@ -34,12 +34,15 @@ export function DiseaseSummaryCard({ advice, highestResult }: DiseaseSummaryCard
           </AppText>
           <AppText variant="label" color="textSecondary">
             {t(`crops.stages.${cropStage}`)}
-            {canopy &&
-              ` · ${t("weather.diseaseRisk.canopy", {
+          </AppText>
+          {canopy && (
+            <AppText variant="label" color="textSecondary">
+              {t("weather.diseaseRisk.canopy", {
                 index: formatNumber(canopy.healthIndex, { fractionDigits: 2 }),
                 date: formatDate(canopy.date, "short"),
-              })}`}
-          </AppText>
+              })}
+            </AppText>
+          )}
         </View>
       </View>
       {firstHighRisk && firstHighRisk.date > advice.today && (

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { AdvisoryHour } from "../../../domain/weather/advisory";
 import { AppText } from "../../../shared/components/AppText";
@@ -7,6 +7,7 @@ import { Card } from "../../../shared/components/Card";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { spacing } from "../../../shared/styles/tokens";
 import { useWeatherFormatters } from "../useWeatherFormatters";
+import { HourlyStrip } from "./HourlyStrip";
 import { WeatherIcon } from "./WeatherIcon";
 
 const HOUR_COUNT = 24;
@@ -24,7 +25,6 @@ export function HourlyForecastCard({ hours }: { hours: AdvisoryHour[] }) {
     const condition = formatCondition(hour.condition);
     return (
       <View
-        key={hour.at}
         accessible
         role="img"
         aria-label={t("weather.forecast.hourSummary", { time, condition, temperature, wind, rain })}
@@ -47,21 +47,11 @@ export function HourlyForecastCard({ hours }: { hours: AdvisoryHour[] }) {
       <AppText role="heading" variant="title3">
         {t("weather.forecast.hourlyTitle")}
       </AppText>
-      <ScrollView
-        horizontal
-        tabIndex={0}
-        showsHorizontalScrollIndicator={false}
-        style={styles.strip}
-        contentContainerStyle={styles.hours}
-      >
-        {hours.slice(0, HOUR_COUNT).map(renderHour)}
-      </ScrollView>
+      <HourlyStrip hours={hours.slice(0, HOUR_COUNT)} renderHour={renderHour} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { marginHorizontal: -spacing.lg },
-  hours: { gap: spacing.md, paddingHorizontal: spacing.md },
-  hour: { minWidth: 50, alignItems: "center", gap: spacing.xs },
+  hour: { alignItems: "center", gap: spacing.xs },
 });

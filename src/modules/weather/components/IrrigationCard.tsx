@@ -101,7 +101,12 @@ export function IrrigationCard({ advice, onEditField }: IrrigationCardProps) {
         <AppText color="textSecondary">{t(`weather.irrigation.unavailable.${status}`)}</AppText>
       )}
       {(status === "unknown_crop" || status === "out_of_season") && (
-        <Button isCompact variant="secondary" label={t("common.edit")} onPress={onEditField} />
+        <Button
+          isCompact
+          variant="secondary"
+          label={t("fieldDetail.editField")}
+          onPress={onEditField}
+        />
       )}
     </Card>
   );

@@ -1,37 +1,23 @@
-import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import type { Field } from "../../../domain/fields/useFields";
-import { useRadar, type RadarFrame } from "../../../domain/weather/useRadar";
+import { useRadar } from "../../../domain/weather/useRadar";
 import { useRadarPlayback } from "../../../domain/weather/useRadarPlayback";
 import { AppText } from "../../../shared/components/AppText";
 import { AppMap } from "../../../shared/components/map/AppMap";
 import { MapLabel } from "../../../shared/components/map/MapLabel";
 import { MapLegend } from "../../../shared/components/map/MapLegend";
-import type { MapTileLayer } from "../../../shared/device/map";
-import { durations, sizes, spacing } from "../../../shared/styles/tokens";
+import { sizes, spacing } from "../../../shared/styles/tokens";
 import { computeBounds, computeBoundsAround, computeCenter } from "../../../shared/utils/geometry";
+import { useOverlappingLayers } from "../../fields/components/useOverlappingLayers";
 import { RADAR_MARKER_SIZE, RadarMarker } from "./RadarMarker";
 import { RadarTimeline } from "./RadarTimeline";
 
 const MAP_HEIGHT = 260;
 const VIEW_RADIUS_METERS = 70_000;
 const MAP_PADDING = { top: 0, bottom: sizes.touchTarget + spacing.sm };
-
-/** Keeps the previous frame under the current one while its tiles load, so rain does not blink. */
-function useTileLayers(frame: RadarFrame | undefined): MapTileLayer[] {
-  const currentUrl = frame?.tileUrl;
-  const [previousUrl, setPreviousUrl] = useState(currentUrl);
-  useEffect(() => {
-    const timer = setTimeout(() => setPreviousUrl(currentUrl), durations.crossfade);
-    return () => clearTimeout(timer);
-  }, [currentUrl]);
-  return [...new Set([previousUrl, currentUrl])]
-    .filter((url) => url !== undefined)
-    .map((url) => ({ id: url, urlTemplate: url }));
-}
 
 export function RadarMap({ field }: { field: Field }) {
   const { t } = useTranslation();
@@ -42,7 +28,8 @@ export function RadarMap({ field }: { field: Field }) {
     frameCount: frames.length,
     shouldAutoplay: !isMotionReduced,
   });
-  const tileLayers = useTileLayers(frames[playback.frameIndex]);
+  const tileUrl = frames[playback.frameIndex]?.tileUrl;
+  const tileLayers = useOverlappingLayers(tileUrl ? { id: tileUrl, urlTemplate: tileUrl } : null);
   const center = computeCenter(computeBounds(field.polygon));
   const [firstColor, secondColor, ...otherColors] = radar?.source.legendColors ?? [];
 

@@ -48,6 +48,12 @@ export function RadarTimeline({ frames, playback }: RadarTimelineProps) {
     selectFrame(Math.round((nativeEvent.locationX / width) * lastIndex));
   }
 
+  function startDrag(event: GestureResponderEvent): boolean {
+    selectTouchedFrame(event);
+    // True keeps Android's scroll view from taking over the drag.
+    return true;
+  }
+
   return (
     <View style={styles.timeline}>
       <Touchable
@@ -76,7 +82,7 @@ export function RadarTimeline({ frames, playback }: RadarTimelineProps) {
         }
         onLayout={onLayout}
         onStartShouldSetResponder={() => true}
-        onResponderGrant={selectTouchedFrame}
+        onResponderGrant={startDrag}
         onResponderTerminationRequest={() => false}
         onResponderMove={selectTouchedFrame}
         style={styles.slider}

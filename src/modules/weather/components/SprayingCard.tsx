@@ -11,8 +11,9 @@ import { spacing } from "../../../shared/styles/tokens";
 import { getIstanbulDate } from "../../../shared/utils/dates";
 import { useDayFormatters } from "../useWeatherFormatters";
 import { CardHeader } from "./CardHeader";
+import { HourlyStrip } from "./HourlyStrip";
+import { SprayingHourCell } from "./SprayingHourCell";
 import { SprayingHourSheet } from "./SprayingHourSheet";
-import { SprayingStrip } from "./SprayingStrip";
 
 const RESULT_ICONS: Record<SprayingResult, IconName> = {
   suitable: "checkmark",
@@ -64,11 +65,12 @@ export function SprayingCard({ advice }: { advice: CurrentAdvice }) {
           t("weather.spraying.noWindow", { hourCount: hours.length })
         )}
       </AppText>
-      <SprayingStrip
+      <HourlyStrip
         hours={hours}
-        today={today}
+        renderHour={(hour) => (
+          <SprayingHourCell hour={hour} today={today} onSelect={setSelectedHour} />
+        )}
         onScrollToIndex={setFirstVisibleIndex}
-        onSelectHour={setSelectedHour}
       />
       {explainedPeriods.map(({ result, startsAt, endsAt }) => (
         <View key={startsAt} style={styles.explanation}>

@@ -1,4 +1,5 @@
 import { clsx } from "clsx";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { AdvisoryHour } from "../../../domain/weather/advisory";
@@ -9,7 +10,9 @@ import { Touchable } from "../../../shared/components/Touchable";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
 import { radii, spacing } from "../../../shared/styles/tokens";
-import { useWeatherFormatters } from "../useWeatherFormatters";
+import { getIstanbulDate, type CalendarDate } from "../../../shared/utils/dates";
+import { playHaptic } from "../../../shared/utils/haptics";
+import { useDayFormatters, useWeatherFormatters } from "../useWeatherFormatters";
 
 const STATUS_ICONS = {
   suitable: { name: "mci:check-bold", color: "onPrimary" },
@@ -19,19 +22,29 @@ const STATUS_ICONS = {
 
 interface SprayingHourCellProps {
   hour: AdvisoryHour;
-  dayName: string;
-  width: number;
-  onPress: () => void;
+  today: CalendarDate;
+  onSelect: (hour: AdvisoryHour) => void;
 }
 
-export function SprayingHourCell({ hour, dayName, width, onPress }: SprayingHourCellProps) {
+// Memoized, because its card renders again for each hour that scrolls past.
+export const SprayingHourCell = memo(function SprayingHourCell({
+  hour,
+  today,
+  onSelect,
+}: SprayingHourCellProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
+  const { formatDay } = useDayFormatters(today);
   const { formatTemperature, formatWind, formatHumidity } = useWeatherFormatters();
   const { status } = hour.spraying;
   const result = getSprayingResult(hour);
   const color = status === "suitable" ? "onPrimary" : "textSecondary";
+
+  function selectHour() {
+    playHaptic("selection");
+    onSelect(hour);
+  }
 
   function formatDecidingValue(): string {
     switch (result) {
@@ -53,12 +66,12 @@ export function SprayingHourCell({ hour, dayName, width, onPress }: SprayingHour
   return (
     <Touchable
       aria-label={clsx(
-        `${dayName} ${formatTime(hour.at)}:`,
+        `${formatDay(getIstanbulDate(hour.at))} ${formatTime(hour.at)}:`,
         status === "unsuitable" && t("weather.spraying.unsuitable"),
         t(`weather.spraying.explanations.${result}`),
       )}
-      onPress={onPress}
-      style={[styles.cell, status === "suitable" && styles.suitable, { width }]}
+      onPress={selectHour}
+      style={[styles.cell, status === "suitable" && styles.suitable]}
     >
       <AppText variant="label" weight="semibold" color={color} isTabular>
         {formatTime(hour.at)}
@@ -72,10 +85,11 @@ export function SprayingHourCell({ hour, dayName, width, onPress }: SprayingHour
       </AppText>
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   cell: {
+    flexGrow: 1,
     alignItems: "center",
     paddingVertical: spacing.sm,
     borderRadius: radii.tile,

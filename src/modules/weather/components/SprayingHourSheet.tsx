@@ -81,7 +81,7 @@ export function SprayingHourSheet({ hour, today, onClose }: SprayingHourSheetPro
               title={t(`weather.spraying.criteria.${criterion.name}.name`)}
               subtitle={t(`weather.spraying.criteria.${criterion.name}.limit`)}
               trailing={
-                <AppText weight="semibold" color={tone} maxFontSizeMultiplier={1.4}>
+                <AppText weight="semibold" color={tone}>
                   {criterion.isKnown ? criterion.value : t("weather.noData")}
                 </AppText>
               }

@@ -31,7 +31,7 @@ function DiseaseRisks({ fieldId, advice }: { fieldId: string; advice: CurrentAdv
   };
   const editFieldAction: ButtonProps = {
     variant: "secondary",
-    label: t("common.edit"),
+    label: t("fieldDetail.editField"),
     onPress: () => navigation.navigate("FieldEditor", { fieldId }),
   };
 

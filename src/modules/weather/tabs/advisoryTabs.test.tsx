@@ -8,6 +8,7 @@ import {
   buildPendingAdvisory,
   getAdvisoryTime,
 } from "../../../../test/builders/advisory";
+import { serveFields } from "../../../../test/builders/fields";
 import { buildField } from "../../../../test/builders/records";
 import { createFakeApi, type FakeApi } from "../../../../test/fakeApi";
 import { renderApp, signInFarmer } from "../../../../test/renderApp";
@@ -25,12 +26,7 @@ let api: FakeApi;
 
 async function openTab(tab: FieldDetailTab, overrides: Partial<Schemas["Advisory"]> = {}) {
   api = createFakeApi();
-  api.setResponse("get", "/sync/changes", {
-    items: [{ kind: "field", record: { ...FIELD, updatedAt: FIELD.createdAt } }],
-    nextCursor: "1",
-    hasMore: false,
-    serverTime: new Date().toISOString(),
-  });
+  serveFields(api, [FIELD]);
   api.setResponse("get", ADVISORY_PATH, buildAdvisory(overrides));
   await signInFarmer();
   await renderApp("FieldDetail", { fieldId: FIELD.id, tab });
@@ -60,7 +56,7 @@ describe("every tab", () => {
   test("warns when the server's forecast is hours old", async () => {
     await openTab("disease", { weatherUpdatedAt: getAdvisoryTime(-4) });
 
-    expect(await screen.findByText(/05:00 tahminine dayanıyor/)).toBeOnTheScreen();
+    expect(await screen.findByText(/05:00\. Hava değişmiş olabilir/)).toBeOnTheScreen();
   });
 
   test("withholds the previous crop's advice until a crop change has synced", async () => {
@@ -100,7 +96,7 @@ describe("Operations", () => {
     await openTab("operations", { hours: buildAdvisoryHours({ 23: { tractor } }) });
 
     expect(await screen.findByText("Zemin ıslak olabilir")).toBeOnTheScreen();
-    expect(screen.getByText("48 saatlik yağış: bugün 0 mm, yarın 12 mm")).toBeOnTheScreen();
+    expect(screen.getByText("48 saatte biriken yağış: bugün 0 mm, yarın 12 mm")).toBeOnTheScreen();
   });
 
   test("gives every reason of a pressed hour", async () => {
@@ -116,6 +112,14 @@ describe("Operations", () => {
     expect(
       screen.getByText("Rüzgâr 4 m/sn sınırını aşıyor. Sonraki 4 saatte yağış var."),
     ).toBeOnTheScreen();
+  });
+
+  test("renders only the visible spraying hours at first", async () => {
+    await openTab("operations");
+
+    await screen.findByLabelText(/^Bugün 09:00/);
+
+    expect(screen.queryByLabelText(/^Yarın 23:00/)).toBeNull();
   });
 
   test("has no irrigation card for a field that is not irrigated", async () => {

@@ -13,16 +13,16 @@ interface ChartAxesProps {
 
 export function ChartAxes({ layout, width, formatDate }: ChartAxesProps) {
   const { colors } = useTheme();
-  const { plot, valueTicks, dateTicks, getX, getY } = layout;
+  const { plot, fontScale, valueTicks, dateTicks, getX, getY } = layout;
   const { fontFamily, fontSize } = typography.caption;
-  const labelProps = { fontFamily, fontSize, fill: colors.textSecondary };
+  const labelProps = { fontFamily, fontSize: fontSize * fontScale, fill: colors.textSecondary };
 
   return (
     <>
       {valueTicks.map(({ value, label }) => (
         <G key={value}>
           <Line x1={0} x2={plot.right} y1={getY(value)} y2={getY(value)} stroke={colors.border} />
-          <Text x={width} y={getY(value) + 4} textAnchor="end" {...labelProps}>
+          <Text x={width} y={getY(value) + 4 * fontScale} textAnchor="end" {...labelProps}>
             {label}
           </Text>
         </G>
@@ -33,7 +33,7 @@ export function ChartAxes({ layout, width, formatDate }: ChartAxesProps) {
           <Text
             key={date}
             x={isAtLeftEdge ? 0 : getX(date)}
-            y={plot.bottom + 22}
+            y={plot.bottom + 22 * fontScale}
             textAnchor={isAtLeftEdge ? "start" : "middle"}
             {...labelProps}
           >

@@ -1,5 +1,5 @@
 import { useRef } from "react";
-import { StyleSheet, View, type GestureResponderEvent } from "react-native";
+import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from "react-native";
 import Svg from "react-native-svg";
 
 import { useLayoutWidth } from "../../hooks/useLayoutWidth";
@@ -12,6 +12,8 @@ import { computeChartLayout, type ChartLayoutInput } from "./computeChartLayout"
 import { SeriesPath, type PixelPoint } from "./SeriesPath";
 
 const MAX_MARKERS_PER_SERIES = 12;
+// SVG text ignores the system's text size. Above this, the labels would leave the plot no room.
+const MAX_FONT_SCALE = 1.4;
 const MIN_DRAG_DISTANCE = 10;
 
 interface LineChartProps extends Omit<ChartLayoutInput, "width"> {
@@ -32,7 +34,11 @@ function Plot({
   const { formatDate } = useFormatters();
   const touchRef = useRef({ startX: 0, isDragging: false });
   const { series, width, height } = layoutInput;
-  const layout = computeChartLayout(layoutInput, formatValue !== undefined);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const layout = computeChartLayout(layoutInput, {
+    hasReadoutLabel: formatValue !== undefined,
+    fontScale,
+  });
   const isSingleSeries = series.length === 1;
   const selectedValues = series
     .flatMap((line) => line.points)
@@ -92,7 +98,7 @@ function Plot({
             }
             x={layout.getX(selectedDate)}
             valueYs={selectedValues.map(layout.getY)}
-            bottom={layout.plot.bottom}
+            layout={layout}
             chartWidth={width}
           />
         )}

@@ -3,7 +3,9 @@ import { scaleLinear } from "d3-scale";
 import { parseCalendarDate, serializeCalendarDate, type CalendarDate } from "../../utils/dates";
 import { getAxisTime, type ChartSeries } from "./chartSeries";
 
-const MARGIN = { top: 10, topWithLabel: 44, bottom: 28, left: 8 };
+const LEFT_MARGIN = 8;
+// These are at the default font scale.
+const MARGIN = { top: 10, topWithLabel: 44, bottom: 28 };
 const AXIS_CHARACTER_WIDTH = 7.5;
 const AXIS_GAP = 14;
 const DATE_LABEL_SPACING = 80;
@@ -38,13 +40,13 @@ function listDateTicks(firstDate: CalendarDate, lastDate: CalendarDate, interval
 /** Computes the scales and ticks of a chart whose `series` hold at least one point. */
 export function computeChartLayout(
   { series, width, height, valueDomain, formatAxisValue }: ChartLayoutInput,
-  hasReadoutLabel = true,
+  { hasReadoutLabel, fontScale }: { hasReadoutLabel: boolean; fontScale: number },
 ) {
   const points = series.flatMap((line) => line.points);
   const dates = [...new Set(points.map((point) => point.date))].sort();
   const [firstDate = "", lastDate = firstDate] = [dates[0], dates.at(-1)];
-  const top = hasReadoutLabel ? MARGIN.topWithLabel : MARGIN.top;
-  const bottom = height - MARGIN.bottom;
+  const top = (hasReadoutLabel ? MARGIN.topWithLabel : MARGIN.top) * fontScale;
+  const bottom = height - MARGIN.bottom * fontScale;
 
   const tickCount = Math.max(2, Math.round((bottom - top) / VALUE_LABEL_SPACING));
   const domain = valueDomain ?? computeValueDomain(points.map((point) => point.value));
@@ -54,17 +56,18 @@ export function computeChartLayout(
     .map((value) => ({ value, label: formatAxisValue(value) }));
 
   const labelLength = Math.max(...valueTicks.map((tick) => tick.label.length));
-  const right = width - labelLength * AXIS_CHARACTER_WIDTH - AXIS_GAP;
-  const timeScale = scaleLinear([firstDate, lastDate].map(getAxisTime), [MARGIN.left, right]);
+  const right = width - (labelLength * AXIS_CHARACTER_WIDTH + AXIS_GAP) * fontScale;
+  const timeScale = scaleLinear([firstDate, lastDate].map(getAxisTime), [LEFT_MARGIN, right]);
   const getX = (date: CalendarDate) => timeScale(getAxisTime(date));
 
   return {
-    plot: { left: MARGIN.left, right, top, bottom },
+    plot: { left: LEFT_MARGIN, right, top, bottom },
+    fontScale,
     valueTicks,
     dateTicks: listDateTicks(
       firstDate,
       lastDate,
-      Math.max(1, Math.floor(right / DATE_LABEL_SPACING)),
+      Math.max(1, Math.floor(right / (DATE_LABEL_SPACING * fontScale))),
     ),
     getX,
     getY: (value: number) => valueScale(value),

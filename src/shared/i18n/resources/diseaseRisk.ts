@@ -55,7 +55,7 @@ export const en: typeof tr = {
     high: "High risk today",
     no_data: "Today’s data is incomplete",
   },
-  upcomingHigh: "{{day}} brings high risk",
+  upcomingHigh: "{{day}}: high risk is expected",
   canopy: "Plant health {{index}} ({{date}})",
   meaning: "Risk shows how much the weather favours a disease. It is not a diagnosis.",
   days: "{{disease}}: risk by day",

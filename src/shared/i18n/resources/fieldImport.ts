@@ -7,7 +7,7 @@ export const tr = {
   instructions: {
     find: { title: "Parselinizi bulun", text: "TKGM Parsel Sorgu’da ada ve parseli aratın." },
     download: { title: "Dosyasını indirin", text: "GeoJSON ya da KML olarak kaydedin." },
-    choose: { title: "Burada seçin", text: "Kaydetmeden önce sınırları görürsünüz." },
+    choose: { title: "Burada seçin", text: "Birden çok dosyayı birlikte seçebilirsiniz." },
   },
   formats: "GeoJSON, KML, KMZ · en çok 5 MB",
   needsConnection: "Dosyayı okumak için bağlantı gerekir.",
@@ -23,7 +23,7 @@ export const tr = {
   selectNone: "Seçimi kaldır",
   nothingUsable: "Bu dosyadaki sınırlar tarla olarak eklenemiyor. Nedenleri aşağıda.",
   nothingSelected: "En az bir tarla seçin.",
-  overLimit: "En çok 50 tarlanız olabilir. {{remainingCount}} tarla daha ekleyebilirsiniz.",
+  overLimit: "En çok 50 tarlanız olabilir. Seçimden {{excessCount}} tarla çıkarın.",
   problems: {
     ...fields.tr.boundaryProblems,
     not_a_polygon: "Bu bir nokta ya da çizgi; kapalı bir alan değil.",
@@ -54,7 +54,7 @@ export const en: typeof tr = {
   instructions: {
     find: { title: "Find your parcel", text: "Search TKGM Parsel Sorgu by block and parcel." },
     download: { title: "Download its file", text: "Save it as GeoJSON or KML." },
-    choose: { title: "Choose it here", text: "You see the boundaries before saving." },
+    choose: { title: "Choose it here", text: "You can choose several files at once." },
   },
   formats: "GeoJSON, KML, KMZ · up to 5 MB",
   needsConnection: "Reading a file needs a connection.",
@@ -70,7 +70,7 @@ export const en: typeof tr = {
   selectNone: "Select none",
   nothingUsable: "No boundary in this file can become a field. The reasons are below.",
   nothingSelected: "Choose at least one field.",
-  overLimit: "You can have at most 50 fields, so you can add {{remainingCount}} more.",
+  overLimit: "You can have at most 50 fields. Select {{excessCount}} fewer.",
   problems: {
     ...fields.en.boundaryProblems,
     not_a_polygon: "This is a point or a line, not a closed area.",

@@ -3,6 +3,7 @@ export const tr = {
   importFile: "Dosyadan aktar",
   importHint: "TKGM parseli, KML, GeoJSON",
   compare: "Karşılaştır",
+  backToList: "Tarlalarıma dön",
   totals_one: "{{count}} tarla · {{area}}",
   totals_other: "{{count}} tarla · {{area}}",
   defaultField: "Varsayılan",
@@ -20,7 +21,6 @@ export const tr = {
   limit: {
     title: "50 tarla sınırına ulaştınız",
     message: "Yeni tarla eklemek için artık işlemediğiniz bir tarlayı silin.",
-    action: "Tarlalarıma dön",
   },
   step: "Adım {{step}} / 2",
   boundary: {
@@ -58,7 +58,7 @@ export const tr = {
     title: "Tarla Bilgileri",
     editTitle: "Tarlayı Düzenle",
     name: "Tarla adı",
-    namePlaceholder: "Örneğin Dere Kenarı",
+    namePlaceholder: "Örn. Dere Kenarı",
     crop: "Ürün",
     sowingDate: "Ekim tarihi (isteğe bağlı)",
     sowingDateHint: "Gelişim dönemi ve sulama önerisi bu tarihe göre hesaplanır.",
@@ -87,6 +87,7 @@ export const en: typeof tr = {
   importFile: "Import from a file",
   importHint: "TKGM parcel, KML, GeoJSON",
   compare: "Compare",
+  backToList: "Back to My Fields",
   totals_one: "{{count}} field · {{area}}",
   totals_other: "{{count}} fields · {{area}}",
   defaultField: "Default",
@@ -104,7 +105,6 @@ export const en: typeof tr = {
   limit: {
     title: "You have reached 50 fields",
     message: "To add another, delete a field that you no longer farm.",
-    action: "Back to My Fields",
   },
   step: "Step {{step}} of 2",
   boundary: {
@@ -142,7 +142,7 @@ export const en: typeof tr = {
     title: "Field Details",
     editTitle: "Edit Field",
     name: "Field name",
-    namePlaceholder: "For example, Creek Side",
+    namePlaceholder: "e.g. Creek Side",
     crop: "Crop",
     sowingDate: "Sowing date (optional)",
     sowingDateHint: "The growth stage and irrigation advice are based on this date.",
@@ -150,7 +150,7 @@ export const en: typeof tr = {
     save: "Save field",
     saved: "Field saved",
   },
-  irrigationTypes: { none: "None", drip: "Drip", sprinkler: "Sprinkler", flood: "Flood" },
+  irrigationTypes: { none: "Rainfed", drip: "Drip", sprinkler: "Sprinkler", flood: "Flood" },
   errors: {
     nameRequired: "Give your field a name.",
     nameTooLong: "The name can have at most 60 characters.",

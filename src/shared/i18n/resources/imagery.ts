@@ -1,6 +1,6 @@
 export const tr = {
   imageDates: "Görüntü tarihleri",
-  previousImage: "{{date}} sonrası",
+  previousImage: "{{date}} tarihine göre",
   chartSummary: "{{label}}: {{firstDate}} günü {{firstValue}}, {{lastDate}} günü {{lastValue}}.",
   meaning: "Ne anlama geliyor?",
   notAssessable: "Değerlendirilemiyor",
@@ -14,7 +14,7 @@ export const tr = {
   empty: {
     analysing: {
       title: "Görüntüler inceleniyor",
-      message: "Son 12 ayın uydu görüntülerini tarıyoruz. Sonuçlar burada kendiliğinden açılır.",
+      message: "Son 12 ayın uydu görüntülerini tarıyoruz. Sonuçlar hazır olunca burada görünür.",
     },
     up_to_date: {
       title: "Bulutsuz görüntü yok",
@@ -22,11 +22,12 @@ export const tr = {
     },
     delayed: {
       title: "Görüntüler gecikiyor",
-      message: "Uydu görüntülerine şu anda ulaşamıyoruz. Kendiliğinden yeniden deneyeceğiz.",
+      message: "Uydu görüntülerine şu anda ulaşamıyoruz. Denemeye devam ediyoruz.",
     },
     unsupported: {
       title: "Sınır çok uzun",
-      message: "Bu kadar uzun bir tarlayı inceleyemiyoruz. Sınırı kontrol edin ya da bölün.",
+      message:
+        "Bu kadar uzun bir tarlayı inceleyemiyoruz. Sınırı kontrol edin ya da tarlayı bölün.",
     },
   },
   notices: {
@@ -42,6 +43,7 @@ export const tr = {
   },
   map: {
     imageUnavailable: "Bu tarihin görüntüsü indirilemedi",
+    showWholeField: "Tüm tarla",
     health: { label: "{{name}} bitki sağlığı haritası", min: "Zayıf  0", max: "1  İyi" },
     water_stress: { label: "{{name}} su stresi haritası", min: "Düşük  0", max: "1  Yüksek" },
   },
@@ -61,15 +63,18 @@ export const tr = {
     },
   },
   problems: {
-    title: "{{zoneCount}} sorunlu bölge",
+    title_one: "{{count}} sorunlu bölge",
+    title_other: "{{count}} sorunlu bölge",
     totalArea: "Toplam {{area}}",
     explanation:
       "Bu bölgelerde bitki, tarlanın geri kalanından belirgin biçimde zayıf. Nedeni su, besin, hastalık ya da zararlı olabilir; yerinde bakın.",
     noneTitle: "Sorunlu bölge yok",
     noneMessage: "Bu görüntüde tarlanın genelinden belirgin biçimde zayıf bir yer bulunmadı.",
     noZone: "Yok",
-    oneZone: "1 bölge",
-    manyZones: "{{zoneCount}} bölge",
+    zoneCount_one: "{{count}} bölge",
+    zoneCount_other: "{{count}} bölge",
+    zone: "{{number}}. bölge",
+    showZone: "{{number}}. bölgeyi haritada göster. {{part}}, {{area}}.",
     new: "Yeni",
     addNote: "Buraya not ekle",
     addNoteToZone: "Buraya not ekle: {{number}}. bölge",
@@ -87,7 +92,7 @@ export const tr = {
   },
   waterStress: {
     index: "Su stresi endeksi",
-    greyAreas: "Gri yerler seyrek ya da bulutlu",
+    greyAreas: "Gri yerlerde bitki seyrek ya da bulut var",
     openIrrigation: "Sulama önerisine bak",
     levels: { low: "Düşük", medium: "Orta", high: "Yüksek" },
     explanations: {
@@ -112,13 +117,12 @@ export const tr = {
     selectMessage: "Seçtiğiniz tarlaların gelişimi aynı grafikte görünür.",
     tooFewFieldsTitle: "En az 2 tarla gerekir",
     tooFewFieldsMessage: "Tarlalarınızı ekleyin, gelişimlerini aynı grafikte görün.",
-    addField: "Tarla ekle",
   },
 };
 
 export const en: typeof tr = {
   imageDates: "Image dates",
-  previousImage: "vs {{date}}",
+  previousImage: "since {{date}}",
   chartSummary: "{{label}}: {{firstValue}} on {{firstDate}}, {{lastValue}} on {{lastDate}}.",
   meaning: "What does it mean?",
   notAssessable: "Not assessable",
@@ -133,7 +137,7 @@ export const en: typeof tr = {
     analysing: {
       title: "Being analysed",
       message:
-        "We are going through 12 months of satellite images. Results open here on their own.",
+        "We are going through 12 months of satellite images. The results appear here when ready.",
     },
     up_to_date: {
       title: "No clear image",
@@ -161,6 +165,7 @@ export const en: typeof tr = {
   },
   map: {
     imageUnavailable: "This image could not be downloaded",
+    showWholeField: "Whole field",
     health: { label: "Plant health map of {{name}}", min: "Weak  0", max: "1  Good" },
     water_stress: { label: "Water stress map of {{name}}", min: "Low  0", max: "1  High" },
   },
@@ -180,15 +185,18 @@ export const en: typeof tr = {
     },
   },
   problems: {
-    title: "Problem zones: {{zoneCount}}",
+    title_one: "{{count}} problem zone",
+    title_other: "{{count}} problem zones",
     totalArea: "{{area}} in total",
     explanation:
       "The crop in these zones is clearly weaker than in the rest of the field. Water, nutrients, disease or pests may be the cause, so go and look.",
     noneTitle: "No problem zones",
     noneMessage: "No part of the field is clearly weaker than the rest in this image.",
     noZone: "None",
-    oneZone: "1 zone",
-    manyZones: "{{zoneCount}} zones",
+    zoneCount_one: "{{count}} zone",
+    zoneCount_other: "{{count}} zones",
+    zone: "Zone {{number}}",
+    showZone: "Show zone {{number}} on the map. {{part}}, {{area}}.",
     new: "New",
     addNote: "Add note here",
     addNoteToZone: "Add note here: zone {{number}}",
@@ -206,7 +214,7 @@ export const en: typeof tr = {
   },
   waterStress: {
     index: "Water stress index",
-    greyAreas: "Grey parts are sparse or cloudy",
+    greyAreas: "Grey marks a sparse crop or clouds",
     openIrrigation: "See irrigation advice",
     levels: { low: "Low", medium: "Medium", high: "High" },
     explanations: {
@@ -231,6 +239,5 @@ export const en: typeof tr = {
     selectMessage: "The growth of the fields you select appears on one chart.",
     tooFewFieldsTitle: "You need at least 2 fields",
     tooFewFieldsMessage: "Add your fields to see their growth on one chart.",
-    addField: "Add field",
   },
 };

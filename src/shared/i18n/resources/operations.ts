@@ -16,7 +16,7 @@ export const tr = {
       saturated_ground: "Zemin çok ıslak",
       missing_data: "Yağış verisi eksik",
     },
-    pastRain: "48 saatlik yağış: bugün {{today}}, yarın {{tomorrow}}",
+    pastRain: "48 saatte biriken yağış: bugün {{today}}, yarın {{tomorrow}}",
   },
   spraying: {
     title: "İlaçlama saatleri",
@@ -82,7 +82,7 @@ export const en: typeof tr = {
   },
   tractor: {
     title: "Tractor access",
-    tomorrowMorning: "Tomorrow 08:00",
+    tomorrowMorning: "Tomorrow, 08:00",
     reasons: {
       dry_ground: "Ground is dry",
       damp_ground: "Ground may be wet",
@@ -91,7 +91,7 @@ export const en: typeof tr = {
       saturated_ground: "Ground is too wet",
       missing_data: "Rain data is missing",
     },
-    pastRain: "48-hour rain: today {{today}}, tomorrow {{tomorrow}}",
+    pastRain: "Rain over 48 hours: {{today}} today, {{tomorrow}} tomorrow",
   },
   spraying: {
     title: "Spraying hours",

@@ -32,7 +32,7 @@ export const tr = {
     expiredTitle: "Güncel hava verisi yok",
     expiredMessage: "Son tahmin: {{time}}. Eski tahmin yanıltabileceği için tavsiye göstermiyoruz.",
     delayedTitle: "Hava tahmini yenilenemedi",
-    delayedMessage: "Gördüğünüz bilgiler {{time}} tahminine dayanıyor.",
+    delayedMessage: "Son tahmin: {{time}}. Hava değişmiş olabilir.",
   },
   current: {
     rainNow: "Bu saatte yağış var",
@@ -43,7 +43,7 @@ export const tr = {
     title: "Fırtına uyarısı",
     thunder: "{{period}} arası gök gürültülü fırtına bekleniyor.",
     wind: "{{period}} arası çok kuvvetli rüzgâr bekleniyor.",
-    peakWind: "Rüzgâr {{speed}} hıza ulaşabilir.",
+    peakWind: "Rüzgâr {{speed}} hızına ulaşabilir.",
   },
   frost: {
     possible: "Zirai don riski",
@@ -102,11 +102,11 @@ export const en: typeof tr = {
     expiredTitle: "No current weather data",
     expiredMessage: "Last forecast: {{time}}. An old forecast can mislead, so we show no advice.",
     delayedTitle: "The forecast could not be updated",
-    delayedMessage: "What you see is based on the forecast from {{time}}.",
+    delayedMessage: "Last forecast: {{time}}. The weather may have changed.",
   },
   current: {
-    rainNow: "Wet this hour",
-    rainAt: "Wet from about {{time}}",
+    rainNow: "Precipitation this hour",
+    rainAt: "Precipitation around {{time}}",
     details: "Wind {{wind}} · Humidity\u00a0{{humidity}}",
   },
   storm: {
@@ -132,7 +132,7 @@ export const en: typeof tr = {
     mapLabel: "Map of the rain around {{name}}",
     light: "Light",
     heavy: "Heavy",
-    play: "Play the rain’s movement",
+    play: "Play the rain animation",
     pause: "Pause",
     timeline: "Time of the rain image",
     unavailable: "The rain map is unavailable right now",

@@ -1,13 +1,21 @@
-import { useState, type ComponentType } from "react";
+import type { ReactNode, Ref } from "react";
+import type { ScrollView } from "react-native";
 
 import type { Field } from "../../../domain/fields/useFields";
 import type { Observation } from "../../../domain/imagery/observations";
 import { refreshImagery, useFieldImagery } from "../../../domain/imagery/useFieldImagery";
-import { ScrollContent } from "../../../shared/components/ScrollContent";
 import type { CalendarDate } from "../../../shared/utils/dates";
+import { AdvisoryContent } from "../../fields/components/AdvisoryContent";
 import { DateStrip } from "./DateStrip";
 import { ImageryBanners, ImageryFootnotes } from "./ImageryNotices";
 import { ImageryPlaceholder } from "./ImageryPlaceholder";
+
+export interface ImageryTabProps {
+  field: Field;
+  /** Null selects the latest image. */
+  imageDate: CalendarDate | null;
+  onSelectDate: (date: CalendarDate) => void;
+}
 
 export interface ObservationProps {
   field: Field;
@@ -18,38 +26,44 @@ export interface ObservationProps {
   onSelectDate: (date: CalendarDate) => void;
 }
 
-interface ImageryTabProps {
-  field: Field;
-  MapComponent: ComponentType<ObservationProps>;
-  DetailsComponent: ComponentType<ObservationProps>;
+interface ImageryLayoutProps extends ImageryTabProps {
+  scrollViewRef?: Ref<ScrollView>;
+  renderMap: (props: ObservationProps) => ReactNode;
+  renderDetails: (props: ObservationProps) => ReactNode;
   formatStripValue: (observation: Observation) => string;
 }
 
 /** The states and layout that Health, Problems and Water Stress share. */
-export function ImageryTab({
+export function ImageryLayout({
   field,
-  MapComponent,
-  DetailsComponent,
+  imageDate,
+  onSelectDate,
+  scrollViewRef,
+  renderMap,
+  renderDetails,
   formatStripValue,
-}: ImageryTabProps) {
+}: ImageryLayoutProps) {
   const imagery = useFieldImagery(field);
-  const [selectedDate, setSelectedDate] = useState<CalendarDate | null>(null);
   const { observations } = imagery;
-  const observation = observations.find(({ date }) => date === selectedDate) ?? observations.at(-1);
+  const observation = observations.find(({ date }) => date === imageDate) ?? observations.at(-1);
   if (!observation) return <ImageryPlaceholder imagery={imagery} />;
 
-  const observationProps = { field, observation, observations, onSelectDate: setSelectedDate };
+  const observationProps = { field, observation, observations, onSelectDate };
   return (
-    <ScrollContent hero={<MapComponent {...observationProps} />} onRefresh={refreshImagery}>
+    <AdvisoryContent
+      ref={scrollViewRef}
+      hero={renderMap(observationProps)}
+      onRefresh={refreshImagery}
+    >
       <DateStrip
         observations={observations}
         selectedDate={observation.date}
         formatValue={formatStripValue}
-        onSelectDate={setSelectedDate}
+        onSelectDate={onSelectDate}
       />
       <ImageryBanners imagery={imagery} observation={observation} />
-      <DetailsComponent {...observationProps} />
+      {renderDetails(observationProps)}
       <ImageryFootnotes imagery={imagery} observation={observation} />
-    </ScrollContent>
+    </AdvisoryContent>
   );
 }

@@ -3,7 +3,8 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import {
   fetchImportedShapes,
   FileTooLargeError,
-  pickBoundaryFile,
+  pickBoundaryFiles,
+  type ImportedShape,
 } from "../../services/fieldImport/boundaryFiles";
 import { playHaptic } from "../../shared/utils/haptics";
 import { useFields } from "../fields/useFields";
@@ -11,13 +12,15 @@ import { buildCandidates, type ImportCandidate } from "./importCandidates";
 
 export { FileTooLargeError };
 
-/** Opens the file picker and has the server read the file. The result is null on cancellation. */
-export function useReadBoundaryFile(): UseMutationResult<ImportCandidate[] | null, Error, void> {
+/** Opens the file picker and has the server read each file. The result is empty on cancellation. */
+export function useReadBoundaryFiles(): UseMutationResult<ImportCandidate[], Error, void> {
   const fields = useFields();
   return useMutation({
     async mutationFn() {
-      const uri = await pickBoundaryFile();
-      return uri === null ? null : buildCandidates(await fetchImportedShapes(uri), fields);
+      const shapes: ImportedShape[] = [];
+      // One at a time, so that each upload has a weak connection to itself.
+      for (const uri of await pickBoundaryFiles()) shapes.push(...(await fetchImportedShapes(uri)));
+      return buildCandidates(shapes, fields);
     },
     onError: () => playHaptic("error"),
   });
