@@ -30,7 +30,7 @@ function FakeDatePicker(props: DatePickerProps) {
 
 export function createFakeAdapters(): DeviceAdapters {
   const secrets = new Map<string, string>();
-  const filePaths = new Set<string>();
+  const contentsByPath = new Map<string, Uint8Array>();
   return {
     apiUrl: "https://api.invalid",
     SafeAreaProvider,
@@ -42,14 +42,14 @@ export function createFakeAdapters(): DeviceAdapters {
       deleteSecret: async (key) => void secrets.delete(key),
     },
     files: {
-      importFile: async (_sourceUri, path) => void filePaths.add(path),
-      writeFile: async (path) => void filePaths.add(path),
-      findFileUri: async (path) => (filePaths.has(path) ? `file:///documents/${path}` : null),
+      readFile: async (path) => contentsByPath.get(path) ?? null,
+      writeFile: async (path, content) => void contentsByPath.set(path, content),
       listFileNames: async (directory) =>
-        [...filePaths]
+        [...contentsByPath.keys()]
           .filter((path) => path.startsWith(`${directory}/`))
           .map((path) => path.slice(directory.length + 1)),
-      deleteFile: async (path) => void filePaths.delete(path),
+      deleteFile: async (path) => void contentsByPath.delete(path),
+      deleteTemporaryFile: jest.fn().mockResolvedValue(undefined),
       createUploadPart: async ({ uri }) => new Blob([uri]),
     },
     notifications: {

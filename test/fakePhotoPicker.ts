@@ -1,6 +1,8 @@
 import { ImageManipulator, type ImageManipulatorContext } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 
+export const RESIZED_PHOTO = { uri: "file:///cache/resized.jpg", base64: btoa("resized JPEG") };
+
 export function buildPickerResult(photoCount: number, size = { width: 4000, height: 3000 }) {
   const assets = Array.from({ length: photoCount }, (_, index) => ({
     uri: `file:///cache/picked-${index}.jpg`,
@@ -21,7 +23,7 @@ export function buildPermission(permission: { granted: boolean; canAskAgain: boo
 /** Replaces the camera, the photo library and the resizer. Each source returns one photo. */
 export function createFakePhotoPicker() {
   const resize = jest.fn();
-  const image = { saveAsync: async () => ({ uri: "file:///cache/resized.jpg" }), release() {} };
+  const image = { saveAsync: async () => RESIZED_PHOTO, release() {} };
   const context = { resize, renderAsync: async () => image, release() {} };
   ImageManipulator.manipulate = () => context as unknown as ImageManipulatorContext;
   return {

@@ -6,6 +6,10 @@ export { randomUUID } from "node:crypto";
 const IV_LENGTH = 12;
 const TAG_LENGTH = 16;
 
+function encodeBytes(bytes: Buffer, encoding?: "base64") {
+  return encoding ? bytes.toString(encoding) : new Uint8Array(bytes);
+}
+
 function wrapKey(bytes: Buffer) {
   return { bytes, encoded: async () => bytes.toString("base64") };
 }
@@ -26,12 +30,19 @@ export async function aesEncryptAsync(plaintext: Uint8Array, key: { bytes: Buffe
     cipher.final(),
     cipher.getAuthTag(),
   ]);
-  return { combined: async () => combined.toString("base64") };
+  return { combined: async (encoding?: "base64") => encodeBytes(combined, encoding) };
 }
 
-export async function aesDecryptAsync(combined: Uint8Array, key: { bytes: Buffer }) {
+export async function aesDecryptAsync(
+  combined: Uint8Array,
+  key: { bytes: Buffer },
+  options?: { output: "base64" },
+) {
   const decipher = createDecipheriv("aes-256-gcm", key.bytes, combined.subarray(0, IV_LENGTH));
   decipher.setAuthTag(combined.subarray(-TAG_LENGTH));
   const ciphertext = combined.subarray(IV_LENGTH, -TAG_LENGTH);
-  return new Uint8Array(Buffer.concat([decipher.update(ciphertext), decipher.final()]));
+  return encodeBytes(
+    Buffer.concat([decipher.update(ciphertext), decipher.final()]),
+    options?.output,
+  );
 }

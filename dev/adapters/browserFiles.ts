@@ -2,21 +2,14 @@ import type { FileAdapter } from "../../src/shared/device/deviceAdapters";
 
 const openFileCache = () => caches.open("documents");
 
-async function readBlob(uri: string): Promise<Blob> {
-  return (await fetch(uri)).blob();
-}
-
-async function writeBlob(path: string, blob: Blob): Promise<void> {
-  await (await openFileCache()).put(`/${path}`, new Response(blob));
-}
-
 /** Keeps files in Cache Storage, which survives a reload as the document directory does. */
 export const browserFiles: FileAdapter = {
-  importFile: async (sourceUri, path) => writeBlob(path, await readBlob(sourceUri)),
-  writeFile: (path, content) => writeBlob(path, new Blob([content.slice()])),
-  async findFileUri(path) {
+  async readFile(path) {
     const response = await (await openFileCache()).match(`/${path}`);
-    return response ? URL.createObjectURL(await response.blob()) : null;
+    return response ? new Uint8Array(await response.arrayBuffer()) : null;
+  },
+  async writeFile(path, content) {
+    await (await openFileCache()).put(`/${path}`, new Response(content.slice()));
   },
   async listFileNames(path) {
     const prefix = `/${path}/`;
@@ -28,6 +21,7 @@ export const browserFiles: FileAdapter = {
   async deleteFile(path) {
     await (await openFileCache()).delete(`/${path}`);
   },
+  deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
   createUploadPart: async ({ uri, name, mimeType }) =>
-    new File([await readBlob(uri)], name, { type: mimeType }),
+    new File([await (await fetch(uri)).blob()], name, { type: mimeType }),
 };

@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
 
-import { importPhoto } from "../../services/notes/photoFiles";
+import { writePhoto } from "../../services/notes/photoFiles";
 import {
   pickPhotos,
   resizePhoto,
@@ -42,10 +42,10 @@ async function attachPhotos(
   for (const pickedPhoto of pickedPhotos) {
     // The picker of older Android versions ignores the selection limit.
     if (getPhotoIds(target).length >= MAX_PHOTO_COUNT) return "limitExceeded";
-    const resizedUri = await resizePhoto(pickedPhoto);
+    const jpeg = await resizePhoto(pickedPhoto);
     await runPhotoTask(async () => {
       const photoId = randomUUID();
-      await importPhoto(userId, photoId, resizedUri);
+      await writePhoto(userId, photoId, jpeg);
       const draft = useDraftStore.getState()[target.draftKey];
       setDraft(userId, target.draftKey, { ...draft, photos: [...getPhotoIds(target), photoId] });
     });

@@ -6,7 +6,6 @@ import { computeBounds, computeDistanceMeters, type Coordinate } from "../../sha
 
 export const MAX_TEXT_LENGTH = 1000;
 export const MAX_PHOTO_COUNT = 4;
-export const NOTE_DRAFT_KEY_PREFIX = "note/";
 
 export type NoteTag = RecordData["note"]["tag"];
 export const NOTE_TAGS = ["pest", "disease", "weed", "nutrient", "other"] satisfies NoteTag[];
@@ -51,7 +50,7 @@ export function getNoteDraftKey({
   fieldId?: string;
   noteId?: string;
 }): string {
-  return NOTE_DRAFT_KEY_PREFIX + (noteId ?? `new/${fieldId}`);
+  return noteId ? `note/${noteId}` : `note/new/${fieldId}`;
 }
 
 /** Returns the distance from `pin` to the bounding box of `polygon`; 0 inside it. */

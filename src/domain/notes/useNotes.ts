@@ -33,6 +33,8 @@ export function usePhotoUri(noteId: string, photoId: string): UseQueryResult<str
     queryFn: ({ signal }) => loadPhotoUri(userId, { noteId, photoId }, signal),
     meta: { isMemoryOnly: true },
     staleTime: Infinity,
+    // The data is the whole photo, so it is released with its last view.
+    gcTime: 0,
     refetchInterval: (query) => (query.state.error ? PHOTO_RETRY_INTERVAL_MS : false),
   });
 }

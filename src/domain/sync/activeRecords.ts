@@ -3,8 +3,8 @@ import { create } from "zustand";
 import { getUserStorage } from "../../services/storage/storage";
 import type { RecordData, RecordKind } from "../../services/sync/records";
 import type { SyncStatus } from "../../shared/components/SyncMark";
-import { deleteOrphanedNoteDrafts } from "../notes/draftCleanup";
 import { deleteSyncedPhotos } from "../notes/photoCleanup";
+import { deleteOrphanedDrafts } from "./deleteOrphanedDrafts";
 import { RecordStore } from "./RecordStore";
 import { getVisibleData, type SyncEntry } from "./syncEntry";
 
@@ -105,7 +105,7 @@ export async function loadRecords(): Promise<void> {
   );
   if (useActiveRecords.getState().store !== store) return;
   useActiveRecords.setState({ isLoaded: !loadError, loadError });
-  if (userId && !wasLoaded && !loadError) await deleteOrphanedNoteDrafts(userId, store);
+  if (userId && !wasLoaded && !loadError) await deleteOrphanedDrafts(userId, store);
 }
 
 export function openRecords(userId: string): void {

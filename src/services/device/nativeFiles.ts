@@ -3,33 +3,32 @@ import { Directory, File, Paths } from "expo-file-system";
 
 import type { FileAdapter } from "../../shared/device/deviceAdapters";
 
-function prepareFile(path: string): File {
-  const file = new File(Paths.document, path);
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
-  return file;
+function deleteIfPresent(file: File): void {
+  if (file.exists) file.delete();
 }
 
 export const nativeFiles: FileAdapter = {
-  async importFile(sourceUri, path) {
-    await new File(sourceUri).move(prepareFile(path), { overwrite: true });
+  async readFile(path) {
+    const file = new File(Paths.document, path);
+    return file.exists ? file.bytes() : null;
   },
   async writeFile(path, content) {
     // A write that is interrupted must not leave a truncated file at `path`.
     const partialFile = new File(Paths.cache, randomUUID());
     partialFile.write(content);
-    await partialFile.move(prepareFile(path), { overwrite: true });
-  },
-  async findFileUri(path) {
     const file = new File(Paths.document, path);
-    return file.exists ? file.uri : null;
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    await partialFile.move(file, { overwrite: true });
   },
   async listFileNames(path) {
     const directory = new Directory(Paths.document, path);
     return directory.exists ? directory.list().map((entry) => entry.name) : [];
   },
   async deleteFile(path) {
-    const file = new File(Paths.document, path);
-    if (file.exists) file.delete();
+    deleteIfPresent(new File(Paths.document, path));
+  },
+  async deleteTemporaryFile(uri) {
+    if (uri.startsWith(Paths.cache.uri)) deleteIfPresent(new File(uri));
   },
   async createUploadPart({ uri, name, mimeType }) {
     // React Native's FormData streams a file from this descriptor; its type says Blob.

@@ -1,5 +1,8 @@
+import { toByteArray } from "base64-js";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
+
+import { getDeviceAdapters } from "../../shared/device/deviceAdapters";
 
 // Keeps a photo to a few hundred kilobytes, so that it uploads within the request timeout.
 const MAX_SIDE_PIXELS = 1280;
@@ -27,16 +30,21 @@ export async function takePendingPhotos(): Promise<PickedPhoto[]> {
   return result && "assets" in result ? (result.assets ?? []) : [];
 }
 
-/** Writes a reduced JPEG of `photo` to the cache directory and returns its URI. */
-export async function resizePhoto({ uri, width, height }: PickedPhoto): Promise<string> {
+/** Returns a reduced JPEG of `photo`, and deletes its unencrypted copies from the cache directory. */
+export async function resizePhoto({ uri, width, height }: PickedPhoto): Promise<Uint8Array> {
   const context = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > MAX_SIDE_PIXELS) {
     context.resize(width > height ? { width: MAX_SIDE_PIXELS } : { height: MAX_SIDE_PIXELS });
   }
   const image = await context.renderAsync();
-  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const result = await image.saveAsync({
+    format: SaveFormat.JPEG,
+    compress: JPEG_QUALITY,
+    base64: true,
+  });
   // The bitmaps are native memory, which the garbage collector would free too late.
   context.release();
   image.release();
-  return result.uri;
+  await Promise.all([uri, result.uri].map(getDeviceAdapters().files.deleteTemporaryFile));
+  return toByteArray(result.base64!);
 }

@@ -1,14 +1,14 @@
 import { getDeviceAdapters } from "../../shared/device/deviceAdapters";
 import { requestApi } from "../api/apiClient";
 import type { Schemas } from "../api/apiTypes";
-import { findPhotoUri } from "./photoFiles";
+import { readPhotoUri } from "./photoFiles";
 
 async function uploadMissingPhotos(userId: string, noteId: string, signal: AbortSignal) {
   const { files } = getDeviceAdapters();
   const path = { note_id: noteId };
   const photoIds = await requestApi("get", "/notes/{note_id}/missing-photos", { path, signal });
   for (const photoId of photoIds) {
-    const uri = await findPhotoUri(userId, photoId);
+    const uri = await readPhotoUri(userId, photoId);
     // A photo without a local file was taken on another phone, which uploads it.
     if (!uri) continue;
     const body = new FormData();

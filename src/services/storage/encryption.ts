@@ -9,6 +9,12 @@ export interface TextCodec {
   decode(storedText: string): Promise<string>;
 }
 
+interface UserCodec extends TextCodec {
+  encryptBytes(bytes: Uint8Array): Promise<Uint8Array>;
+  decryptToBase64(storedBytes: Uint8Array): Promise<string>;
+}
+
+const codecsByUserId = new Map<string, UserCodec>();
 // Two concurrent first writes would otherwise generate two keys.
 const runKeyTask = createSerialQueue();
 
@@ -23,8 +29,8 @@ async function loadOrCreateKey(userId: string): Promise<AESEncryptionKey> {
   return key;
 }
 
-/** AES-256-GCM. The stored text is base64 of IV, ciphertext and tag. */
-function createEncryptingCodec(key: AESEncryptionKey): TextCodec {
+/** AES-256-GCM. The stored bytes are IV, ciphertext and tag; the stored text is their base64. */
+function createUserCodec(key: AESEncryptionKey): UserCodec {
   return {
     async encode(text) {
       const sealedData = await aesEncryptAsync(new TextEncoder().encode(text), key);
@@ -35,13 +41,17 @@ function createEncryptingCodec(key: AESEncryptionKey): TextCodec {
       const sealedData = AESSealedData.fromCombined(toByteArray(storedText));
       return new TextDecoder().decode(await aesDecryptAsync(sealedData, key));
     },
+    encryptBytes: async (bytes) => (await aesEncryptAsync(bytes, key)).combined(),
+    decryptToBase64: (storedBytes) =>
+      aesDecryptAsync(AESSealedData.fromCombined(storedBytes), key, { output: "base64" }),
   };
 }
 
-/** Returns a loader of the codec for the key of `userId`. It rejects while the secure store does. */
-export function createCodecLoader(userId: string): () => Promise<TextCodec> {
-  let codec: TextCodec | undefined;
-  return async () =>
-    codec ??
-    runKeyTask(async () => (codec ??= createEncryptingCodec(await loadOrCreateKey(userId))));
+/** Returns the codec for the key of `userId`. It rejects while the secure store does. */
+export function loadUserCodec(userId: string): Promise<UserCodec> {
+  return runKeyTask(async () => {
+    const codec = codecsByUserId.get(userId) ?? createUserCodec(await loadOrCreateKey(userId));
+    codecsByUserId.set(userId, codec);
+    return codec;
+  });
 }

@@ -1,9 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { aesEncryptAsync, AESEncryptionKey } from "expo-crypto";
 import { randomUUID } from "node:crypto";
 
 import { corruptStoredValue } from "../../../test/storageFaults";
 import { getDeviceAdapters } from "../../shared/device/deviceAdapters";
-import { createCodecLoader } from "./encryption";
 import { getUserStorage } from "./storage";
 
 let userId: string;
@@ -14,8 +14,11 @@ function getStorageKey(key: string, ownerId = userId) {
 
 /** Stores a value as an earlier process did, so that this one has not loaded the key yet. */
 async function writeInEarlierProcess(key: string, value: unknown) {
-  const codec = await createCodecLoader(userId)();
-  await AsyncStorage.setItem(getStorageKey(key), await codec.encode(JSON.stringify(value)));
+  const encryptionKey = await AESEncryptionKey.generate();
+  const secret = await encryptionKey.encoded("base64");
+  await getDeviceAdapters().secureStore.setSecret(`storageKey.${userId}`, secret);
+  const sealedData = await aesEncryptAsync(Buffer.from(JSON.stringify(value)), encryptionKey);
+  await AsyncStorage.setItem(getStorageKey(key), await sealedData.combined("base64"));
 }
 
 beforeEach(() => {

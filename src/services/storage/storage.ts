@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { StorageError } from "../../shared/utils/StorageError";
-import { createCodecLoader, type TextCodec } from "./encryption";
+import { loadUserCodec, type TextCodec } from "./encryption";
 
 // Part of every key. Raising it needs a migration of the stored values.
 const FORMAT_VERSION = 1;
@@ -108,12 +108,7 @@ function createStorage(scope: string, loadCodec: () => Promise<TextCodec>): KeyV
 /** Unencrypted: settings and public content. */
 export const deviceStorage = createStorage("device", async () => PLAIN_CODEC);
 
-const userStorages = new Map<string, KeyValueStorage>();
-
 /** Returns the encrypted storage of one farmer. */
 export function getUserStorage(userId: string): KeyValueStorage {
-  const storage =
-    userStorages.get(userId) ?? createStorage(`user/${userId}`, createCodecLoader(userId));
-  userStorages.set(userId, storage);
-  return storage;
+  return createStorage(`user/${userId}`, () => loadUserCodec(userId));
 }

@@ -22,15 +22,15 @@ export interface SecureStoreAdapter {
 
 /** Durable files, addressed by relative path: an absolute URI changes when iOS updates the app. */
 export interface FileAdapter {
-  /** Moves a temporary file to `path`. */
-  importFile(sourceUri: string, path: string): Promise<void>;
+  /** Returns null when `path` does not exist. */
+  readFile(path: string): Promise<Uint8Array | null>;
   writeFile(path: string, content: Uint8Array): Promise<void>;
-  /** Returns a URI that an image can show, or null when `path` does not exist. */
-  findFileUri(path: string): Promise<string | null>;
   /** Returns the names in the directory `path`, or none when it does not exist. */
   listFileNames(path: string): Promise<string[]>;
   deleteFile(path: string): Promise<void>;
-  /** Returns a value that `FormData` uploads as a file. */
+  /** Deletes a picker's copy of a file. A `uri` outside the cache directory is left alone. */
+  deleteTemporaryFile(uri: string): Promise<void>;
+  /** Returns a value that `FormData` uploads as a file. `uri` may be a data URI. */
   createUploadPart(file: { uri: string; name: string; mimeType: string }): Promise<Blob>;
 }
 
