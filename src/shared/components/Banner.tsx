@@ -9,18 +9,20 @@ import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
 
 const MIN_TEXT_WIDTH = 150;
+const NARROW_WINDOW_WIDTH = 360;
 
 interface BannerProps {
   tone: Tone;
   icon: IconName;
   title?: string;
   message?: string;
-  action?: { label: string; onPress: () => void };
+  /** In a narrow window, the action's `icon` replaces its `label`. */
+  action?: { label: string; icon?: IconName; onPress: () => void };
 }
 
 export function Banner({ tone, icon, title, message, action }: BannerProps) {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   useAnnouncement(tone === "danger" ? (title ?? message) : undefined);
   return (
     <View
@@ -42,10 +44,18 @@ export function Banner({ tone, icon, title, message, action }: BannerProps) {
           ) : null}
         </View>
         {action && (
-          <Touchable onPress={() => action.onPress()} style={styles.action}>
-            <AppText weight="semibold" color={tone}>
-              {action.label}
-            </AppText>
+          <Touchable
+            aria-label={action.label}
+            onPress={() => action.onPress()}
+            style={styles.action}
+          >
+            {action.icon && width < NARROW_WINDOW_WIDTH ? (
+              <Icon name={action.icon} color={tone} />
+            ) : (
+              <AppText weight="semibold" color={tone}>
+                {action.label}
+              </AppText>
+            )}
           </Touchable>
         )}
       </View>
@@ -74,6 +84,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
+    alignItems: "flex-end",
     justifyContent: "center",
   },
 });

@@ -41,7 +41,7 @@ export function StaleDataBanner({ query }: { query: QueryState<unknown> }) {
       action={
         needsSignIn
           ? { label: t("common.signIn"), onPress: () => navigation.navigate("SignIn") }
-          : { label: t("common.refresh"), onPress: query.refetch }
+          : { label: t("common.refresh"), icon: "refresh", onPress: query.refetch }
       }
     />
   );

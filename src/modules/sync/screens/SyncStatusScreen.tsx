@@ -15,7 +15,6 @@ import { useSyncSummary } from "../../../domain/sync/useSyncSummary";
 import { AppBar } from "../../../shared/components/AppBar";
 import { AppText } from "../../../shared/components/AppText";
 import { Button } from "../../../shared/components/Button";
-import { Footnote } from "../../../shared/components/Footnote";
 import { Screen } from "../../../shared/components/Screen";
 import { StateView } from "../../../shared/components/StateView";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
@@ -45,6 +44,9 @@ export function SyncStatusScreen({ navigation }: ScreenProps<"SyncStatus">) {
   const { unreadableCount } = useSyncSummary();
   const [entryToDiscard, setEntryToDiscard] = useState<SyncEntry | null>(null);
 
+  const lastContact = lastPullTime
+    ? t("sync.lastContact", { time: formatTimestamp(lastPullTime) })
+    : undefined;
   const banners = (
     <View style={styles.banners}>
       <SyncFailureBanner runError={runError} />
@@ -66,25 +68,18 @@ export function SyncStatusScreen({ navigation }: ScreenProps<"SyncStatus">) {
   return (
     <Screen
       isScrollable={entries.length === 0}
-      header={<AppBar title={t("sync.title")} />}
+      header={<AppBar title={t("sync.title")} subtitle={lastContact} />}
       footer={
-        <>
-          {lastPullTime ? (
-            <Footnote icon="time-outline">
-              {t("sync.lastContact", { time: formatTimestamp(lastPullTime) })}
-            </Footnote>
-          ) : null}
-          {isSignedIn ? (
-            <Button
-              icon="sync"
-              label={t("sync.syncNow")}
-              isLoading={isRunning}
-              onPress={requestSync}
-            />
-          ) : (
-            <Button label={t("sync.signInToSync")} onPress={() => navigation.navigate("SignIn")} />
-          )}
-        </>
+        isSignedIn ? (
+          <Button
+            icon="sync"
+            label={t("sync.syncNow")}
+            isLoading={isRunning}
+            onPress={requestSync}
+          />
+        ) : (
+          <Button label={t("sync.signInToSync")} onPress={() => navigation.navigate("SignIn")} />
+        )
       }
     >
       {entries.length > 0 ? (
