@@ -43,6 +43,8 @@ async function previewShapes(shapes: ImportedShape[]) {
 }
 
 beforeEach(async () => {
+  // Lists set state from timers, which then run only inside act().
+  jest.useFakeTimers();
   api = createFakeApi();
   await signInFarmer();
 });

@@ -41,6 +41,8 @@ function setHealth(
 }
 
 beforeEach(() => {
+  // Lists set state from timers, which then run only inside act().
+  jest.useFakeTimers();
   api = createFakeApi();
 });
 

@@ -25,6 +25,8 @@ async function openTab(tab: FieldDetailTab, stub: Omit<FieldImageryStub, "field"
 }
 
 beforeEach(() => {
+  // Lists set state from timers, which then run only inside act().
+  jest.useFakeTimers();
   api = createFakeApi();
 });
 

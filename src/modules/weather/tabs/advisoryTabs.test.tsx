@@ -32,6 +32,11 @@ async function openTab(tab: FieldDetailTab, overrides: Partial<Schemas["Advisory
   await renderApp("FieldDetail", { fieldId: FIELD.id, tab });
 }
 
+beforeEach(() => {
+  // Lists set state from timers, which then run only inside act().
+  jest.useFakeTimers();
+});
+
 describe("every tab", () => {
   test("polls until the first forecast arrives", async () => {
     await openTab("disease", buildPendingAdvisory());
