@@ -47,31 +47,40 @@ defineScreenshots("imagery tabs", async ({ app, page, t, captureScreen }) => {
 });
 
 defineScreenshots("imagery states", async ({ app, page, t, captureScreen }) => {
-  async function captureHealthTab(name: string) {
+  async function captureHealthTab(state: string) {
     await app.openField("Kuyubaşı", "health");
-    await captureScreen(`imagery-state-${name}`);
+    await captureScreen(`imagery-state-${state}`);
     await app.goBack();
-    await app.restoreApi();
+  }
+
+  async function captureComparison(state: string) {
+    await openComparison(app, t);
+    await captureScreen(`compare-${state}`);
+    await app.goBack();
   }
 
   await app.interceptApi(/\/analysis$/, "noResponse");
   await app.signInNewFarmer("populated");
-  await openComparison(app, t);
-  await captureScreen("compare-loading");
-  await app.goBack();
+  await captureComparison("loading");
   await captureHealthTab("loading");
+
+  // The reload ends the unanswered requests, which would otherwise fill the cache.
   await app.interceptApi(/\/analysis$/, "serverError");
-  await openComparison(app, t);
-  await app.getButton(t("common.retry")).waitFor();
-  await captureScreen("compare-error");
-  await app.goBack();
+  await page.reload();
+  await captureComparison("error");
   await captureHealthTab("error");
+
   for (const status of ["analysing", "up_to_date", "delayed", "unsupported"] as const) {
     await overrideImagery(page, status, () => []);
     await captureHealthTab(status);
   }
+  await captureComparison("empty");
+
   await overrideImagery(page, "delayed", (observations) =>
     observations.slice(0, -4).map((observation) => ({ ...observation, isLowConfidence: true })),
   );
-  await captureHealthTab("notices");
+  await app.openField("Kuyubaşı", "health");
+  await scrollToTop(app.getText(t("imagery.notices.delayed")));
+  await captureScreen("imagery-state-notices");
+  await app.restoreApi();
 });

@@ -58,7 +58,7 @@ test("Water Stress shows the map and level of a green field", async ({ app, page
 test("Water Stress is not assessable on a sparse field", async ({ app, page }) => {
   await app.openField("Söğütlü", "waterStress");
 
-  await expect(app.getText("Değerlendirilemiyor")).toBeVisible();
+  await expect(app.getText("Ölçüm yapılamıyor")).toBeVisible();
   await expect(getOverlayImage(page)).toHaveCount(0);
 });
 

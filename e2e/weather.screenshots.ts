@@ -58,15 +58,17 @@ defineScreenshots("weather states", async ({ app, page, captureScreen }) => {
     await app.openField("Kuyubaşı", tab);
     await captureScreen(`${tab}-${state}`);
     await app.goBack();
-    await app.restoreApi();
   }
 
   await app.interceptApi(ADVISORY_PATH, "noResponse");
   await app.signInNewFarmer("populated");
   await captureTab("operations", "loading");
 
+  // The reload ends the unanswered requests, which would otherwise fill the cache.
   await app.interceptApi(/\/advisory$|^\/radar/, "serverError");
+  await page.reload();
   await captureTab("weather", "error");
+  await app.restoreApi();
 
   await overrideAdvisory(page, buildPendingAdvisory);
   await captureTab("operations", "pending");
@@ -113,4 +115,5 @@ defineScreenshots("weather states", async ({ app, page, captureScreen }) => {
     canopy: { date: computedAt.slice(0, 10), healthIndex: 0.12 },
   }));
   await captureTab("disease", "no-canopy");
+  await app.restoreApi();
 });

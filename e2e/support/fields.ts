@@ -39,7 +39,10 @@ export function buildParcel(index: number, sideDegrees = 0.002) {
 }
 
 export async function scrollToTop(locator: Locator): Promise<void> {
-  await locator.evaluate((element) => element.scrollIntoView({ block: "start" }));
+  await locator.evaluate((element) => {
+    element.style.scrollMarginTop = "16px";
+    element.scrollIntoView({ block: "start" });
+  });
 }
 
 export async function readMapBounds(map: Locator): Promise<Bounds> {

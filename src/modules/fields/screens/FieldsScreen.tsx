@@ -106,6 +106,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingHorizontal: spacing.xs,
   },
-  totals: { flexGrow: 1, flexShrink: 1 },
+  totals: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
   compare: { gap: spacing.xs, paddingHorizontal: 0 },
 });

@@ -11,6 +11,7 @@ import { Card } from "../../../shared/components/Card";
 import { Divider } from "../../../shared/components/Divider";
 import { QueryView } from "../../../shared/components/QueryView";
 import { Skeleton } from "../../../shared/components/Skeleton";
+import { useIsShortWindow } from "../../../shared/hooks/useIsShortWindow";
 import { radii, spacing } from "../../../shared/styles/tokens";
 import type { CalendarDate } from "../../../shared/utils/dates";
 import { ComparisonRow } from "./ComparisonRow";
@@ -18,11 +19,14 @@ import { IndexChart } from "./IndexChart";
 import { useFormatIndex } from "./useFormatIndex";
 
 const CHART_HEIGHT = 250;
+// Leaves room for the values under the chart while it is touched.
+const SHORT_CHART_HEIGHT = 200;
 const SKELETON_HEIGHT = 400;
 
 export function ComparisonChart({ fields, range }: { fields: Field[]; range: DateRange }) {
   const { t } = useTranslation();
   const formatIndex = useFormatIndex();
+  const isShortWindow = useIsShortWindow();
   const query = useImageryOfFields(fields);
   const [touchedDate, setTouchedDate] = useState<CalendarDate | null>(null);
   const series = (query.data ?? []).map(({ field, observations }) => ({
@@ -40,7 +44,7 @@ export function ComparisonChart({ fields, range }: { fields: Field[]; range: Dat
           {selectedDate ? (
             <IndexChart
               series={series}
-              height={CHART_HEIGHT}
+              height={isShortWindow ? SHORT_CHART_HEIGHT : CHART_HEIGHT}
               formatValue={formatIndex}
               selectedDate={selectedDate}
               onSelectDate={setTouchedDate}

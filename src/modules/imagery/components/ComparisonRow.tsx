@@ -28,7 +28,7 @@ export function ComparisonRow({ imagery, seriesIndex, observation }: ComparisonR
   const centerY = KEY_HEIGHT / 2;
 
   function describeValue(): string {
-    if (observation) return formatDate(observation.date, "short");
+    if (observation) return formatDate(observation.date, "short").replace(" ", "\u00a0");
     if (observations.length > 0) return t("imagery.compare.noImage");
     if (status === "not_synced") return t("fieldDetail.unsynced.pending.title");
     if (status) return t(`imagery.empty.${status}.title`);

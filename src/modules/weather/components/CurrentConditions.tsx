@@ -10,7 +10,7 @@ import { WeatherIcon } from "./WeatherIcon";
 
 // Short enough that a time without a day is unambiguous.
 const RAIN_NOTICE_HOUR_COUNT = 12;
-const MIN_TEXT_WIDTH = 130;
+const MIN_TEXT_WIDTH = 180;
 
 export function CurrentConditions({ advice }: { advice: CurrentAdvice }) {
   const { t } = useTranslation();
@@ -19,6 +19,7 @@ export function CurrentConditions({ advice }: { advice: CurrentAdvice }) {
   const { formatTemperature, formatWind, formatHumidity, formatCondition } = useWeatherFormatters();
   const { condition, isDay, tempC, windMs, humidity } = advice.conditions;
   const firstRainHour = advice.hours.slice(0, RAIN_NOTICE_HOUR_COUNT).find((hour) => hour.rainMm);
+  const precipitation = firstRainHour?.condition === "snow" ? "snow" : "rain";
 
   return (
     <View accessible style={styles.row}>
@@ -29,8 +30,8 @@ export function CurrentConditions({ advice }: { advice: CurrentAdvice }) {
         {firstRainHour && (
           <AppText variant="label" weight="semibold" color="info">
             {firstRainHour === advice.currentHour
-              ? t("weather.current.rainNow")
-              : t("weather.current.rainAt", { time: formatTime(firstRainHour.at) })}
+              ? t(`weather.current.${precipitation}.now`)
+              : t(`weather.current.${precipitation}.later`, { time: formatTime(firstRainHour.at) })}
           </AppText>
         )}
         <AppText variant="label" color="textSecondary">

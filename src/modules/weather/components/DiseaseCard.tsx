@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { getRiskResult, type DiseaseForecast } from "../../../domain/weather/diseaseRisks";
 import { AppText } from "../../../shared/components/AppText";
@@ -10,16 +10,20 @@ import { Icon } from "../../../shared/components/Icon";
 import { StatusBadge } from "../../../shared/components/StatusBadge";
 import { Touchable } from "../../../shared/components/Touchable";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
-import { radii, spacing } from "../../../shared/styles/tokens";
+import { radii, sizes, spacing } from "../../../shared/styles/tokens";
 import type { CalendarDate } from "../../../shared/utils/dates";
 import { playHaptic } from "../../../shared/utils/haptics";
 import { RISK_APPEARANCE } from "../appearance";
 import { useDayFormatters } from "../useWeatherFormatters";
 import { RiskCause } from "./RiskCause";
 
+// In a narrower window, five touch targets fit only by using the card's padding.
+const MIN_PADDED_WINDOW_WIDTH = 360;
+
 export function DiseaseCard({ todayRisk, dailyRisks }: DiseaseForecast) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isNarrow = useWindowDimensions().width < MIN_PADDED_WINDOW_WIDTH;
   const { formatDay } = useDayFormatters(todayRisk.date);
   const [selectedDate, setSelectedDate] = useState(todayRisk.date);
   const selectedRisk = dailyRisks.find((risk) => risk.date === selectedDate) ?? todayRisk;
@@ -45,7 +49,7 @@ export function DiseaseCard({ todayRisk, dailyRisks }: DiseaseForecast) {
       <View
         role="radiogroup"
         aria-label={t("weather.diseaseRisk.days", { disease: name })}
-        style={styles.days}
+        style={[styles.days, isNarrow && styles.wideDays]}
       >
         {dailyRisks.map((risk) => {
           const { tone, icon } = RISK_APPEARANCE[getRiskResult(risk)];
@@ -88,9 +92,10 @@ const styles = StyleSheet.create({
   header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   days: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
+  wideDays: { marginHorizontal: -spacing.sm, gap: 2 },
   day: {
     flexGrow: 1,
-    minWidth: "18%",
+    minWidth: sizes.touchTarget,
     alignItems: "center",
     gap: 2,
     paddingVertical: 6,

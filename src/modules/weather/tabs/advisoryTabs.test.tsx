@@ -150,6 +150,15 @@ describe("Weather", () => {
     expect(await screen.findByText("5 günlük tahmin")).toBeOnTheScreen();
   });
 
+  test.each([
+    ["rain", "11:00 sularında yağmur"],
+    ["snow", "11:00 sularında kar"],
+  ] as const)("announces coming %s by its name", async (condition, expectedText) => {
+    await openTab("weather", { hours: buildAdvisoryHours({ 2: { condition, rainMm: 1 } }) });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   test("warns of frost with its hours and lowest temperature", async () => {
     const frost = {
       startsAt: getAdvisoryTime(18),

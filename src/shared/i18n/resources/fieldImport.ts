@@ -70,7 +70,7 @@ export const en: typeof tr = {
   selectNone: "Select none",
   nothingUsable: "No boundary in this file can become a field. The reasons are below.",
   nothingSelected: "Choose at least one field.",
-  overLimit: "You can have at most 50 fields. Select {{excessCount}} fewer.",
+  overLimit: "You can have at most 50 fields. Deselect\u00a0{{excessCount}}.",
   problems: {
     ...fields.en.boundaryProblems,
     not_a_polygon: "This is a point or a line, not a closed area.",

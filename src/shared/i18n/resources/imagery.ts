@@ -3,7 +3,7 @@ export const tr = {
   previousImage: "{{date}} tarihine göre",
   chartSummary: "{{label}}: {{firstDate}} günü {{firstValue}}, {{lastDate}} günü {{lastValue}}.",
   meaning: "Ne anlama geliyor?",
-  notAssessable: "Değerlendirilemiyor",
+  notAssessable: "Ölçüm yapılamıyor",
   limitations: {
     sparse_canopy: "Bu tarihte toprak çıplak ya da bitki örtüsü ölçüm için çok seyrek.",
     emerging: "Bitkiler yeni çıkıyor; uydu yapraktan çok toprağı görüyor.",
@@ -42,7 +42,7 @@ export const tr = {
     attribution: "Değiştirilmiş Copernicus Sentinel verisi içerir ({{year}})",
   },
   map: {
-    imageUnavailable: "Bu tarihin görüntüsü indirilemedi",
+    imageUnavailable: "Görüntü indirilemedi",
     showWholeField: "Tüm tarla",
     health: { label: "{{name}} bitki sağlığı haritası", min: "Zayıf  0", max: "1  İyi" },
     water_stress: { label: "{{name}} su stresi haritası", min: "Düşük  0", max: "1  Yüksek" },
@@ -164,7 +164,7 @@ export const en: typeof tr = {
     attribution: "Contains modified Copernicus Sentinel data {{year}}",
   },
   map: {
-    imageUnavailable: "This image could not be downloaded",
+    imageUnavailable: "Image not downloaded",
     showWholeField: "Whole field",
     health: { label: "Plant health map of {{name}}", min: "Weak  0", max: "1  Good" },
     water_stress: { label: "Water stress map of {{name}}", min: "Low  0", max: "1  High" },

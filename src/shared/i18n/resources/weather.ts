@@ -35,8 +35,8 @@ export const tr = {
     delayedMessage: "Son tahmin: {{time}}. Hava değişmiş olabilir.",
   },
   current: {
-    rainNow: "Bu saatte yağış var",
-    rainAt: "{{time}} sularında yağış",
+    rain: { now: "Bu saatte yağmur var", later: "{{time}} sularında yağmur" },
+    snow: { now: "Bu saatte kar var", later: "{{time}} sularında kar" },
     details: "Rüzgâr {{wind}} · Nem\u00a0{{humidity}}",
   },
   storm: {
@@ -105,8 +105,8 @@ export const en: typeof tr = {
     delayedMessage: "Last forecast: {{time}}. The weather may have changed.",
   },
   current: {
-    rainNow: "Precipitation this hour",
-    rainAt: "Precipitation around {{time}}",
+    rain: { now: "Rain this hour", later: "Rain around {{time}}" },
+    snow: { now: "Snow this hour", later: "Snow around {{time}}" },
     details: "Wind {{wind}} · Humidity\u00a0{{humidity}}",
   },
   storm: {
