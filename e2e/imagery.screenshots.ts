@@ -34,6 +34,9 @@ defineScreenshots("imagery tabs", async ({ app, page, t, captureScreen }) => {
 
   await openComparison(app, t);
   await captureScreen("compare-two");
+  await app.setOffline(true);
+  await captureScreen("compare-offline");
+  await app.setOffline(false);
   await page.getByRole("checkbox", { name: "Höyük Altı" }).click();
   await captureScreen("compare-one");
   for (const name of ["Höyük Altı", "Yol Üstü", "Söğütlü"]) {

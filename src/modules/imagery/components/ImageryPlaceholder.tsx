@@ -5,6 +5,7 @@ import { refreshImagery, type ImageryState } from "../../../domain/imagery/useFi
 import { QueryView } from "../../../shared/components/QueryView";
 import { Skeleton } from "../../../shared/components/Skeleton";
 import { StateView } from "../../../shared/components/StateView";
+import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { radii, sizes } from "../../../shared/styles/tokens";
 import { AdvisoryContent } from "../../fields/components/AdvisoryContent";
 import { UnsyncedFieldView } from "../../fields/components/UnsyncedFieldView";
@@ -20,6 +21,7 @@ const STATUS_STYLES = {
 /** What an imagery tab shows while the field has no observation. */
 export function ImageryPlaceholder({ imagery }: { imagery: ImageryState }) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const mapHeight = useMapHeight();
   const { query, status } = imagery;
   if (status === "not_synced") {
@@ -29,11 +31,17 @@ export function ImageryPlaceholder({ imagery }: { imagery: ImageryState }) {
       </AdvisoryContent>
     );
   }
+  const editAction = {
+    variant: "secondary",
+    label: t("fieldDetail.editField"),
+    onPress: () => navigation.navigate("FieldEditor", { fieldId: imagery.field.id }),
+  } as const;
   const statusView = status && (
     <StateView
       {...STATUS_STYLES[status]}
       title={t(`imagery.empty.${status}.title`)}
       message={t(`imagery.empty.${status}.message`)}
+      action={status === "unsupported" ? editAction : undefined}
     />
   );
   const skeleton = (

@@ -63,22 +63,24 @@ export function IndexCard({ title, badge, points, isHigherBetter, ...selection }
   return (
     <Card style={styles.card}>
       <View>
-        <AppText role="heading" variant="label" color="textSecondary">
-          {title}
-        </AppText>
-        <View style={styles.reading}>
-          <AppText variant="display" isTabular>
-            {formatIndex(point?.value)}
+        <View style={styles.row}>
+          <AppText role="heading" variant="label" color="textSecondary" style={styles.title}>
+            {title}
           </AppText>
           {badge}
         </View>
-        {point && previousPoint && (
-          <IndexChange
-            point={point}
-            previousPoint={previousPoint}
-            isHigherBetter={isHigherBetter}
-          />
-        )}
+        <View style={styles.row}>
+          <AppText variant="display" isTabular>
+            {formatIndex(point?.value)}
+          </AppText>
+          {point && previousPoint && (
+            <IndexChange
+              point={point}
+              previousPoint={previousPoint}
+              isHigherBetter={isHigherBetter}
+            />
+          )}
+        </View>
       </View>
       <IndexChart series={[{ label: title, points }]} height={CHART_HEIGHT} {...selection} />
     </Card>
@@ -87,7 +89,14 @@ export function IndexCard({ title, badge, points, isHigherBetter, ...selection }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingTop: spacing.md, paddingBottom: spacing.sm },
-  reading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
-  change: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
+  change: { flexGrow: 1, alignItems: "flex-end" },
   changeValue: { flexDirection: "row", alignItems: "center", gap: 2 },
 });

@@ -45,9 +45,12 @@ export function OverlayMap({ field, overlay, layer, shapes = [], markers, zoom }
   const mapRef = useRef<MapHandle>(null);
   const bounds = zoom?.bounds ?? computeBounds(field.polygon, BOUNDS_MARGIN_RATIO);
   const { south, west, north, east } = bounds;
+  const isInitialCameraRef = useRef(true);
 
   useEffect(() => {
-    mapRef.current?.fitBounds({ south, west, north, east });
+    // A phone would animate the move to the bounds that the map starts on.
+    if (!isInitialCameraRef.current) mapRef.current?.fitBounds({ south, west, north, east });
+    isInitialCameraRef.current = false;
   }, [south, west, north, east]);
 
   function renderFooter() {

@@ -10,7 +10,7 @@ import { WeatherIcon } from "./WeatherIcon";
 
 // Short enough that a time without a day is unambiguous.
 const RAIN_NOTICE_HOUR_COUNT = 12;
-const MIN_TEXT_WIDTH = 180;
+const MIN_TEXT_WIDTH = 170;
 
 export function CurrentConditions({ advice }: { advice: CurrentAdvice }) {
   const { t } = useTranslation();

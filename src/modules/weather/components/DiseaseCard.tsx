@@ -23,7 +23,9 @@ const MIN_PADDED_WINDOW_WIDTH = 360;
 export function DiseaseCard({ todayRisk, dailyRisks }: DiseaseForecast) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isNarrow = useWindowDimensions().width < MIN_PADDED_WINDOW_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < MIN_PADDED_WINDOW_WIDTH;
+  const flexBasis = sizes.touchTarget * Math.max(1, fontScale);
   const { formatDay } = useDayFormatters(todayRisk.date);
   const [selectedDate, setSelectedDate] = useState(todayRisk.date);
   const selectedRisk = dailyRisks.find((risk) => risk.date === selectedDate) ?? todayRisk;
@@ -63,7 +65,7 @@ export function DiseaseCard({ todayRisk, dailyRisks }: DiseaseForecast) {
               aria-checked={risk === selectedRisk}
               aria-label={`${formatDay(risk.date)}: ${level}`}
               onPress={() => selectDate(risk.date)}
-              style={[styles.day, { backgroundColor, borderColor }]}
+              style={[styles.day, { flexBasis, backgroundColor, borderColor }]}
             >
               <AppText variant="caption">{formatDay(risk.date, "shortWeekday")}</AppText>
               <Icon name={icon} size={20} color={tone} />
@@ -95,7 +97,6 @@ const styles = StyleSheet.create({
   wideDays: { marginHorizontal: -spacing.sm, gap: 2 },
   day: {
     flexGrow: 1,
-    minWidth: sizes.touchTarget,
     alignItems: "center",
     gap: 2,
     paddingVertical: 6,

@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
   },
   legend: { alignSelf: "flex-end", paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   notice: { alignItems: "center" },
-  source: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, marginBottom: -spacing.sm },
+  source: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, marginBottom: -spacing.xs },
 });

@@ -101,7 +101,7 @@ describe("Operations", () => {
     await openTab("operations", { hours: buildAdvisoryHours({ 23: { tractor } }) });
 
     expect(await screen.findByText("Zemin ıslak olabilir")).toBeOnTheScreen();
-    expect(screen.getByText("48 saatte biriken yağış: bugün 0 mm, yarın 12 mm")).toBeOnTheScreen();
+    expect(screen.getByText("48 saatlik yağış: bugün 0 mm, yarın 12 mm")).toBeOnTheScreen();
   });
 
   test("gives every reason of a pressed hour", async () => {
@@ -115,7 +115,7 @@ describe("Operations", () => {
     await userEvent.press(await screen.findByLabelText(/^Bugün 09:00: Uygun değil/));
 
     expect(
-      screen.getByText("Rüzgâr 4 m/sn sınırını aşıyor. Sonraki 4 saatte yağış var."),
+      screen.getByText("Rüzgâr 4 m/sn sınırını aşıyor. 4 saat içinde yağış var."),
     ).toBeOnTheScreen();
   });
 

@@ -7,7 +7,7 @@ export const tr = {
   instructions: {
     find: { title: "Parselinizi bulun", text: "TKGM Parsel Sorgu’da ada ve parseli aratın." },
     download: { title: "Dosyasını indirin", text: "GeoJSON ya da KML olarak kaydedin." },
-    choose: { title: "Burada seçin", text: "Birden çok dosyayı birlikte seçebilirsiniz." },
+    choose: { title: "Burada seçin", text: "Birden çok dosya seçebilirsiniz." },
   },
   formats: "GeoJSON, KML, KMZ · en çok 5 MB",
   needsConnection: "Dosyayı okumak için bağlantı gerekir.",
@@ -26,7 +26,7 @@ export const tr = {
   overLimit: "En çok 50 tarlanız olabilir. Seçimden {{excessCount}} tarla çıkarın.",
   problems: {
     ...fields.tr.boundaryProblems,
-    not_a_polygon: "Bu bir nokta ya da çizgi; kapalı bir alan değil.",
+    not_a_polygon: "Bu bir alan değil; nokta ya da çizgi.",
     invalid_coordinates: "Koordinatlar okunamadı. Ondalık ayracı nokta olmalı: 32.70,37.80",
     unsupported_crs: "Koordinatlar enlem-boylam (WGS 84) değil. WGS 84 olarak dışa aktarın.",
     swapped_coordinates: "Enlem ile boylam ters yazılmış görünüyor. Önce boylam gelmeli.",
@@ -54,7 +54,7 @@ export const en: typeof tr = {
   instructions: {
     find: { title: "Find your parcel", text: "Search TKGM Parsel Sorgu by block and parcel." },
     download: { title: "Download its file", text: "Save it as GeoJSON or KML." },
-    choose: { title: "Choose it here", text: "You can choose several files at once." },
+    choose: { title: "Choose it here", text: "You can choose several files." },
   },
   formats: "GeoJSON, KML, KMZ · up to 5 MB",
   needsConnection: "Reading a file needs a connection.",

@@ -16,7 +16,7 @@ export const tr = {
       saturated_ground: "Zemin çok ıslak",
       missing_data: "Yağış verisi eksik",
     },
-    pastRain: "48 saatte biriken yağış: bugün {{today}}, yarın {{tomorrow}}",
+    pastRain: "48 saatlik yağış: bugün {{today}}, yarın {{tomorrow}}",
   },
   spraying: {
     title: "İlaçlama saatleri",
@@ -37,7 +37,7 @@ export const tr = {
       suitable: "İlaçlamaya uygun.",
       high_wind: "Rüzgâr 4\u00a0m/sn sınırını aşıyor.",
       low_wind: "Hava durgun, ilaç havada asılı kalır.",
-      rain: "Sonraki 4 saatte yağış var.",
+      rain: "4 saat içinde yağış var.",
       high_temperature: "Sıcaklık 25° üzerinde.",
       low_temperature: "Sıcaklık 10° altında.",
       low_humidity: "Hava kuru, ilaç çabuk buharlaşır.",
@@ -91,7 +91,7 @@ export const en: typeof tr = {
       saturated_ground: "Ground is too wet",
       missing_data: "Rain data is missing",
     },
-    pastRain: "Rain over 48 hours: {{today}} today, {{tomorrow}} tomorrow",
+    pastRain: "48-hour rain: {{today}} today, {{tomorrow}} tomorrow",
   },
   spraying: {
     title: "Spraying hours",
