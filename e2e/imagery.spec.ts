@@ -14,7 +14,8 @@ test("Health shows the latest image, then the image of a chosen date", async ({ 
   await getImageDate(page, t, 3).click();
 
   await expect(app.getText("0,63")).toHaveCount(2);
-  await expect(getOverlayImage(page)).not.toHaveAttribute("src", latestUri ?? "");
+  await expect(page.getByTestId("map").locator(`img[src="${latestUri}"]`)).toHaveCount(0);
+  await expect(getOverlayImage(page)).toBeVisible();
 });
 
 test("Problems lists the weak patches and starts a note on one", async ({ app, page }) => {

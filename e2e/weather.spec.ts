@@ -1,6 +1,8 @@
 import { expect, test } from "./support/fixtures";
 import { getSprayingHours } from "./support/weather";
 
+const HOUR_CELL_WIDTH = 60;
+
 test.beforeEach(({ app }) => app.signInNewFarmer("populated"));
 
 test("acceptance 9: an hour with 6 m/s wind is not marked suitable", async ({ app, page }) => {
@@ -14,11 +16,15 @@ test("acceptance 9: an hour with 6 m/s wind is not marked suitable", async ({ ap
 
 test("the spraying hours render as the strip scrolls", async ({ app, page }) => {
   await app.openField("Kuyubaşı", "operations");
-  await getSprayingHours(page).first().hover();
+  const thirdHour = getSprayingHours(page).nth(2);
+  const time = await thirdHour.getByText(/^\d\d:00$/).innerText();
+  await thirdHour.hover();
 
-  await page.mouse.wheel(1500, 0);
+  await page.mouse.wheel(24 * HOUR_CELL_WIDTH, 0);
 
-  await expect(getSprayingHours(page).nth(27)).toBeInViewport();
+  const sameHourNextDay = getSprayingHours(page).filter({ hasText: time }).last();
+  await expect(sameHourNextDay).toBeInViewport();
+  await expect(sameHourNextDay).not.toHaveAccessibleName(/^Bugün/);
 });
 
 test("Operations shows the irrigation need with its inputs", async ({ app }) => {
