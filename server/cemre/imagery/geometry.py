@@ -33,3 +33,13 @@ def sum_neighborhoods(values: FloatArray | Mask) -> FloatArray:
     padded[1:-1, 1:-1] = values
     column_sums: FloatArray = padded[:-2] + padded[1:-1] + padded[2:]
     return column_sums[:, :-2] + column_sums[:, 1:-1] + column_sums[:, 2:]
+
+
+def dilate_mask(mask: Mask, distance: int) -> Mask:
+    """Return the pixels at most `distance` rows and columns away from a pixel of `mask`."""
+    dilated = mask.copy()
+    for rows in (dilated, dilated.T):
+        for _ in range(distance):
+            rows[1:] |= rows[:-1]
+            rows[:-1] |= rows[1:]
+    return dilated

@@ -23,8 +23,8 @@ GDAL_OPTIONS = {
     "GDAL_HTTP_TIMEOUT": 30,
     "GDAL_HTTP_MAX_RETRY": 2,
     "GDAL_HTTP_RETRY_DELAY": 0.5,
-    # Fields are read in block order, so one row of decoded blocks is enough.
-    "GDAL_CACHEMAX": 48 * 2**20,
+    # Two rows of a cell's decoded blocks: a field on a block's border also reads the next row.
+    "GDAL_CACHEMAX": 80 * 2**20,
     # Otherwise GDAL remembers a failed request, and the scene never recovers in this process.
     "CPL_VSIL_CURL_NON_CACHED": "/vsicurl/",
 }

@@ -8,7 +8,7 @@ from werkzeug import Response
 from cemre.core.errors import ProviderError
 from cemre.imagery import measurement
 from cemre.imagery.batches import BATCH_TIMEOUT
-from cemre.imagery.measurement import measure_field
+from cemre.imagery.indices import measure_field
 from tests.support.scenes import build_rectangle
 
 

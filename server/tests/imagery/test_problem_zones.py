@@ -65,10 +65,47 @@ def test_patch_under_five_pixels_is_no_zone(catalogue, analyse_field):
     assert list_zone_areas(analyse_field()) == []
 
 
+@pytest.mark.parametrize("bare_column_count", [10, 15, 20])
+def test_large_bare_part_of_an_uneven_crop_is_a_zone(catalogue, analyse_field, bare_column_count):
+    uneven_crop = np.tile(np.linspace(0.35, 0.8, 60)[:, None], 60)
+    catalogue.add_scene(ndvi=build_raster(uneven_crop, np.s_[:, : 10 + bare_column_count], 0.2))
+
+    # The interior is 28 rows high and starts at the field's second column.
+    assert list_zone_areas(analyse_field()) == [28 * (bare_column_count - 1) / 100]
+
+
+def test_bare_field_with_a_patch_of_weeds_has_no_zone(catalogue, analyse_field):
+    catalogue.add_scene(ndvi=build_raster(0.15, np.s_[20:30, 20:30], 0.6) + generate_noise(0))
+
+    observation = analyse_field().get_latest()
+
+    assert (observation["problemZones"], observation["zoneLimitation"]) == ([], "sparse_canopy")
+
+
 def test_weak_field_edge_is_no_zone(catalogue, analyse_field):
     catalogue.add_scene(ndvi=build_raster(0.2, np.s_[12:38, 12:38], 0.7))
 
     assert list_zone_areas(analyse_field()) == []
+
+
+def test_weak_30_meter_strip_along_one_side_is_no_zone(catalogue, analyse_field):
+    catalogue.add_scene(ndvi=build_raster(0.7, np.s_[:, :13], 0.2))
+
+    assert list_zone_areas(analyse_field()) == []
+
+
+def test_zone_does_not_spread_along_the_weak_edge_that_it_touches(catalogue, analyse_field):
+    weak_edge = build_raster(0.2, np.s_[12:38, 12:38], 0.7)
+    catalogue.add_scene(ndvi=build_raster(weak_edge, np.s_[20:26, 12:18], 0.2))
+
+    # The 36 pixels of the patch, and the 8 interior pixels of the edge that touch it.
+    assert list_zone_areas(analyse_field()) == [0.44]
+
+
+def test_failed_section_of_a_narrow_field_is_a_zone(catalogue, analyse_field):
+    catalogue.add_scene(ndvi=build_raster(0.7, np.s_[20:26], 0.2))
+
+    assert list_zone_areas(analyse_field(build_rectangle(right=14))) == [0.12]
 
 
 def test_unclassified_rim_of_a_cloud_is_no_zone(catalogue, analyse_field):
