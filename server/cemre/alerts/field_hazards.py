@@ -25,6 +25,8 @@ class FieldHazard:
     ends_at: datetime
     notify_at: datetime
     severity: int = 1
+    # True: the same weather is a different hazard to another crop.
+    is_crop_specific: bool = False
 
 
 def defer_past_quiet_hours(now: datetime) -> datetime:
@@ -65,4 +67,5 @@ def detect_high_disease_risk(outlook: FieldOutlook, now: datetime) -> FieldHazar
         starts_at=now,
         ends_at=now + DAY,
         notify_at=defer_past_quiet_hours(now),
+        is_crop_specific=True,
     )

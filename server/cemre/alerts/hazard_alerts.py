@@ -9,18 +9,12 @@ from sqlalchemy.orm import Session
 
 from cemre.advisory.outlook import FieldOutlook
 from cemre.alerts import field_hazards, weather_texts
+from cemre.alerts.announcements import Announcement, find_announcement_time
 from cemre.alerts.field_hazards import FieldHazard
-from cemre.alerts.models import AlertKind
+from cemre.alerts.models import AlertKind, FieldAlertState
 from cemre.alerts.service import create_alert
-from cemre.alerts.weather_models import FieldAlertState
 from cemre.fields.models import Field
 from cemre.users.models import User
-
-# Cells are refreshed at different times, so one hazard reaches a farm's fields one after another.
-# Within these limits, a field's hazard is the one that was already announced for another field.
-SAME_HAZARD_MAX_ALERT_AGE = timedelta(hours=6)
-SAME_HAZARD_MAX_START_DIFFERENCE = timedelta(hours=3)
-SAME_HAZARD_MAX_DISTANCE_DEGREES = 0.5
 
 
 @dataclass(frozen=True)
@@ -30,11 +24,11 @@ class HazardRule:
     # Between two alerts that cover the same field.
     min_interval: timedelta
     # False: a continuing hazard is announced again only if its severity rises.
-    repeats: bool = False
+    is_repeating: bool = False
 
 
 HAZARD_RULES = [
-    HazardRule(AlertKind.STORM, field_hazards.detect_storm, timedelta(hours=6), repeats=True),
+    HazardRule(AlertKind.STORM, field_hazards.detect_storm, timedelta(hours=6), is_repeating=True),
     HazardRule(AlertKind.FROST, field_hazards.detect_frost, timedelta(hours=6)),
     HazardRule(AlertKind.DISEASE, field_hazards.detect_high_disease_risk, timedelta(hours=72)),
 ]
@@ -45,25 +39,8 @@ def is_alert_due(
 ) -> bool:
     if state is None:
         return True
-    is_new = rule.repeats or hazard.severity > state.severity
+    is_new = rule.is_repeating or hazard.severity > state.severity
     return is_new and now - state.alerted_at >= rule.min_interval
-
-
-def is_same_hazard(
-    hazard: FieldHazard, field: Field, state: FieldAlertState, now: datetime
-) -> bool:
-    """Return whether `state`, the last alert of `field`, already announced `hazard`."""
-    distance_degrees = max(
-        abs(field.centroid_lat - hazard.field.centroid_lat),
-        abs(field.centroid_lng - hazard.field.centroid_lng),
-    )
-    return (
-        now - state.alerted_at < SAME_HAZARD_MAX_ALERT_AGE
-        and abs(hazard.starts_at - state.hazard_starts_at) <= SAME_HAZARD_MAX_START_DIFFERENCE
-        and distance_degrees <= SAME_HAZARD_MAX_DISTANCE_DEGREES
-        and hazard.severity <= state.severity
-        and (state.kind != AlertKind.DISEASE or field.crop == hazard.field.crop)
-    )
 
 
 def record_alert(
@@ -108,22 +85,23 @@ def apply_hazard_rule(
     field_states: Sequence[tuple[Field, FieldAlertState]],
     now: datetime,
 ) -> None:
+    hazards = {outlook.field.id: rule.detect_hazard(outlook, now) for outlook in outlooks}
     states = {field.id: state for field, state in field_states}
+    for field_id, hazard in hazards.items():
+        if hazard is None and field_id in states:
+            states[field_id].severity = 0
+    # A copy: `record_alert` changes the states, and the order of the fields must not matter.
+    announcements = [
+        Announcement(field, state.alerted_at, state.hazard_starts_at, state.severity)
+        for field, state in field_states
+    ]
+
     new_hazards = []
-    for outlook in outlooks:
-        hazard = rule.detect_hazard(outlook, now)
-        own_state = states.get(outlook.field.id)
-        if hazard is None and own_state is not None:
-            own_state.severity = 0
-        if hazard is None or not is_alert_due(rule, hazard, own_state, now):
+    for field_id, hazard in hazards.items():
+        if hazard is None or not is_alert_due(rule, hazard, states.get(field_id), now):
             continue
-        announcement_times = [
-            state.alerted_at
-            for field, state in field_states
-            if is_same_hazard(hazard, field, state, now)
-        ]
-        if announcement_times:
-            record_alert(database, rule.kind, hazard, alerted_at=max(announcement_times))
+        if alerted_at := find_announcement_time(hazard, announcements, now):
+            record_alert(database, rule.kind, hazard, alerted_at=alerted_at)
         else:
             new_hazards.append(hazard)
     if new_hazards:

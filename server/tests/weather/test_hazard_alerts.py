@@ -103,6 +103,34 @@ def test_cell_refreshed_later_alerts_only_for_a_different_storm(
     assert count_alerts("storm") == expected_count
 
 
+@pytest.mark.parametrize(("second_crop", "expected_count"), [("wheat", 1), ("barley", 2)])
+def test_cell_refreshed_later_alerts_only_for_the_disease_of_another_crop(
+    save_field, refresh_weather, count_alerts, clock, second_crop, expected_count
+):
+    save_field(lng=32.7, crop="wheat")
+    refresh_weather(RAINY_DAY)
+
+    clock.shift(timedelta(minutes=20))
+    save_field(lng=32.9, crop=second_crop)
+    refresh_weather(RAINY_DAY)
+
+    assert count_alerts("disease") == expected_count
+
+
+@pytest.mark.parametrize(("second_temp_c", "expected_count"), [(-2, 1), (-5, 2)])
+def test_cell_refreshed_later_alerts_only_for_a_more_severe_frost(
+    save_field, refresh_weather, count_alerts, clock, second_temp_c, expected_count
+):
+    save_field(lng=32.7)
+    refresh_weather(NIGHT_FROST)
+
+    clock.shift(timedelta(minutes=20))
+    save_field(lng=32.9)
+    refresh_weather({20: {"temp_c": second_temp_c}})
+
+    assert count_alerts("frost") == expected_count
+
+
 def test_periodic_task_recovers_a_lost_alert_task(
     runtime, save_field, weather_provider, count_alerts
 ):
