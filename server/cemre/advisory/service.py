@@ -81,7 +81,7 @@ def build_advisory(database: Session, field: Field) -> Advisory:
     today = get_local_date(now)
     cell_id = get_field_cell_id(field)
     stored_forecast = load_cell_forecasts(database, [cell_id]).get(cell_id)
-    forecast = stored_forecast if stored_forecast and now < stored_forecast.expires_at else None
+    forecast = stored_forecast if stored_forecast and not stored_forecast.is_expired(now) else None
     crop_state = compute_crop_state(field.crop, field.sowing_date, today)
     canopy = load_canopies(database, [field]).get(field.id)
     advisory = Advisory(

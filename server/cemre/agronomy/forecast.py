@@ -71,6 +71,9 @@ class Forecast:
     def expires_at(self) -> datetime:
         return self.fetched_at + MAX_FORECAST_AGE
 
+    def is_expired(self, now: datetime) -> bool:
+        return now >= self.expires_at
+
     @cached_property
     def _hours_by_time(self) -> dict[datetime, HourWeather]:
         return {hour.at: hour for hour in self.hours}

@@ -8,7 +8,7 @@ from cemre.fields.schemas import MAX_NAME_LENGTH
 UNPRINTABLE_CHARACTERS = re.compile("[\x00-\x1f\x7f\ud800-\udfff]")
 BLOCK_KEYS = ("ada", "adano")
 PARCEL_KEYS = ("parselno", "parsel")
-NEIGHBOURHOOD_KEYS = ("mahalle", "mahallead", "mahalleadi")
+NEIGHBORHOOD_KEYS = ("mahalle", "mahallead", "mahalleadi")
 NAME_KEYS = ("name", "fieldname", "tarlaadi", "tarla", "ad", "adi", "isim", "title")
 
 
@@ -38,10 +38,10 @@ def find_feature_name(properties: Mapping[str, object]) -> str:
         return next((values[key] for key in keys if values.get(key)), "")
 
     block, parcel = find_value(BLOCK_KEYS), find_value(PARCEL_KEYS)
-    neighbourhood = find_value(NEIGHBOURHOOD_KEYS)
-    if parcel and (block or neighbourhood):
+    neighborhood = find_value(NEIGHBORHOOD_KEYS)
+    if parcel and (block or neighborhood):
         # The land registry writes 0 as the block of a village parcel that has none.
-        return join_name(neighbourhood, f"{block or 0}/{parcel}")
+        return join_name(neighborhood, f"{block or 0}/{parcel}")
     return find_value(NAME_KEYS)[:MAX_NAME_LENGTH].strip()
 
 

@@ -10,7 +10,7 @@ from cemre.providers.radar import TileIndex
 from cemre.radar import service, tile_proxy
 from cemre.radar.schemas import RadarFrameRead, RadarRead, RadarSourceRead
 
-TILE_CACHE_CONTROL = f"public, max-age={service.FRAME_RETENTION.seconds}, immutable"
+TILE_CACHE_CONTROL = f"public, max-age={service.FRAME_RETENTION.total_seconds():.0f}, immutable"
 
 TileCoordinate = Annotated[int, Path(ge=0, lt=2**20)]
 

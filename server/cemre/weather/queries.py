@@ -43,5 +43,5 @@ def load_field_forecasts(
     return {
         field_id: forecasts[cell_id]
         for field_id, cell_id in cell_ids.items()
-        if cell_id in forecasts and now < forecasts[cell_id].expires_at
+        if cell_id in forecasts and not forecasts[cell_id].is_expired(now)
     }

@@ -76,10 +76,14 @@ def has_coverage(forecast: Forecast, now: datetime) -> bool:
     )
     days = forecast.list_days(get_local_date(now), IRRIGATION_DAY_COUNT)
     return (
-        now < forecast.expires_at
+        not forecast.is_expired(now)
         and complete_hour_count >= MIN_COMPLETE_HOUR_COUNT
         and all(None not in (day.rain_mm, day.et0_mm) for day in days)
     )
+
+
+def select_covered_cells(forecasts: dict[int, Forecast], now: datetime) -> set[int]:
+    return {cell_id for cell_id, forecast in forecasts.items() if has_coverage(forecast, now)}
 
 
 def list_cell_user_ids(database: Session, cell_ids: Collection[int]) -> Sequence[UUID]:
@@ -93,9 +97,8 @@ def list_cell_user_ids(database: Session, cell_ids: Collection[int]) -> Sequence
 
 def store_forecasts(database: Session, forecasts: dict[int, Forecast], now: datetime) -> None:
     """Store `forecasts` by cell id. One without coverage does not replace one that has it."""
-    incomplete_ids = [key for key, forecast in forecasts.items() if not has_coverage(forecast, now)]
-    previous_forecasts = load_cell_forecasts(database, incomplete_ids)
-    kept_ids = {key for key, forecast in previous_forecasts.items() if has_coverage(forecast, now)}
+    incomplete_ids = forecasts.keys() - select_covered_cells(forecasts, now)
+    kept_ids = select_covered_cells(load_cell_forecasts(database, incomplete_ids), now)
     if incomplete_ids:
         structlog.get_logger().warning("forecasts_incomplete", cell_count=len(incomplete_ids))
 

@@ -70,10 +70,10 @@ class FakeRadarProvider:
 
     def fetch_frames(self) -> list[ProviderFrame]:
         latest_index = int(get_current_time().timestamp()) // FRAME_INTERVAL_SECONDS
-        indexes = range(latest_index - FRAME_COUNT + 1, latest_index + 1)
+        indices = range(latest_index - FRAME_COUNT + 1, latest_index + 1)
         return [
             ProviderFrame(time=datetime.fromtimestamp(timestamp, UTC), path=f"/{timestamp}")
-            for timestamp in (index * FRAME_INTERVAL_SECONDS for index in indexes)
+            for timestamp in (index * FRAME_INTERVAL_SECONDS for index in indices)
         ]
 
     async def fetch_tile(self, frame_path: str, tile: TileIndex) -> bytes:
