@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "../../../shared/components/AppText";
 import { Card } from "../../../shared/components/Card";
@@ -13,6 +13,8 @@ import { IndexChart } from "./IndexChart";
 import { useFormatIndex } from "./useFormatIndex";
 
 const CHART_HEIGHT = 136;
+// Below this window width, relative to the text size, the badge and the change each move down.
+const MIN_TWO_COLUMN_WIDTH = 280;
 
 interface IndexChangeProps {
   point: ChartPoint;
@@ -29,16 +31,22 @@ interface IndexCardProps {
   onSelectDate: (date: CalendarDate) => void;
 }
 
+function useHasTwoColumns(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+}
+
 function IndexChange({ point, previousPoint, isHigherBetter }: IndexChangeProps) {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatters();
+  const hasTwoColumns = useHasTwoColumns();
   // The difference of the displayed values, so that it adds up for the reader.
   const change = (Math.round(point.value * 100) - Math.round(previousPoint.value * 100)) / 100;
   const isRise = change > 0;
   const changeColor = isRise === isHigherBetter ? "primary" : "warning";
 
   return (
-    <View accessible style={styles.change}>
+    <View accessible style={hasTwoColumns ? styles.change : styles.changeRow}>
       <View style={styles.changeValue}>
         {change !== 0 && (
           <Icon name={isRise ? "caret-up" : "caret-down"} size={16} color={changeColor} />
@@ -57,6 +65,7 @@ function IndexChange({ point, previousPoint, isHigherBetter }: IndexChangeProps)
 /** The selected value of an index, its change and its chart. */
 export function IndexCard({ title, badge, points, isHigherBetter, ...selection }: IndexCardProps) {
   const formatIndex = useFormatIndex();
+  const hasTwoColumns = useHasTwoColumns();
   const selectedIndex = points.findIndex(({ date }) => date === selection.selectedDate);
   const [previousPoint, point] = [points[selectedIndex - 1], points[selectedIndex]];
 
@@ -67,12 +76,13 @@ export function IndexCard({ title, badge, points, isHigherBetter, ...selection }
           <AppText role="heading" variant="label" color="textSecondary" style={styles.title}>
             {title}
           </AppText>
-          {badge}
+          {hasTwoColumns && badge}
         </View>
         <View style={styles.row}>
           <AppText variant="display" isTabular>
             {formatIndex(point?.value)}
           </AppText>
+          {!hasTwoColumns && badge}
           {point && previousPoint && (
             <IndexChange
               point={point}
@@ -88,7 +98,7 @@ export function IndexCard({ title, badge, points, isHigherBetter, ...selection }
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  card: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.sm },
   row: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -98,5 +108,6 @@ const styles = StyleSheet.create({
   },
   title: { flexShrink: 1 },
   change: { flexGrow: 1, alignItems: "flex-end" },
+  changeRow: { width: "100%" },
   changeValue: { flexDirection: "row", alignItems: "center", gap: 2 },
 });

@@ -13,7 +13,7 @@ import { WeatherIcon } from "./WeatherIcon";
 
 const MIN_WIDTH_FOR_FULL_DAY_NAMES = 380;
 // At the default font scale.
-const COLUMN_WIDTHS = { weekday: 92, shortWeekday: 54, temperature: 32, temperatures: 112 };
+const COLUMN_WIDTHS = { weekday: 98, shortWeekday: 54, temperature: 32, temperatures: 112 };
 
 interface ForecastRowProps {
   advice: CurrentAdvice;

@@ -19,13 +19,15 @@ import { RiskCause } from "./RiskCause";
 
 // In a narrower window, five touch targets fit only by using the card's padding.
 const MIN_PADDED_WINDOW_WIDTH = 360;
+// At the default font scale.
+const DAY_WIDTH = 46;
 
 export function DiseaseCard({ todayRisk, dailyRisks }: DiseaseForecast) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width < MIN_PADDED_WINDOW_WIDTH;
-  const flexBasis = sizes.touchTarget * Math.max(1, fontScale);
+  const flexBasis = Math.max(sizes.touchTarget, DAY_WIDTH * fontScale);
   const { formatDay } = useDayFormatters(todayRisk.date);
   const [selectedDate, setSelectedDate] = useState(todayRisk.date);
   const selectedRisk = dailyRisks.find((risk) => risk.date === selectedDate) ?? todayRisk;

@@ -91,7 +91,7 @@ export const en: typeof tr = {
       saturated_ground: "Ground is too wet",
       missing_data: "Rain data is missing",
     },
-    pastRain: "48-hour rain: {{today}} today, {{tomorrow}} tomorrow",
+    pastRain: "48-hour rain: today {{today}}, tomorrow {{tomorrow}}",
   },
   spraying: {
     title: "Spraying hours",
