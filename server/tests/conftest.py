@@ -27,6 +27,8 @@ from dev.settings import DevSettings, build_settings
 from tests.support.banking import Borrower, build_account, build_offer
 from tests.support.task_queue import RecordingTaskQueue
 
+START_TIME = datetime(2027, 5, 13, 6, tzinfo=UTC)
+
 password_context.update(bcrypt_sha256__rounds=MIN_BCRYPT_ROUNDS)
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -180,8 +182,15 @@ def operator_client(create_operator_client):
     return create_operator_client(*OperatorScope)
 
 
+@pytest.fixture(autouse=True)
+def running_clock():
+    """Start every test at `START_TIME`, so that none depends on the real date or hour."""
+    with time_machine.travel(START_TIME, tick=True):
+        yield
+
+
 @pytest.fixture
-def clock():
+def clock(running_clock):
     """A frozen clock with `shift(timedelta)` and `move_to(datetime)`."""
     with time_machine.travel(datetime.now(UTC), tick=False) as traveller:
         yield traveller
