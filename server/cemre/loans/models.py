@@ -165,7 +165,7 @@ class Drawdown(Base):
     )
 
     id: Mapped[PrimaryKey]
-    # Assigned under `lock_user`, so it orders one customer's drawdowns whatever the clocks say.
+    # Orders one customer's drawdowns whatever the clocks say. See `generate_sequence_number`.
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
     user_id: Mapped[OwnerId]
     client_request_id: Mapped[UUID]
