@@ -7,14 +7,16 @@ from decimal import Decimal
 from io import BytesIO, StringIO
 from itertools import islice
 from pathlib import Path
+from typing import TYPE_CHECKING
 from zipfile import ZipFile
 
 from charset_normalizer import from_bytes
-from openpyxl import load_workbook
-from openpyxl.worksheet._read_only import ReadOnlyWorksheet
 
 from cemre.spreadsheets.cells import Cell, normalize_text, trim_row
 from cemre.spreadsheets.errors import SpreadsheetError
+
+if TYPE_CHECKING:
+    from openpyxl.worksheet._read_only import ReadOnlyWorksheet
 
 MEGABYTE = 1024 * 1024
 MAX_FILE_BYTES = 50 * MEGABYTE
@@ -81,7 +83,7 @@ def convert_workbook_value(value: object) -> Cell:
     return normalize_text(str(value))
 
 
-def read_worksheet(worksheet: ReadOnlyWorksheet) -> Sheet:
+def read_worksheet(worksheet: "ReadOnlyWorksheet") -> Sheet:
     # Some programs store dimensions that are too small, which would drop rows.
     worksheet.reset_dimensions()
     return collect_rows(
@@ -91,6 +93,9 @@ def read_worksheet(worksheet: ReadOnlyWorksheet) -> Sheet:
 
 
 def read_workbook(content: bytes) -> dict[str, Sheet]:
+    # With numpy and Pillow, which it loads, openpyxl would be a fifth of every command's startup.
+    from openpyxl import load_workbook
+
     try:
         entries = ZipFile(BytesIO(content)).infolist()
         if sum(entry.file_size for entry in entries) > MAX_UNCOMPRESSED_BYTES:
