@@ -1,6 +1,9 @@
 """Assembly of the HTTP API."""
 
 import asyncio
+from collections.abc import AsyncIterator
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
@@ -13,11 +16,23 @@ from cemre.live.hub import run_event_hub
 from cemre.routers import ROUTERS
 from cemre.runtime import Runtime
 
+# Executor threads for work outside a transaction.
+SPARE_THREAD_COUNT = 10
 PROBLEM_RESPONSE = {
     "model": Problem,
     "description": "An RFC 9457 problem",
     "content": {PROBLEM_MEDIA_TYPE: {"schema": {"$ref": "#/components/schemas/Problem"}}},
 }
+
+
+@asynccontextmanager
+async def run_lifespan(api: FastAPI) -> AsyncIterator[None]:
+    # Every open transaction needs a thread of its own: one that waits for a row lock must not
+    # keep the lock's holder from committing.
+    thread_count = api.state.runtime.settings.database_pool_size + SPARE_THREAD_COUNT
+    asyncio.get_running_loop().set_default_executor(ThreadPoolExecutor(thread_count))
+    async with run_event_hub(api):
+        yield
 
 
 def define_api() -> FastAPI:
@@ -26,7 +41,9 @@ def define_api() -> FastAPI:
         title="Cemre API",
         version=version("cemre"),
         openapi_url=None,
-        lifespan=run_event_hub,
+        lifespan=run_lifespan,
+        # OpenTelemetry would record URLs and exception messages, which hold personal data.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         responses={"default": PROBLEM_RESPONSE},
         generate_unique_id_function=lambda route: route.name,
     )

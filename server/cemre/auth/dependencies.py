@@ -1,3 +1,4 @@
+import asyncio
 from datetime import timedelta
 from typing import Annotated
 from uuid import UUID
@@ -13,27 +14,26 @@ from cemre.core.dependencies import ApiRuntime, Database
 from cemre.core.rate_limit import enforce_rate_limit
 
 bearer_scheme = HTTPBearer(scheme_name="SessionToken", auto_error=False)
+Bearer = Annotated[HTTPAuthorizationCredentials | None, Security(bearer_scheme)]
 
 
-async def get_bearer_token(
-    bearer: Annotated[HTTPAuthorizationCredentials | None, Security(bearer_scheme)],
-) -> str:
+def get_bearer_token(bearer: HTTPAuthorizationCredentials | None) -> str:
     if bearer is None:
         raise InvalidSessionError("Authorization header is missing")
     return bearer.credentials
 
 
-BearerToken = Annotated[str, Depends(get_bearer_token)]
+async def authenticate_request(request: Request, bearer: Bearer, database: Database) -> SessionUser:
+    settings = request.app.state.runtime.settings
+    session_id = sessions.decode_session_id(settings, get_bearer_token(bearer))
 
+    def read_session() -> SessionUser:
+        user = sessions.get_session_user(database, session_id=session_id)
+        if "X-Background-Request" not in request.headers:
+            sessions.extend_session(database, user)
+        return user
 
-def authenticate_request(
-    request: Request, token: BearerToken, runtime: ApiRuntime, database: Database
-) -> SessionUser:
-    session_id = sessions.decode_session_id(runtime.settings, token)
-    user = sessions.get_session_user(database, session_id=session_id)
-    if "X-Background-Request" not in request.headers:
-        sessions.extend_session(database, user)
-    return user
+    return await asyncio.to_thread(read_session)
 
 
 # Also admits a farmer who still has a temporary password.
@@ -45,7 +45,11 @@ def reject_temporary_password(user: SessionUser) -> None:
         raise PasswordChangeRequiredError(f"user_id={user.id} has a temporary password")
 
 
-async def require_permanent_password(user: AuthenticatedUser) -> SessionUser:
+async def require_permanent_password(
+    request: Request, bearer: Bearer, database: Database
+) -> SessionUser:
+    # A direct call, because FastAPI solves each nested dependency anew on every request.
+    user = await authenticate_request(request, bearer, database)
     reject_temporary_password(user)
     return user
 
@@ -53,7 +57,8 @@ async def require_permanent_password(user: AuthenticatedUser) -> SessionUser:
 SignedInUser = Annotated[SessionUser, Depends(require_permanent_password)]
 
 
-def authenticate_alert_reader(token: BearerToken, runtime: ApiRuntime, database: Database) -> UUID:
+def authenticate_alert_reader(bearer: Bearer, runtime: ApiRuntime, database: Database) -> UUID:
+    token = get_bearer_token(bearer)
     if token.startswith(device_tokens.DEVICE_TOKEN_PREFIX):
         return device_tokens.get_device_owner_id(database, token=token)
     session_id = sessions.decode_session_id(runtime.settings, token)

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from cemre.budget.errors import ProductInUseError, ProductNotFoundError
@@ -9,8 +9,8 @@ from cemre.budget.models import BudgetEntry, Product
 from cemre.budget.schemas import BudgetEntryWrite, ProductWrite
 from cemre.fields.models import Field
 from cemre.fields.ownership import get_owned_field
-from cemre.sync.models import RecordKind, RecordVersion
-from cemre.sync.writes import RecordWriter, append_change
+from cemre.sync.models import RecordVersion
+from cemre.sync.writes import RecordWriter, republish_records
 
 
 def save_product(
@@ -60,12 +60,6 @@ def delete_entry(
 
 def detach_field_entries(database: Session, *, field: Field) -> None:
     # `updated_at` is unchanged, so an edit that is waiting on another phone still wins.
-    for entry in database.scalars(select(BudgetEntry).filter_by(field_id=field.id)).all():
-        entry.field_id = None
-        append_change(
-            database,
-            user_id=entry.user_id,
-            kind=RecordKind.BUDGET_ENTRY,
-            record_id=entry.id,
-            updated_at=entry.updated_at,
-        )
+    entry_ids = select(BudgetEntry.id).filter_by(field_id=field.id)
+    republish_records(database, entry_ids, user_id=field.user_id)
+    database.execute(update(BudgetEntry).filter_by(field_id=field.id).values(field_id=None))

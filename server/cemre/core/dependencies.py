@@ -1,5 +1,6 @@
 """FastAPI dependencies for the runtime and the request's transaction."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from typing import Annotated
 
@@ -20,6 +21,10 @@ async def get_runtime(connection: HTTPConnection) -> Runtime:
     return runtime
 
 
+def is_read_request(connection: HTTPConnection) -> bool:
+    return connection.scope.get("method") in READ_METHODS
+
+
 def end_transaction(database: Session, *, should_commit: bool) -> None:
     with database:
         if should_commit:
@@ -29,7 +34,7 @@ def end_transaction(database: Session, *, should_commit: bool) -> None:
 async def open_request_transaction(connection: HTTPConnection) -> AsyncIterator[Session]:
     state = connection.app.state
     # Under READ COMMITTED each statement has its own snapshot, so a read needs no transaction.
-    is_read = connection.scope.get("method") in READ_METHODS
+    is_read = is_read_request(connection)
     # Without the semaphore, threads block on the pool while the requests that hold
     # connections wait for a thread, and the process deadlocks.
     async with state.transaction_semaphore:
@@ -46,8 +51,9 @@ async def open_request_transaction(connection: HTTPConnection) -> AsyncIterator[
                 # In autocommit mode this sends nothing to the server, so it needs no thread.
                 end_transaction(database, should_commit=should_commit)
             else:
-                await run_in_threadpool(end_transaction, database, should_commit=should_commit)
+                await asyncio.to_thread(end_transaction, database, should_commit=should_commit)
     for callback in get_commit_callbacks(database):
+        # A slow SMS gateway must not occupy the executor that transactions run on.
         await run_in_threadpool(callback)
 
 

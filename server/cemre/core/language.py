@@ -22,6 +22,11 @@ class LocalizedText:
         return self.en if language is Language.EN else self.tr
 
 
+def select_translation(language: Language, turkish: str, english: str | None) -> str:
+    """Return stored text in `language`, or in Turkish when it has no translation."""
+    return english if language is Language.EN and english else turkish
+
+
 async def get_request_language(connection: HTTPConnection) -> Language:
     """Return English when it is the first tag of `Accept-Language`, otherwise Turkish."""
     header = connection.headers.get("accept-language", "")

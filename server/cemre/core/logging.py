@@ -28,7 +28,10 @@ def configure_logging() -> None:
         structlog.processors.JSONRenderer(),
     ]
     structlog.configure(
-        processors=processors, wrapper_class=structlog.make_filtering_bound_logger(logging.INFO)
+        processors=processors,
+        wrapper_class=structlog.make_filtering_bound_logger(logging.INFO),
+        # One write a line. `print` makes two, which processes interleave on an unbuffered stream.
+        logger_factory=structlog.WriteLoggerFactory(),
     )
     library_handler = logging.StreamHandler(sys.stdout)
     library_handler.formatter = structlog.stdlib.ProcessorFormatter(

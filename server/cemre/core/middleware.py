@@ -1,7 +1,7 @@
 """ASGI middleware that applies to every HTTP request."""
 
+import random
 import time
-from uuid import uuid4
 
 import structlog
 from sqlalchemy.exc import OperationalError
@@ -30,7 +30,8 @@ class RequestContextMiddleware:
         if scope["type"] != "http":
             await self.app(scope, receive, send)
             return
-        request_id = uuid4().hex
+        # Unlike `uuid4`, this makes no system call, on which the event loop would lose the GIL.
+        request_id = random.randbytes(16).hex()
         structlog.contextvars.bind_contextvars(request_id=request_id)
         start_time = time.perf_counter()
         status: int | None = None

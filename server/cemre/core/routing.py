@@ -1,23 +1,26 @@
 """The route class of every router: `APIRouter(route_class=ApiRoute)`."""
 
+import asyncio
 from collections.abc import Callable
 from functools import cached_property, wraps
 from inspect import iscoroutinefunction
 from typing import Any
 
 from fastapi import Response
-from fastapi.concurrency import run_in_threadpool
 from fastapi.routing import APIRoute
 from pydantic import TypeAdapter
 
 
 class ApiRoute(APIRoute):
-    """Runs a synchronous endpoint and validates its result in one thread switch instead of two."""
+    """Runs a synchronous endpoint and validates its result in one thread switch instead of two.
+
+    `asyncio.to_thread` takes fewer iterations of the event loop than FastAPI's thread pool.
+    """
 
     def __init__(self, path: str, endpoint: Callable[..., object], **options: Any) -> None:
         @wraps(endpoint)
         async def run_endpoint(**arguments: object) -> object:
-            return await run_in_threadpool(lambda: self.validate_result(endpoint(**arguments)))
+            return await asyncio.to_thread(lambda: self.validate_result(endpoint(**arguments)))
 
         is_async = iscoroutinefunction(endpoint)
         super().__init__(path, endpoint if is_async else run_endpoint, **options)

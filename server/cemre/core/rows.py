@@ -2,6 +2,7 @@ from collections.abc import Mapping
 from typing import TypeVar
 from uuid import UUID
 
+from sqlalchemy import Select, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from cemre.core.errors import NotFoundError
@@ -10,12 +11,25 @@ from cemre.core.models import Base
 RowT = TypeVar("RowT", bound=Base)
 
 
+def select_owned(model: type[RowT]) -> Select[RowT]:
+    """Select the rows of the farmer in the bind parameter `user_id`.
+
+    A frequent read keeps its statement in a constant: building one costs a tenth of a request.
+    """
+    return select(model).filter_by(user_id=bindparam("user_id"))
+
+
 def lock_row(database: Session, model: type[RowT], row_id: UUID) -> RowT:
     """Lock a row until commit. It checks no owner, so only operator routes use it."""
     row = database.get(model, row_id, with_for_update=True)
     if row is None:
         raise NotFoundError(f"{model.__name__} row_id={row_id} not found")
     return row
+
+
+def lock_table(database: Session, model: type[Base]) -> None:
+    """Serialize until commit with other callers. Unlike LOCK TABLE, it does not block VACUUM."""
+    database.execute(select(func.pg_advisory_xact_lock(func.hashtext(model.__tablename__))))
 
 
 def update_row(row: Base, values: Mapping[str, object]) -> bool:

@@ -42,10 +42,15 @@ class RequestModel(BaseModel):
         return value
 
 
-def validate_amount_format(value: object) -> object:
-    if not isinstance(value, str) or not re.fullmatch(AMOUNT_PATTERN, value):
-        raise ValueError("expected a decimal string with at most 12 digits and 2 decimals")
-    return value
+def require_decimal_format(pattern: str, description: str) -> BeforeValidator:
+    """Accept only a string that matches `pattern`: a JSON number has been rounded to binary."""
+
+    def validate_format(value: object) -> object:
+        if not isinstance(value, str) or not re.fullmatch(pattern, value):
+            raise ValueError(f"expected {description}")
+        return value
+
+    return BeforeValidator(validate_format)
 
 
 # Money in a response.
@@ -53,7 +58,9 @@ Money = Annotated[Decimal, PlainSerializer(lambda amount: f"{amount:.2f}", retur
 # Money in a request.
 Amount = Annotated[
     Decimal,
-    BeforeValidator(validate_amount_format),
+    require_decimal_format(
+        AMOUNT_PATTERN, "a decimal string with at most 12 digits and 2 decimals"
+    ),
     WithJsonSchema({"type": "string", "pattern": AMOUNT_PATTERN}),
 ]
 PositiveAmount = Annotated[Amount, Field(gt=0)]

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 
 from cemre.budget.service import detach_field_entries
 from cemre.core.events import EventTopic, publish_event
+from cemre.core.rows import select_owned
 from cemre.fields.boundary import compute_area_ha, validate_boundary
 from cemre.fields.errors import FieldLimitError
 from cemre.fields.models import Field
@@ -19,12 +20,11 @@ from cemre.sync.writes import RecordWriter
 from cemre.weather.field_hooks import schedule_field_weather
 
 MAX_FIELDS_PER_USER = 50
+FIELDS_QUERY = select_owned(Field).order_by(Field.created_at, Field.id)
 
 
 def list_fields(database: Session, *, user_id: UUID) -> Sequence[Field]:
-    return database.scalars(
-        select(Field).filter_by(user_id=user_id).order_by(Field.created_at, Field.id)
-    ).all()
+    return database.scalars(FIELDS_QUERY, {"user_id": user_id}).all()
 
 
 def count_fields(database: Session, *, user_id: UUID) -> int:

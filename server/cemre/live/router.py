@@ -4,12 +4,12 @@ The client offers the subprotocol `cemre` and, when signed in, its session token
 which keeps the token in a header and out of the URL.
 """
 
+import asyncio
 from urllib.parse import urlsplit
 from uuid import UUID
 
 import anyio
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
-from fastapi.concurrency import run_in_threadpool
 
 from cemre.auth import sessions
 from cemre.auth.errors import InvalidSessionError
@@ -29,12 +29,13 @@ router = APIRouter()
 
 def is_origin_allowed(websocket: WebSocket, runtime: Runtime) -> bool:
     origin = websocket.headers.get("origin")
-    # React Native sends the API's own address as the origin.
-    return (
-        origin is None
-        or origin in runtime.settings.allowed_origins
-        or urlsplit(origin).hostname == websocket.url.hostname
-    )
+    if origin is None or origin in runtime.settings.allowed_origins:
+        return True
+    try:
+        # React Native sends the API's own address as the origin.
+        return urlsplit(origin).hostname == websocket.url.hostname
+    except ValueError:
+        return False
 
 
 async def load_session_user(websocket: WebSocket, session_id: UUID) -> SessionUser:
@@ -43,7 +44,7 @@ async def load_session_user(websocket: WebSocket, session_id: UUID) -> SessionUs
             return sessions.get_session_user(database, session_id=session_id)
 
     async with websocket.app.state.transaction_semaphore:
-        return await run_in_threadpool(read_session)
+        return await asyncio.to_thread(read_session)
 
 
 async def forward_topics(

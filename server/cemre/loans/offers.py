@@ -7,8 +7,8 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from cemre.core.clock import get_current_date
-from cemre.core.errors import NotFoundError
 from cemre.core.events import EventTopic, publish_event
+from cemre.core.rows import select_owned
 from cemre.loans.errors import (
     AmountExceedsOfferError,
     OfferExpiredError,
@@ -19,16 +19,15 @@ from cemre.loans.models import LoanOffer, OfferStatus
 from cemre.loans.operator_schemas import OfferConditions, OfferCreate
 from cemre.loans.rates import get_loan_rate
 from cemre.loans.terms import LoanPurpose, RepaymentPlan
+from cemre.operator.customers.service import get_customer
 from cemre.users.locking import lock_user
-from cemre.users.models import User
 
 DEFAULT_OFFER_LIFETIME = timedelta(days=30)
+OFFERS_QUERY = select_owned(LoanOffer).order_by(LoanOffer.expires_at, LoanOffer.id)
 
 
 def list_offers(database: Session, *, user_id: UUID) -> Sequence[LoanOffer]:
-    return database.scalars(
-        select(LoanOffer).filter_by(user_id=user_id).order_by(LoanOffer.expires_at, LoanOffer.id)
-    ).all()
+    return database.scalars(OFFERS_QUERY, {"user_id": user_id}).all()
 
 
 def get_offer(
@@ -78,9 +77,7 @@ def build_offer(
 
 
 def create_preapproved_offer(database: Session, *, offer_id: UUID, body: OfferCreate) -> LoanOffer:
-    user_id = database.scalar(select(User.id).filter_by(customer_no=body.customer_no))
-    if user_id is None:
-        raise NotFoundError("customer_no not found")
+    user_id = get_customer(database, customer_no=body.customer_no).id
     lock_user(database, user_id=user_id)
     if offer := database.get(LoanOffer, offer_id):
         is_replay = (

@@ -1,11 +1,10 @@
-import re
 from datetime import date
 from decimal import Decimal
 from typing import Annotated
 
-from pydantic import BeforeValidator, Field, WithJsonSchema
+from pydantic import Field, WithJsonSchema
 
-from cemre.core.schemas import ResponseModel, TrimmedText
+from cemre.core.schemas import ResponseModel, TrimmedText, require_decimal_format
 from cemre.loans.models import ApplicationStatus
 from cemre.loans.schemas import (
     DrawdownRead,
@@ -21,17 +20,12 @@ from cemre.operator.value_types import OperatorRequest
 RATE_PATTERN = r"^0(\.[0-9]{1,6})?$"
 MAX_RATE = Decimal("0.2")
 
-
-def validate_rate_format(value: object) -> object:
-    if not isinstance(value, str) or not re.fullmatch(RATE_PATTERN, value):
-        raise ValueError('expected a fraction as a string with at most 6 decimals: "0.03" for 3%')
-    return value
-
-
 RateInput = Annotated[
     Decimal,
     Field(le=MAX_RATE),
-    BeforeValidator(validate_rate_format),
+    require_decimal_format(
+        RATE_PATTERN, 'a fraction as a string with at most 6 decimals: "0.03" for 3%'
+    ),
     WithJsonSchema({"type": "string", "pattern": RATE_PATTERN}),
 ]
 

@@ -13,7 +13,7 @@ from cemre.core.bulk_insert import build_bulk_insert
 from cemre.core.clock import get_current_time
 from cemre.core.errors import NotFoundError
 from cemre.core.events import EventTopic, publish_event
-from cemre.core.rows import update_row
+from cemre.core.rows import lock_table, update_row
 from cemre.core.text_folding import fold_text
 from cemre.markets.errors import DuplicatePriceItemError, PriceItemLimitError
 from cemre.markets.models import MarketCategory, PriceItem, PriceQuote
@@ -44,20 +44,10 @@ def build_item_key(*, name: str, unit: str, source: str) -> str:
     return " ".join(fold_text(text).replace(" ", "") for text in (name, unit, source))
 
 
-def lock_items(database: Session) -> None:
-    """Serialize item writes until commit, so that the duplicate and limit checks hold."""
-    database.execute(select(func.pg_advisory_xact_lock(func.hashtext(PriceItem.__tablename__))))
-
-
 def enforce_item_limit(database: Session, *, category: MarketCategory, added_count: int) -> None:
-    item_count = (
-        added_count
-        + database.execute(
-            select(func.count())
-            .select_from(PriceItem)
-            .filter_by(category=category, is_withdrawn=False)
-        ).scalar_one()
-    )
+    """The caller holds `lock_table`, so that concurrent writes cannot exceed the limit."""
+    is_published = (PriceItem.category == category) & ~PriceItem.is_withdrawn
+    item_count = added_count + database.scalars(select(func.count()).where(is_published)).one()
     if item_count > MAX_ITEMS_PER_CATEGORY:
         raise PriceItemLimitError(
             f"category {category} would have {item_count} items; "
@@ -79,7 +69,7 @@ def get_item(database: Session, *, item_id: UUID) -> PriceItem:
 
 def save_item(database: Session, item: PriceItem, *, body: PriceItemWrite) -> PriceItem:
     """Write `body` to a new or stored `item`."""
-    lock_items(database)
+    lock_table(database, PriceItem)
     key = build_item_key(name=body.name, unit=body.unit, source=body.source)
     stored_id = database.scalar(select(PriceItem.id).filter_by(category=body.category, key=key))
     if stored_id not in (None, item.id):
@@ -100,7 +90,7 @@ def withdraw_item(database: Session, *, item_id: UUID) -> None:
 
 
 def restore_item(database: Session, *, item_id: UUID) -> None:
-    lock_items(database)
+    lock_table(database, PriceItem)
     item = get_item(database, item_id=item_id)
     if item.is_withdrawn:
         enforce_item_limit(database, category=item.category, added_count=1)
@@ -141,7 +131,7 @@ def upsert_listed_prices(
     database: Session, prices: Sequence[ListedPrice], *, category: MarketCategory, source: str
 ) -> UpsertCounts:
     """Store the quotes of a price list, creating the items that do not exist."""
-    lock_items(database)
+    lock_table(database, PriceItem)
     labels = dict.fromkeys((price.name, price.unit) for price in prices)
     keys = {
         (name, unit): build_item_key(name=name, unit=unit, source=source) for name, unit in labels

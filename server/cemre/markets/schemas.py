@@ -1,4 +1,3 @@
-import re
 from datetime import date, datetime
 from decimal import Decimal
 from typing import Annotated, Self
@@ -6,7 +5,6 @@ from uuid import UUID
 
 from pydantic import (
     AfterValidator,
-    BeforeValidator,
     Field,
     PlainSerializer,
     WithJsonSchema,
@@ -14,7 +12,7 @@ from pydantic import (
 )
 
 from cemre.core.clock import get_current_date
-from cemre.core.schemas import ResponseModel, TrimmedText
+from cemre.core.schemas import ResponseModel, TrimmedText, require_decimal_format
 from cemre.markets.models import DEFAULT_ITEM_ORDER, MarketCategory
 from cemre.markets.units import MAX_UNIT_LENGTH, normalize_unit
 from cemre.operator.value_types import OperatorRequest
@@ -22,12 +20,6 @@ from cemre.operator.value_types import OperatorRequest
 PRICE_PATTERN = r"^[0-9]{1,9}(\.[0-9]{1,4})?$"
 MIN_QUOTE_DATE = date(2000, 1, 1)
 MAX_LABEL_LENGTH = 80
-
-
-def validate_price_format(value: object) -> object:
-    if not isinstance(value, str) or not re.fullmatch(PRICE_PATTERN, value):
-        raise ValueError("expected a decimal string with at most 9 digits and 4 decimals")
-    return value
 
 
 def validate_quote_date(quoted_on: date) -> date:
@@ -53,7 +45,7 @@ Price = Annotated[Decimal, PlainSerializer(lambda price: f"{price:.4f}", return_
 PriceInput = Annotated[
     Decimal,
     Field(gt=0),
-    BeforeValidator(validate_price_format),
+    require_decimal_format(PRICE_PATTERN, "a decimal string with at most 9 digits and 4 decimals"),
     WithJsonSchema({"type": "string", "pattern": PRICE_PATTERN}),
 ]
 QuoteDate = Annotated[date, AfterValidator(validate_quote_date)]

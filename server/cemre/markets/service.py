@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy import exists, select, true
 from sqlalchemy.orm import Session
 
-from cemre.core.language import Language
+from cemre.core.language import Language, select_translation
 from cemre.markets.models import MarketCategory, PriceItem, PriceQuote
 from cemre.markets.schemas import PriceItemRead, PricePoint, PriceSummary
 from cemre.markets.units import translate_unit
@@ -79,13 +79,12 @@ def build_price(item: PriceItem, quotes: list[QuoteRow], language: Language) -> 
     points = [PricePoint(date=quote.quoted_on, price=quote.price) for quote in reversed(quotes)]
     previous = points[-2] if len(points) > 1 else None
     first_date = latest.quoted_on - timedelta(days=HISTORY_DAY_COUNT - 1)
-    is_english = language is Language.EN
     return PriceItemRead(
         id=item.id,
         category=item.category,
-        name=item.name_en if is_english and item.name_en else item.name,
+        name=select_translation(language, item.name, item.name_en),
         unit=translate_unit(item.unit, language),
-        source=item.source_en if is_english and item.source_en else item.source,
+        source=select_translation(language, item.source, item.source_en),
         change_pct=compute_change_percent(latest.price, previous.price) if previous else None,
         previous=previous,
         history=[point for point in points if point.date >= first_date],

@@ -1,13 +1,13 @@
 from collections.abc import Iterable, Sequence
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, Text, any_, delete, func, insert, literal, select, text
+from sqlalchemy import ARRAY, Text, any_, delete, func, insert, literal, select
 from sqlalchemy.orm import Session
 
 from cemre.core.bulk_insert import build_bulk_insert
 from cemre.core.events import EventTopic, publish_event
 from cemre.core.pagination import RowPage
-from cemre.core.rows import update_row
+from cemre.core.rows import lock_table, update_row
 from cemre.merchants.models import Merchant, MerchantSummary
 from cemre.merchants.schemas import MerchantCoverage, MerchantUpsert
 from cemre.operator.value_types import UpsertCounts
@@ -82,8 +82,8 @@ def upsert_merchants(database: Session, merchants: Iterable[MerchantUpsert]) -> 
     two has no number. The counts cover the records that remain after `deduplicate_records`.
     """
     records = deduplicate_records(merchants)
-    # Serializes concurrent upserts, which would both insert a new merchant. Reads continue.
-    database.execute(text("LOCK TABLE merchants IN SHARE ROW EXCLUSIVE MODE"))
+    # Serializes concurrent upserts, which would both insert a new merchant.
+    lock_table(database, Merchant)
     stored = find_stored_merchants(database, records)
     by_number = {row.merchant_no: row for row in stored if row.merchant_no}
     by_natural_key = {row.natural_key: row for row in stored}

@@ -8,6 +8,7 @@ from uuid import uuid4
 from sqlalchemy.orm import Session
 
 from cemre.core.database import run_after_commit
+from cemre.core.errors import NotFoundError
 from cemre.core.events import EventTopic, publish_event
 from cemre.core.images import reencode_image
 from cemre.core.storage import FileStorage
@@ -32,6 +33,13 @@ def get_image_path(item: NewsItem, size: NewsImageSize) -> str:
 
 def get_image_url(item: NewsItem, size: NewsImageSize) -> str | None:
     return f"/news/{item.id}/images/{item.image_id}/{size}" if item.image_id else None
+
+
+def read_image(storage: FileStorage, item: NewsItem, size: NewsImageSize) -> bytes:
+    try:
+        return storage.read_file(get_image_path(item, size))
+    except FileNotFoundError as error:
+        raise NotFoundError(f"image_id={item.image_id} was deleted during the request") from error
 
 
 def replace_image(

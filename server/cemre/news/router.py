@@ -9,7 +9,7 @@ from cemre.core.images import IMAGE_MEDIA_TYPE
 from cemre.core.language import RequestLanguage
 from cemre.core.pagination import Page
 from cemre.news import service
-from cemre.news.images import NewsImageSize, get_image_path
+from cemre.news.images import NewsImageSize, read_image
 from cemre.news.models import NewsKind
 from cemre.news.schemas import NewsItemRead
 
@@ -47,7 +47,7 @@ def get_news_image(
     if item.image_id != image_id:
         raise NotFoundError(f"image_id={image_id} is not the image of news_id={news_id}")
     return Response(
-        runtime.storage.read_file(get_image_path(item, size)),
+        read_image(runtime.storage, item, size),
         media_type=IMAGE_MEDIA_TYPE,
         headers={"Cache-Control": IMAGE_CACHE_CONTROL},
     )

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from cemre.core.clock import get_current_time
 from cemre.core.errors import NotFoundError
-from cemre.core.language import Language
+from cemre.core.language import Language, select_translation
 from cemre.core.pagination import Page, fetch_page
 from cemre.news.images import NewsImageSize, get_image_url
 from cemre.news.models import NewsItem, NewsKind
@@ -23,12 +23,11 @@ def select_published_items() -> Select[NewsItem]:
 
 
 def build_article(item: NewsItem, language: Language) -> NewsItemRead:
-    is_english = language is Language.EN
     return NewsItemRead(
         id=item.id,
         kind=item.kind,
-        title=item.title_en if is_english and item.title_en else item.title,
-        body=item.body_en if is_english and item.body_en else item.body,
+        title=select_translation(language, item.title, item.title_en),
+        body=select_translation(language, item.body, item.body_en),
         image_url=get_image_url(item, NewsImageSize.FULL),
         thumbnail_url=get_image_url(item, NewsImageSize.THUMBNAIL),
         published_at=item.published_at,

@@ -42,7 +42,5 @@ def delete_field_notes(
     """Delete the notes of `field`. The caller holds its owner's lock."""
     note_ids = select(Note.id).filter_by(field_id=field.id)
     detach_photos(database, runtime, NotePhoto.note_id.in_(note_ids))
-    append_tombstones(
-        database, RecordVersion.id.in_(note_ids), user_id=field.user_id, updated_at=updated_at
-    )
+    append_tombstones(database, note_ids, user_id=field.user_id, updated_at=updated_at)
     database.execute(delete(Note).filter_by(field_id=field.id))

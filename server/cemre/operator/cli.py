@@ -25,8 +25,8 @@ def open_database() -> Iterator[Session]:
     try:
         engine = create_database_engine(DatabaseSettings())
     except ValidationError as error:
-        fault = error.errors()[0]
-        raise SystemExit(f"{str(fault['loc'][0]).upper()}: {fault['msg']}") from None
+        violation = error.errors()[0]
+        raise SystemExit(f"{str(violation['loc'][0]).upper()}: {violation['msg']}") from None
     try:
         with open_transaction(engine) as database:
             yield database

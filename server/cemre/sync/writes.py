@@ -1,10 +1,11 @@
 """Last write wins, for every kind of synced record."""
 
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from typing import Generic, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.orm import Session
 
 from cemre.core.clock import MAX_CLOCK_SKEW, get_current_time
@@ -12,7 +13,7 @@ from cemre.core.errors import NotFoundError
 from cemre.core.events import EventTopic, publish_event
 from cemre.core.rows import update_row
 from cemre.sync.errors import FutureTimestampError
-from cemre.sync.models import RecordKind, RecordVersion, SyncedRecord
+from cemre.sync.models import RecordVersion, SyncedRecord
 from cemre.sync.record_schemas import RecordWrite
 from cemre.users.locking import lock_user
 
@@ -30,42 +31,24 @@ def get_next_revision(database: Session, *, user_id: UUID) -> int:
     return max((last_revision or 0) + 1, int(get_current_time().timestamp() * 1_000_000))
 
 
-def append_change(
-    database: Session,
-    *,
-    user_id: UUID,
-    kind: RecordKind,
-    record_id: UUID,
-    updated_at: datetime,
-    is_deleted: bool = False,
-) -> RecordVersion:
-    """Move a record to the end of its owner's change feed.
+def republish_records(
+    database: Session, record_ids: Select[UUID], *, user_id: UUID
+) -> Sequence[RecordVersion]:
+    """Move stored records to the end of their owner's change feed, and return their versions.
 
     The caller holds the user's lock until commit, so revisions become visible in order.
     """
-    publish_event(database, EventTopic.SYNC, user_id=user_id)
-    return database.merge(
-        RecordVersion(
-            id=record_id,
-            user_id=user_id,
-            kind=kind,
-            revision=get_next_revision(database, user_id=user_id),
-            updated_at=updated_at,
-            is_deleted=is_deleted,
-        )
-    )
+    versions = database.scalars(select(RecordVersion).where(RecordVersion.id.in_(record_ids))).all()
+    for revision, version in enumerate(versions, get_next_revision(database, user_id=user_id)):
+        version.revision = revision
+    return versions
 
 
 def append_tombstones(
-    database: Session, condition: ColumnElement[bool], *, user_id: UUID, updated_at: datetime
+    database: Session, record_ids: Select[UUID], *, user_id: UUID, updated_at: datetime
 ) -> None:
-    """Record the deletion of a deleted parent's children, including any edited after `updated_at`.
-
-    `condition` selects their versions. The caller holds the user's lock until commit.
-    """
-    versions = database.scalars(select(RecordVersion).where(condition)).all()
-    for revision, version in enumerate(versions, get_next_revision(database, user_id=user_id)):
-        version.revision = revision
+    """Record the deletion of a deleted parent's children, even those edited after `updated_at`."""
+    for version in republish_records(database, record_ids, user_id=user_id):
         version.updated_at = max(updated_at, version.updated_at + timedelta(milliseconds=1))
         version.is_deleted = True
 
@@ -112,11 +95,13 @@ class RecordWriter(Generic[RecordT]):
         return self._append_change(updated_at, is_deleted=True)
 
     def _append_change(self, updated_at: datetime, *, is_deleted: bool) -> RecordVersion:
-        return append_change(
-            self._database,
-            user_id=self._user_id,
-            kind=self._model.record_kind,
-            record_id=self._record_id,
-            updated_at=updated_at,
-            is_deleted=is_deleted,
+        publish_event(self._database, EventTopic.SYNC, user_id=self._user_id)
+        revision = get_next_revision(self._database, user_id=self._user_id)
+        version = self._version or RecordVersion(
+            id=self._record_id, user_id=self._user_id, kind=self._model.record_kind
         )
+        version.revision = revision
+        version.updated_at = updated_at
+        version.is_deleted = is_deleted
+        self._database.add(version)
+        return version

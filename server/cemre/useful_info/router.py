@@ -2,16 +2,12 @@ from fastapi import APIRouter
 
 from cemre.core.dependencies import Database
 from cemre.core.http_cache import PublicRoute
-from cemre.core.language import Language, LocalizedText, RequestLanguage
+from cemre.core.language import RequestLanguage, select_translation
 from cemre.useful_info import service
 from cemre.useful_info.models import FaqItem, InfoLink
 from cemre.useful_info.schemas import FaqItemRead, InfoLinkRead
 
 router = APIRouter(tags=["useful_info"], route_class=PublicRoute)
-
-
-def select_text(language: Language, turkish: str, english: str | None) -> str:
-    return LocalizedText(tr=turkish, en=english or turkish).get_text(language)
 
 
 @router.get("/faq")
@@ -20,8 +16,8 @@ def list_faq_items(database: Database, language: RequestLanguage) -> list[FaqIte
     return [
         FaqItemRead(
             id=item.id,
-            question=select_text(language, item.question, item.question_en),
-            answer=select_text(language, item.answer, item.answer_en),
+            question=select_translation(language, item.question, item.question_en),
+            answer=select_translation(language, item.answer, item.answer_en),
             order=item.order,
         )
         for item in service.list_items(database, FaqItem)
@@ -32,6 +28,8 @@ def list_faq_items(database: Database, language: RequestLanguage) -> list[FaqIte
 def list_links(database: Database, language: RequestLanguage) -> list[InfoLinkRead]:
     """List the institutions' websites, named in the request's language."""
     return [
-        InfoLinkRead(id=link.id, name=select_text(language, link.name, link.name_en), url=link.url)
+        InfoLinkRead(
+            id=link.id, name=select_translation(language, link.name, link.name_en), url=link.url
+        )
         for link in service.list_items(database, InfoLink)
     ]

@@ -3,6 +3,7 @@ from psycopg.pq import TransactionStatus
 
 from cemre.core.errors import NotFoundError
 from dev.databases import connect_to_server
+from tests.support.concurrency import run_concurrently
 
 
 @pytest.fixture
@@ -52,3 +53,11 @@ def test_first_request_after_the_server_closes_its_connections_succeeds(runtime,
         server.execute("SELECT pg_terminate_backend(%s, 60000)", [backend_pid])
 
     assert farmer_client.get("/fields").status_code == 200
+
+
+def test_writes_that_wait_for_one_lock_leave_its_holder_a_thread(runtime, farmer_client):
+    request_count = 4 * runtime.settings.database_pool_size
+
+    responses = run_concurrently([lambda: farmer_client.patch("/profile", json={})] * request_count)
+
+    assert {response.status_code for response in responses} == {200}

@@ -2,6 +2,9 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.queries import count_queries
+from tests.support.synced_records import pull_changes
+
 
 @pytest.fixture
 def put_record(farmer_client, generate_timestamp):
@@ -17,6 +20,19 @@ def put_record(farmer_client, generate_timestamp):
 def put_note(put_record):
     return lambda field_id: put_record(
         "notes", fieldId=field_id, text="Pas", lat=37.801, lng=32.702, tag="disease"
+    )
+
+
+@pytest.fixture
+def put_entry(put_record):
+    return lambda field_id: put_record(
+        "budget-entries",
+        productId=put_record("products", name="Buğday", kind="plant"),
+        fieldId=field_id,
+        type="expense",
+        category="fertilizer",
+        amount="4000.00",
+        date="2026-05-13",
     )
 
 
@@ -66,21 +82,40 @@ def test_deletion_keeps_the_notes_of_other_fields(
     assert pull_record(note_id)["text"] == "Pas"
 
 
-def test_deletion_detaches_budget_entries(delete_field, field_id, put_record, pull_record):
-    entry_id = put_record(
-        "budget-entries",
-        productId=put_record("products", name="Buğday", kind="plant"),
-        fieldId=field_id,
-        type="expense",
-        category="fertilizer",
-        amount="4000.00",
-        date="2026-05-13",
-    )
+def test_deletion_detaches_budget_entries(delete_field, field_id, put_entry, pull_record):
+    entry_id = put_entry(field_id)
 
     delete_field(field_id)
 
     entry = pull_record(entry_id)
     assert (entry["fieldId"], entry["amount"]) == (None, "4000.00")
+
+
+def test_detached_entry_reaches_a_phone_that_already_holds_it(
+    farmer_client, delete_field, field_id, put_entry
+):
+    entry_id = put_entry(field_id)
+    cursor = pull_changes(farmer_client)["nextCursor"]
+
+    delete_field(field_id)
+
+    changed_ids = [item["record"]["id"] for item in pull_changes(farmer_client, cursor)["items"]]
+    assert changed_ids == [entry_id, field_id]
+
+
+def test_deletion_has_the_same_query_count_for_1_and_5_children(
+    runtime, farmer_client, put_field, delete_field, put_note, put_entry
+):
+    farmer_client.headers["X-Background-Request"] = "1"
+
+    def count_deletion_queries(child_count):
+        field_id = put_field().json()["id"]
+        for _ in range(child_count):
+            put_note(field_id)
+            put_entry(field_id)
+        return count_queries(runtime.engine, lambda: delete_field(field_id))
+
+    assert count_deletion_queries(5) == count_deletion_queries(1)
 
 
 def test_deletion_clears_the_default_field(farmer_client, delete_field, field_id):

@@ -2,28 +2,18 @@ from datetime import timedelta
 from decimal import Decimal
 
 import pytest
-from sqlalchemy import event
 
 from cemre.banking.models import Liability
 from cemre.core.clock import get_current_date
 from tests.support.fields import build_field
 from tests.support.observations import build_observation
+from tests.support.queries import count_queries
 
 
 @pytest.fixture
 def count_home_queries(runtime, farmer_client):
-    def count():
-        statements = []
-
-        def record_statement(_connection, _cursor, statement, *_arguments):
-            statements.append(statement)
-
-        event.listen(runtime.engine, "before_cursor_execute", record_statement)
-        farmer_client.get("/home", headers={"X-Background-Request": "1"}).raise_for_status()
-        event.remove(runtime.engine, "before_cursor_execute", record_statement)
-        return len(statements)
-
-    return count
+    farmer_client.headers["X-Background-Request"] = "1"
+    return lambda: count_queries(runtime.engine, lambda: farmer_client.get("/home"))
 
 
 def test_new_farmer_has_an_empty_home(farmer_client):

@@ -11,7 +11,7 @@ from cemre.banking.models import Account, Liability
 from cemre.card_loan.models import CardLoan
 from cemre.loans.models import Drawdown
 from cemre.operator.models import SnapshotCheckpoint
-from cemre.users.locking import lock_user
+from cemre.users.locking import lock_users
 
 
 @dataclass
@@ -31,10 +31,7 @@ class Ledger:
 
 def lock_ledgers(database: Session, user_ids: Collection[UUID]) -> dict[UUID, Ledger]:
     """Lock the users against drawdowns until commit, then load their ledgers."""
-    # A fixed order prevents a deadlock between overlapping batches.
-    for user_id in sorted(user_ids):
-        lock_user(database, user_id=user_id)
-
+    lock_users(database, user_ids=user_ids)
     ledgers = {user_id: Ledger(user_id) for user_id in user_ids}
     checkpoints = select(SnapshotCheckpoint).where(SnapshotCheckpoint.user_id.in_(user_ids))
     for checkpoint in database.scalars(checkpoints):

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from sqlalchemy.orm import Session
 
-from cemre.core.events import EventTopic, publish_event
+from cemre.core.events import EventTopic, publish_user_events
 from cemre.operator.customers.service import find_user_ids
 from cemre.operator.snapshots.ledger import Ledger, lock_ledgers
 from cemre.operator.snapshots.schemas import (
@@ -59,8 +59,6 @@ def apply_snapshots(
         else:
             replace_ledger(database, ledgers[user_id], snapshot)
             applied_user_ids.append(user_id)
-    # Publishing flushes, so a separate loop lets all rows be written in bulk.
-    for user_id in applied_user_ids:
-        publish_event(database, EventTopic.CARD_LOAN, user_id=user_id)
-        publish_event(database, EventTopic.BANKING, user_id=user_id)
+    publish_user_events(database, EventTopic.CARD_LOAN, user_ids=applied_user_ids)
+    publish_user_events(database, EventTopic.BANKING, user_ids=applied_user_ids)
     return SnapshotBatchResult(applied_count=len(applied_user_ids), refusals=refusals)
