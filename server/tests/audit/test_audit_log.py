@@ -41,8 +41,9 @@ def test_batch_records_one_event(operator_client, list_events):
     assert [event["action"] for event in list_events()] == ["operator.upsert_merchants"]
 
 
-def test_read_records_nothing(operator_client, list_events, farmer):
-    operator_client.get(f"/operator/customers/{farmer.customer_no}")
+@pytest.mark.parametrize("method", ["GET", "HEAD"])
+def test_read_records_nothing(operator_client, list_events, farmer, method):
+    operator_client.request(method, f"/operator/customers/{farmer.customer_no}").raise_for_status()
 
     assert list_events() == []
 

@@ -1,5 +1,7 @@
 from datetime import timedelta
+from unittest.mock import Mock
 
+from cemre.auth.credentials import password_context
 from dev.seed.logins import generate_login
 from tests.support.concurrency import run_concurrently
 from tests.support.sign_in import replace_with_wrong_code, request_code, submit_credentials
@@ -44,6 +46,24 @@ def test_known_and_unknown_ids_get_identical_responses(clock, client, login, far
     assert [response.json() for response in known_responses] == [
         response.json() for response in unknown_responses
     ]
+
+
+def test_unknown_id_costs_a_password_verification(client, monkeypatch):
+    verify_dummy_hash = Mock(wraps=password_context.dummy_verify)
+    monkeypatch.setattr(password_context, "dummy_verify", verify_dummy_hash)
+
+    submit_credentials(client, generate_login())
+
+    verify_dummy_hash.assert_called_once()
+
+
+def test_resend_does_not_reset_the_count(clock, client, runtime, login, farmer):
+    answer = request_code(client, runtime, login)
+    submit_wrong_passwords(client, login, 4)
+    clock.shift(timedelta(minutes=1))
+    client.post("/auth/resend", json=answer).raise_for_status()
+
+    assert submit_credentials(client, login, "wrong password").status_code == 423
 
 
 def test_wrong_codes_across_five_challenges_lock_the_account(client, runtime, login, farmer):

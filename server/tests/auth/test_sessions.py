@@ -62,6 +62,13 @@ def test_token_signed_with_another_key_is_refused(client, farmer_client):
     assert client.get("/profile", headers={"Authorization": f"Bearer {token}"}).status_code == 401
 
 
+def test_token_signed_with_another_algorithm_is_refused(client, runtime, farmer_client):
+    secret = runtime.settings.session_secret.get_secret_value()
+    token = jwt.encode(get_claims(farmer_client), secret, "HS512")
+
+    assert client.get("/profile", headers={"Authorization": f"Bearer {token}"}).status_code == 401
+
+
 @pytest.mark.parametrize("model", [UserSession, Challenge, FailureCounter, RateLimitWindow])
 def test_rows_are_pruned_only_after_expiry(clock, runtime, login, farmer_client, fetch_rows, model):
     submit_credentials(farmer_client, login)

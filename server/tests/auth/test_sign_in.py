@@ -5,6 +5,7 @@ from pydantic import SecretStr
 from sqlalchemy import select
 
 from cemre.audit.models import AuditEvent
+from cemre.auth.credentials import hash_national_id
 from cemre.auth.models import Challenge
 from cemre.core.errors import ProviderError
 from cemre.users.models import User
@@ -66,6 +67,10 @@ def test_code_keeps_leading_zeros(client, runtime, login, farmer, monkeypatch):
     assert request_code(client, runtime, login)["code"] == "000042"
 
 
+def test_challenge_id_has_128_bits(answer):
+    assert len(bytes.fromhex(answer["challengeId"])) == 16
+
+
 def test_code_is_stored_as_a_digest(answer, fetch_rows):
     [digest] = fetch_rows(select(Challenge.code_digest))
 
@@ -112,6 +117,15 @@ def test_source_address_is_throttled(client, runtime, login, farmer):
     assert statuses == [200, 200, 429]
 
 
+def test_client_cannot_evade_the_throttle_with_a_forwarding_header(client, runtime, login):
+    runtime.settings.sign_in_attempts_per_address_per_minute = 1
+    submit_credentials(client, login)
+
+    client.headers["X-Forwarded-For"] = "192.0.2.1"
+
+    assert submit_credentials(client, login).status_code == 429
+
+
 def test_sms_gateway_failure_is_503(client, runtime, login, farmer, monkeypatch):
     def fail_to_send(**_message):
         raise ProviderError("gateway is down")
@@ -150,3 +164,11 @@ def test_sign_in_moves_the_digest_to_the_newest_key(client, runtime, login, farm
     [id_hash] = fetch_rows(select(User.national_id_hash))
     assert id_hash.startswith("v2:")
     assert id_hash[3:] != farmer.national_id_hash[3:]
+
+
+def test_national_id_digest_changes_with_its_key(runtime, login):
+    other_settings = runtime.settings.model_copy(update={"national_id_keys": {1: SecretStr("key")}})
+
+    digest = hash_national_id(runtime.settings, login.national_id)
+
+    assert hash_national_id(other_settings, login.national_id) != digest

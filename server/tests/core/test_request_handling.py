@@ -1,4 +1,5 @@
 import json
+from base64 import urlsafe_b64encode
 from uuid import uuid4
 
 import pytest
@@ -33,6 +34,14 @@ def test_refused_credentials_appear_in_no_response_or_log(client, capsys, body):
     response = client.post("/auth/login", json=body)
 
     assert response.status_code == 422
+    assert MARKER not in response.text + capsys.readouterr().out
+
+
+@pytest.mark.parametrize("path", ["/profile", "/alerts", "/operator/tickets"])
+def test_refused_token_appears_in_no_response_or_log(client, capsys, path):
+    response = client.get(path, headers={"Authorization": f"Bearer {MARKER}", "X-Api-Key": MARKER})
+
+    assert response.status_code == 401
     assert MARKER not in response.text + capsys.readouterr().out
 
 
@@ -72,3 +81,10 @@ def test_nul_in_text_is_422(client):
     body = {"nationalId": "12345678950", "password": "a\x00b"}
 
     assert client.post("/auth/login", json=body).json()["code"] == "invalid_request"
+
+
+@pytest.mark.parametrize("time", ["0001-01-01T00:00:00+23:59", "9999-12-31T23:59:59-23:59"])
+def test_cursor_with_an_extreme_time_is_answered(client, time):
+    cursor = urlsafe_b64encode(json.dumps([time, str(uuid4())]).encode()).decode()
+
+    assert client.get("/news", params={"cursor": cursor}).json()["items"] == []

@@ -87,8 +87,9 @@ def test_invalid_token_closes_the_socket(client):
         assert get_close_code(socket) == 4401
 
 
-def test_foreign_origin_is_refused(client):
-    headers = {"Origin": "https://other.invalid"}
+@pytest.mark.parametrize("origin", ["https://other.invalid", "https://[malformed"])
+def test_foreign_origin_is_refused(client, origin):
+    headers = {"Origin": origin}
 
     with pytest.raises(WebSocketDisconnect) as disconnect:
         client.websocket_connect("/live", ["cemre"], headers=headers).__enter__()

@@ -138,6 +138,16 @@ def test_replaced_image_is_deleted(client, publish_article, upload_image, tmp_pa
     assert len(list(tmp_path.glob("files/news/*"))) == 1
 
 
+def test_image_deleted_during_the_request_is_not_found(
+    client, runtime, publish_article, upload_image
+):
+    article = upload_image(publish_article())
+
+    runtime.storage.delete_path("news")
+
+    assert client.get(article["imageUrl"]).status_code == 404
+
+
 def test_invalid_upload_keeps_the_stored_image(
     client, operator_client, publish_article, upload_image
 ):
