@@ -8,7 +8,7 @@ from cemre.banking.models import Account, Liability
 from cemre.banking.schemas import AccountRead, LiabilityRead
 from cemre.core.dependencies import Database
 from cemre.core.routing import ApiRoute
-from cemre.core.rows import select_owned
+from cemre.core.rows import RowValues, fetch_row_values, select_owned
 from cemre.loans.terms import LOAN_CURRENCY
 
 IBAN_WITHOUT_CHECK_DIGITS = func.substr(Account.iban, 5)
@@ -27,6 +27,6 @@ def list_accounts(user: SignedInUser, database: Database) -> Sequence[Account]:
 
 
 @router.get("/liabilities", response_model=list[LiabilityRead])
-def list_liabilities(user: SignedInUser, database: Database) -> Sequence[Liability]:
+def list_liabilities(user: SignedInUser, database: Database) -> list[RowValues]:
     """Return the farmer's loans by next due date. `GET /drawdowns/{id}` has a loan's schedule."""
-    return database.scalars(LIABILITIES_QUERY, {"user_id": user.id}).all()
+    return fetch_row_values(database, LIABILITIES_QUERY, user_id=user.id)

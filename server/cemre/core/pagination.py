@@ -26,7 +26,7 @@ class Page(ResponseModel, Generic[ItemT]):
 
 @dataclass(frozen=True)
 class RowPage(Generic[ItemT]):
-    """ORM rows that a route returns under `response_model=Page[...]`."""
+    """Rows that a route returns under `response_model=Page[...]`."""
 
     items: list[ItemT]
     next_cursor: str | None

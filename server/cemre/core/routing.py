@@ -33,4 +33,7 @@ class ApiRoute(APIRoute):
         """Reading an ORM object can load a relationship, which must not block the event loop."""
         if self.response_field is None or isinstance(result, Response):
             return result
-        return self.response_adapter.validate_python(result, from_attributes=True)
+        # Results have snake_case names, and a failed lookup of each camelCase alias is slow.
+        return self.response_adapter.validate_python(
+            result, from_attributes=True, by_alias=False, by_name=True
+        )

@@ -9,6 +9,7 @@ from cemre.core.errors import NotFoundError
 from cemre.core.models import Base
 
 RowT = TypeVar("RowT", bound=Base)
+RowValues = dict[str, object]
 
 
 def select_owned(model: type[RowT]) -> Select[RowT]:
@@ -17,6 +18,18 @@ def select_owned(model: type[RowT]) -> Select[RowT]:
     A frequent read keeps its statement in a constant: building one costs a tenth of a request.
     """
     return select(model).filter_by(user_id=bindparam("user_id"))
+
+
+def fetch_row_values(
+    database: Session, statement: Select[RowT], **parameters: object
+) -> list[RowValues]:
+    """Return the columns of each row by name, at about half the cost of its ORM object.
+
+    For a list whose response reads no property or relationship. Pending changes are not flushed.
+    """
+    result = database.connection().execute(statement, parameters)
+    names = list(result.keys())
+    return [dict(zip(names, row, strict=True)) for row in result.all()]
 
 
 def lock_row(database: Session, model: type[RowT], row_id: UUID) -> RowT:

@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from uuid import UUID
 
 from fastapi import APIRouter
@@ -6,6 +5,7 @@ from fastapi import APIRouter
 from cemre.auth.dependencies import SignedInUser
 from cemre.core.dependencies import ApiRuntime, Database
 from cemre.core.routing import ApiRoute
+from cemre.core.rows import RowValues
 from cemre.fields import service
 from cemre.fields.models import Field
 from cemre.fields.schemas import FieldCreate, FieldRead, FieldWrite
@@ -16,8 +16,8 @@ router = APIRouter(prefix="/fields", tags=["fields"], route_class=ApiRoute)
 
 
 @router.get("", response_model=list[FieldRead])
-def list_fields(user: SignedInUser, database: Database) -> Sequence[Field]:
-    return service.list_fields(database, user_id=user.id)
+def list_fields(user: SignedInUser, database: Database) -> list[RowValues]:
+    return service.list_field_values(database, user_id=user.id)
 
 
 @router.post("", status_code=201, response_model=FieldRead | Tombstone)

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from cemre.budget.service import detach_field_entries
 from cemre.core.events import EventTopic, publish_event
-from cemre.core.rows import select_owned
+from cemre.core.rows import RowValues, fetch_row_values, select_owned
 from cemre.fields.boundary import compute_area_ha, validate_boundary
 from cemre.fields.errors import FieldLimitError
 from cemre.fields.models import Field
@@ -25,6 +25,10 @@ FIELDS_QUERY = select_owned(Field).order_by(Field.created_at, Field.id)
 
 def list_fields(database: Session, *, user_id: UUID) -> Sequence[Field]:
     return database.scalars(FIELDS_QUERY, {"user_id": user_id}).all()
+
+
+def list_field_values(database: Session, *, user_id: UUID) -> list[RowValues]:
+    return fetch_row_values(database, FIELDS_QUERY, user_id=user_id)
 
 
 def count_fields(database: Session, *, user_id: UUID) -> int:

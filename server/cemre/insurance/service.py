@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 
 from cemre.core.errors import NotFoundError
 from cemre.core.events import EventTopic, publish_event, publish_user_events
-from cemre.core.rows import lock_table, select_owned, update_row
+from cemre.core.rows import RowValues, fetch_row_values, lock_table, select_owned, update_row
 from cemre.insurance.models import Policy
 from cemre.insurance.schemas import PolicyBatchResult, PolicyUpsert
 from cemre.operator.customers.service import find_user_ids
@@ -14,8 +14,8 @@ from cemre.operator.customers.service import find_user_ids
 POLICIES_QUERY = select_owned(Policy).order_by(Policy.end_date.desc(), Policy.policy_no)
 
 
-def list_policies(database: Session, *, user_id: UUID) -> Sequence[Policy]:
-    return database.scalars(POLICIES_QUERY, {"user_id": user_id}).all()
+def list_policies(database: Session, *, user_id: UUID) -> list[RowValues]:
+    return fetch_row_values(database, POLICIES_QUERY, user_id=user_id)
 
 
 def upsert_policies(database: Session, records: Sequence[PolicyUpsert]) -> PolicyBatchResult:

@@ -7,9 +7,9 @@ from sqlalchemy.orm import Session
 from cemre.core.bulk_insert import build_bulk_insert
 from cemre.core.events import EventTopic, publish_event
 from cemre.core.pagination import RowPage
-from cemre.core.rows import lock_table, update_row
+from cemre.core.rows import RowValues, fetch_row_values, lock_table, update_row
 from cemre.merchants.models import Merchant, MerchantSummary
-from cemre.merchants.schemas import MerchantCoverage, MerchantUpsert
+from cemre.merchants.schemas import MerchantUpsert
 from cemre.operator.value_types import UpsertCounts
 
 MERCHANT_PAGE_SIZE = 1000
@@ -17,18 +17,18 @@ MERCHANT_PAGE_SIZE = 1000
 
 def list_province_merchants(
     database: Session, *, province: str, after_id: UUID | None
-) -> RowPage[Merchant]:
+) -> RowPage[RowValues]:
     statement = select(Merchant).filter_by(province=province, active=True).order_by(Merchant.id)
     if after_id is not None:
         statement = statement.where(Merchant.id > after_id)
-    rows = list(database.scalars(statement.limit(MERCHANT_PAGE_SIZE + 1)))
+    rows = fetch_row_values(database, statement.limit(MERCHANT_PAGE_SIZE + 1))
     items = rows[:MERCHANT_PAGE_SIZE]
-    return RowPage(items, str(items[-1].id) if len(rows) > len(items) else None)
+    return RowPage(items, str(items[-1]["id"]) if len(rows) > len(items) else None)
 
 
-def list_coverage(database: Session) -> list[MerchantCoverage]:
+def list_coverage(database: Session) -> list[RowValues]:
     statement = select(MerchantSummary).order_by(MerchantSummary.province, MerchantSummary.category)
-    return [MerchantCoverage.model_validate(row) for row in database.scalars(statement)]
+    return fetch_row_values(database, statement)
 
 
 def refresh_summaries(database: Session) -> None:

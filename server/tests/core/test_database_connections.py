@@ -26,7 +26,7 @@ def record_transaction_status(monkeypatch):
 
 
 def test_read_opens_no_transaction(farmer_client, record_transaction_status):
-    statuses = record_transaction_status("cemre.fields.service.list_fields")
+    statuses = record_transaction_status("cemre.fields.service.list_field_values")
 
     farmer_client.get("/fields")
 

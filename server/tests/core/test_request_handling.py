@@ -49,7 +49,7 @@ def test_database_error_appears_in_no_response_or_log(farmer_client, capsys, mon
     def fail_in_database(database, **_arguments):
         database.execute(text("SELECT CAST(:value AS integer)"), {"value": MARKER})
 
-    monkeypatch.setattr("cemre.fields.service.list_fields", fail_in_database)
+    monkeypatch.setattr("cemre.fields.service.list_field_values", fail_in_database)
 
     response = farmer_client.get("/fields")
 
