@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useAnnouncement } from "../hooks/useAnnouncement";
 import type { Tone } from "../styles/colors";
@@ -8,16 +8,21 @@ import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
 
+const MIN_TEXT_WIDTH = 150;
+const NARROW_WINDOW_WIDTH = 360;
+
 interface BannerProps {
   tone: Tone;
   icon: IconName;
   title?: string;
   message?: string;
-  action?: { label: string; onPress: () => void };
+  /** In a narrow window, the action's `icon` replaces its `label`. */
+  action?: { label: string; icon?: IconName; onPress: () => void };
 }
 
 export function Banner({ tone, icon, title, message, action }: BannerProps) {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
   useAnnouncement(tone === "danger" ? (title ?? message) : undefined);
   return (
     <View
@@ -26,7 +31,7 @@ export function Banner({ tone, icon, title, message, action }: BannerProps) {
     >
       <Icon name={icon} color={tone} />
       <View style={styles.body}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           {title ? (
             <AppText weight="semibold" color={tone}>
               {title}
@@ -39,10 +44,18 @@ export function Banner({ tone, icon, title, message, action }: BannerProps) {
           ) : null}
         </View>
         {action && (
-          <Touchable onPress={() => action.onPress()} style={styles.action}>
-            <AppText weight="semibold" color={tone}>
-              {action.label}
-            </AppText>
+          <Touchable
+            aria-label={action.label}
+            onPress={() => action.onPress()}
+            style={styles.action}
+          >
+            {action.icon && width < NARROW_WINDOW_WIDTH ? (
+              <Icon name={action.icon} color={tone} />
+            ) : (
+              <AppText weight="semibold" color={tone}>
+                {action.label}
+              </AppText>
+            )}
           </Touchable>
         )}
       </View>
@@ -66,11 +79,12 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: spacing.md,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: 10 },
+  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
   action: {
     flexShrink: 1,
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
+    alignItems: "flex-end",
     justifyContent: "center",
   },
 });
