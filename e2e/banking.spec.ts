@@ -28,7 +28,7 @@ test("acceptance 6: 25,000 of a 20,000 offer is rejected, and 20,000 makes it us
 
   await bank.enterDrawdownAmount("20.000");
   await bank.confirmDrawdown(login);
-  await expect(app.getText(/^CMR-\d{6}-\d+$/)).toBeVisible();
+  await expect(app.getText(/^CMR-\w{10}$/)).toBeVisible();
   await expect(app.getText("Kredinin tamamı kullanıldı")).toBeVisible();
 
   await app.getButton("Bankam’a dön").click();

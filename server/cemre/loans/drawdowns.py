@@ -16,7 +16,6 @@ from cemre.core.language import Language
 from cemre.loans.errors import AccountNotFoundError, IneligibleAccountError, RequestIdReusedError
 from cemre.loans.models import Drawdown, LoanOffer
 from cemre.loans.offers import get_offer, validate_drawable_amount
-from cemre.loans.references import generate_sequence_number
 from cemre.loans.schemas import DrawdownCreate, DrawdownDetails, DrawdownResolutionCreate
 from cemre.loans.texts import PRODUCT_NAMES, build_drawdown_sms
 from cemre.runtime import Runtime
@@ -89,7 +88,6 @@ def write_ledger_entries(
     account.balance += body.amount
     drawdown = Drawdown(
         user_id=user.id,
-        sequence_number=generate_sequence_number(database, user_id=user.id),
         client_request_id=body.client_request_id,
         offer=offer,
         amount=body.amount,

@@ -19,6 +19,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from cemre.core.clock import ISTANBUL, get_current_date
 from cemre.core.models import Base, OwnerId, PrimaryKey, Timestamp
+from cemre.loans.references import generate_reference
 from cemre.loans.schedule import Quote, compute_quote
 from cemre.loans.terms import LoanPurpose, RepaymentPlan
 from cemre.users.models import User
@@ -165,8 +166,9 @@ class Drawdown(Base):
     )
 
     id: Mapped[PrimaryKey]
-    # Orders one customer's drawdowns whatever the clocks say. See `generate_sequence_number`.
+    # Orders one customer's drawdowns whatever the clocks say.
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
+    reference: Mapped[str] = mapped_column(unique=True, default=generate_reference)
     user_id: Mapped[OwnerId]
     client_request_id: Mapped[UUID]
     offer_id: Mapped[UUID] = mapped_column(ForeignKey("loan_offers.id"), index=True)
@@ -190,10 +192,6 @@ class Drawdown(Base):
     @property
     def start_date(self) -> date:
         return self.created_at.astimezone(ISTANBUL).date()
-
-    @property
-    def reference(self) -> str:
-        return f"CMR-{self.start_date:%y%m%d}-{self.sequence_number:04d}"
 
     @property
     def quote(self) -> Quote:

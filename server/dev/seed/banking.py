@@ -9,7 +9,6 @@ from cemre.banking.models import Account, AccountKind, Liability
 from cemre.core.clock import get_current_date, get_current_time
 from cemre.loans.drawdowns import build_liability
 from cemre.loans.models import ApplicationStatus, Drawdown, LoanApplication, LoanOffer
-from cemre.loans.references import generate_sequence_number
 from cemre.loans.terms import LoanPurpose, RepaymentPlan
 from cemre.users.models import User
 from dev.seed.loan_rates import BSMV_RATE, MONTHLY_RATES
@@ -87,7 +86,6 @@ def seed_partially_used_offer(database: Session, user: User, account: Account) -
     database.flush()
     drawdown = Drawdown(
         user_id=user.id,
-        sequence_number=generate_sequence_number(database, user_id=user.id),
         client_request_id=uuid4(),
         offer=offer,
         amount=offer.approved_amount - offer.remaining_amount,
