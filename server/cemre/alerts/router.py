@@ -5,7 +5,7 @@ from cemre.alerts.schemas import AlertRead, DeviceTokenRead
 from cemre.auth import device_tokens
 from cemre.auth.dependencies import AlertReaderId, SignedInUser
 from cemre.core.dependencies import Database
-from cemre.core.language import RequestLanguage
+from cemre.core.request_language import RequestLanguage
 from cemre.core.routing import ApiRoute
 
 router = APIRouter(tags=["alerts"], route_class=ApiRoute)

@@ -11,7 +11,7 @@ from cemre.auth.schemas import (
     SessionRead,
 )
 from cemre.core.dependencies import ApiRuntime, Database
-from cemre.core.language import RequestLanguage
+from cemre.core.request_language import RequestLanguage
 from cemre.core.routing import ApiRoute
 from cemre.users.models import User
 from cemre.users.schemas import ProfileRead

@@ -1,11 +1,7 @@
-"""Language negotiation and bilingual user-facing text."""
+"""Bilingual user-facing text."""
 
 from dataclasses import dataclass
 from enum import StrEnum
-from typing import Annotated
-
-from fastapi import Depends
-from starlette.requests import HTTPConnection
 
 
 class Language(StrEnum):
@@ -25,12 +21,3 @@ class LocalizedText:
 def select_translation(language: Language, turkish: str, english: str | None) -> str:
     """Return stored text in `language`, or in Turkish when it has no translation."""
     return english if language is Language.EN and english else turkish
-
-
-async def get_request_language(connection: HTTPConnection) -> Language:
-    """Return English when it is the first tag of `Accept-Language`, otherwise Turkish."""
-    header = connection.headers.get("accept-language", "")
-    return Language.EN if header.lower().startswith("en") else Language.TR
-
-
-RequestLanguage = Annotated[Language, Depends(get_request_language)]

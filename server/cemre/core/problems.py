@@ -9,7 +9,7 @@ from starlette.exceptions import HTTPException
 
 from cemre.core.clock import get_current_time
 from cemre.core.errors import ApiError, BodyTooLargeError, InvalidRequestError, NotFoundError
-from cemre.core.language import get_request_language
+from cemre.core.request_language import get_request_language
 from cemre.core.schemas import ResponseModel
 
 PROBLEM_MEDIA_TYPE = "application/problem+json"

@@ -2,7 +2,7 @@ from fastapi import APIRouter, UploadFile
 
 from cemre.auth.dependencies import SignedInUser
 from cemre.core.dependencies import Database
-from cemre.core.language import RequestLanguage
+from cemre.core.request_language import RequestLanguage
 from cemre.core.routing import ApiRoute
 from cemre.field_imports import service
 from cemre.field_imports.schemas import ImportedShape

@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from cemre.auth.dependencies import SignedInUser
 from cemre.core.dependencies import ApiRuntime, Database
 from cemre.core.http_cache import PublicRoute
-from cemre.core.language import RequestLanguage
+from cemre.core.request_language import RequestLanguage
 from cemre.core.routing import ApiRoute
 from cemre.home import service
 from cemre.home.schemas import GuestHomeRead, HomeRead

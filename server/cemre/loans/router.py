@@ -9,8 +9,8 @@ from cemre.auth.dependencies import SignedInUser
 from cemre.auth.schemas import ChallengeRead
 from cemre.core.clock import get_current_date
 from cemre.core.dependencies import ApiRuntime, Database
-from cemre.core.language import RequestLanguage
 from cemre.core.pagination import Page, RowPage, fetch_page
+from cemre.core.request_language import RequestLanguage
 from cemre.core.routing import ApiRoute
 from cemre.loans import applications, drawdowns, offers, rates
 from cemre.loans.models import Drawdown, LoanApplication, LoanOffer

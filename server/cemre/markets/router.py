@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from cemre.core.dependencies import Database
 from cemre.core.http_cache import PublicRoute
-from cemre.core.language import RequestLanguage
+from cemre.core.request_language import RequestLanguage
 from cemre.markets import service
 from cemre.markets.models import MarketCategory
 from cemre.markets.schemas import PriceItemRead

@@ -6,8 +6,8 @@ from cemre.core.dependencies import ApiRuntime, Database
 from cemre.core.errors import NotFoundError
 from cemre.core.http_cache import PublicRoute
 from cemre.core.images import IMAGE_MEDIA_TYPE
-from cemre.core.language import RequestLanguage
 from cemre.core.pagination import Page
+from cemre.core.request_language import RequestLanguage
 from cemre.news import service
 from cemre.news.images import NewsImageSize, read_image
 from cemre.news.models import NewsKind

@@ -2,7 +2,8 @@ from fastapi import APIRouter
 
 from cemre.core.dependencies import Database
 from cemre.core.http_cache import PublicRoute
-from cemre.core.language import RequestLanguage, select_translation
+from cemre.core.language import select_translation
+from cemre.core.request_language import RequestLanguage
 from cemre.useful_info import service
 from cemre.useful_info.models import FaqItem, InfoLink
 from cemre.useful_info.schemas import FaqItemRead, InfoLinkRead
