@@ -1,6 +1,3 @@
-import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
-import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
-import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { loadAsync } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState } from "react";
@@ -9,13 +6,20 @@ import { restoreSession } from "../domain/session/sessionLifecycle";
 import { loadSettings } from "../domain/settings/settingsStore";
 import { ICON_FONTS } from "../shared/components/Icon";
 import { registerDeviceAdapters, type DeviceAdapters } from "../shared/device/deviceAdapters";
+import { fontFamilies } from "../shared/styles/tokens";
 import { logWarning } from "../shared/utils/logger";
+
+const TEXT_FONTS = {
+  [fontFamilies.medium]: require("../../assets/generated/Inter_500Medium.ttf"),
+  [fontFamilies.semibold]: require("../../assets/generated/Inter_600SemiBold.ttf"),
+  [fontFamilies.bold]: require("../../assets/generated/Inter_700Bold.ttf"),
+};
 
 void SplashScreen.preventAutoHideAsync();
 
 function loadFonts(): Promise<void> {
-  return loadAsync({ Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...ICON_FONTS }).catch(
-    (error: unknown) => logWarning("font_load_failed", error),
+  return loadAsync({ ...TEXT_FONTS, ...ICON_FONTS }).catch((error: unknown) =>
+    logWarning("font_load_failed", error),
   );
 }
 

@@ -6,7 +6,7 @@ import type { ColorName } from "../styles/colors";
 import { useTheme } from "../styles/ThemeProvider";
 
 const MATERIAL_PREFIX = "mci:";
-// Only the glyphs in use. After adding an `mci:` name, run `npm run generate:icons`.
+// Only the glyphs in use. After adding an `mci:` name, run `npm run generate:fonts`.
 const MaterialCommunityIcons = createIconSet(
   materialGlyphs,
   "material-community",
