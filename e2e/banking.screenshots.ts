@@ -1,12 +1,13 @@
-import { buildAccount, buildLiability } from "../test/builders/banking";
+import { buildAccount, buildLiability, buildOffer } from "../test/builders/banking";
 import { BankingDriver } from "./support/banking";
 import { defineScreenshots } from "./support/screenshots";
+import { scrollToEnd } from "./support/scrollToEnd";
 
 const LONG_NAME = "Kooperatif ortaklığı hububat ve şeker pancarı destekleme hesabı";
 const LARGE_AMOUNT = "987654321.99";
 
 defineScreenshots("my bank", async (context) => {
-  const { app, t, captureScreen } = context;
+  const { app, page, t, captureScreen } = context;
   const bank = new BankingDriver(context);
   await app.signInNewFarmer("populated");
 
@@ -31,6 +32,8 @@ defineScreenshots("my bank", async (context) => {
   await app.getButton(t("banking.unmaskBalances")).click();
   await bank.selectTab("liabilities");
   await captureScreen("my-bank-liabilities");
+  await scrollToEnd(page);
+  await captureScreen("my-bank-end");
 
   await bank.openListItem(t("loans.products.working_capital"));
   await app.getText(t("loans.cost.schedule")).waitFor();
@@ -78,17 +81,31 @@ defineScreenshots("my bank limits", async (context) => {
       }),
     ],
   });
+  await app.interceptApi(/^\/offers$/, {
+    json: [buildOffer({ remainingAmount: LARGE_AMOUNT })],
+  });
   await app.getButton(t("common.refresh")).click();
   await app.getText(LONG_NAME).waitFor();
   await bank.selectTab("assets");
   await captureScreen("my-bank-long-values");
+  await bank.getDrawButton().click();
+  await app.getButton(t("loans.draw.drawAll")).click();
+  await captureScreen("draw-loan-long-values");
+  await app.getInput(t("loans.draw.amount")).clear();
+  await app.goBack();
   await bank.selectTab("liabilities");
   await bank.openListItem(LONG_NAME);
   await captureScreen("liability-overdue");
+  await app.goBack();
+
+  await app.interceptApi(/^\/accounts/, { json: [] });
+  await bank.getDrawButton().click();
+  await app.getText(t("loans.draw.noAccountTitle")).waitFor();
+  await captureScreen("draw-loan-no-account");
 });
 
 defineScreenshots("draw loan", async (context) => {
-  const { app, t, captureScreen } = context;
+  const { app, page, t, captureScreen } = context;
   const bank = new BankingDriver(context);
   const login = await app.signInNewFarmer("minimal");
   await app.openModule("banking");
@@ -101,6 +118,8 @@ defineScreenshots("draw loan", async (context) => {
   await bank.enterDrawdownAmount("20000");
   await app.getText(t("loans.cost.schedule")).waitFor();
   await captureScreen("draw-loan-review");
+  await scrollToEnd(page);
+  await captureScreen("draw-loan-review-end");
 
   await app.interceptApi(/drawdown(s|-resolutions)$/, "serverError");
   await app.getButton(t("loans.draw.sendCode")).click();
@@ -122,6 +141,8 @@ defineScreenshots("draw loan", async (context) => {
   await bank.confirmDrawdown(login);
   await app.getText(t("loans.result.title")).waitFor();
   await captureScreen("draw-loan-result");
+  await scrollToEnd(page);
+  await captureScreen("draw-loan-result-end");
 });
 
 defineScreenshots("loan application", async (context) => {
@@ -129,15 +150,21 @@ defineScreenshots("loan application", async (context) => {
   const bank = new BankingDriver(context);
   await app.signInNewFarmer("populated");
 
-  await app.interceptApi(/^\/loan-applications/, { json: { items: [], nextCursor: null } });
+  await app.interceptApi(/^\/loan-applications/, "serverError");
   await app.openModule("banking");
   await bank.openListItem(t("loans.applications.title"));
+  await app.getButton(t("common.retry")).waitFor();
+  await captureScreen("loan-applications-error");
+  await app.interceptApi(/^\/loan-applications/, { json: { items: [], nextCursor: null } });
+  await app.getButton(t("common.retry")).click();
   await app.getText(t("loans.applications.emptyTitle")).waitFor();
   await captureScreen("loan-applications-empty");
   await app.restoreApi();
 
   await app.getButton(t("loans.apply")).click();
   await app.getButton(t("loans.application.submit")).click();
+  await captureScreen("loan-application-purposes");
+  await app.getButton(t("common.close")).click();
   await captureScreen("loan-application-invalid");
   await bank.fillApplication("irrigation", "250000");
   await bank.openListItem(t("loans.application.noField"));
@@ -158,6 +185,12 @@ defineScreenshots("loan application", async (context) => {
   await captureScreen("loan-applications-decided");
 
   await app.getButton(t("loans.apply")).click();
+  await bank.fillApplication("irrigation", "250000");
+  await app.getButton(t("loans.application.submit")).click();
+  await app.getText(t("loans.application.notSent")).waitFor();
+  await captureScreen("loan-application-refused");
+  await app.getButton(t("common.close")).click();
+
   await app.setOffline(true);
   await bank.fillApplication("land", "5000000");
   await page.getByRole("radio", { name: t("loans.application.planOptions.at_maturity") }).click();

@@ -15,6 +15,11 @@ defineScreenshots("contact", async ({ app, page, t, captureScreen }) => {
   await app.signInNewFarmer("populated");
   await app.openModule("contact");
   await captureScreen("contact-form");
+  await app.getButton(t("contact.form.send")).click();
+  await captureScreen("contact-modules");
+  await app.getButton(t("common.close")).click();
+  await app.getInput(t("contact.form.message")).scrollIntoViewIfNeeded();
+  await captureScreen("contact-invalid");
 
   await app.interceptApi(/^\/tickets/, "noResponse");
   await ticketsButton.click();
@@ -37,6 +42,7 @@ defineScreenshots("contact", async ({ app, page, t, captureScreen }) => {
   await sendTicket({ app, page, t }, "Bütçeye ortakçı payını da ekleyebilir misiniz?");
   await app.getText(t("contact.form.sent")).waitFor({ state: "hidden" });
   await captureScreen("contact-daily-limit");
+  await app.getButton(t("common.done")).click();
   await app.setOffline(true);
   await captureScreen("contact-offline");
   await ticketsButton.click();

@@ -1,5 +1,6 @@
 import { buildPolicy } from "../test/builders/policy";
 import { defineScreenshots } from "./support/screenshots";
+import { scrollToEnd } from "./support/scrollToEnd";
 
 const LARGE_POLICY = buildPolicy({
   product: "Devlet Destekli Köy Bazlı Kuraklık Verim Sigortası ve Ek Teminatları",
@@ -10,7 +11,7 @@ const LARGE_POLICY = buildPolicy({
   insuredAmount: "987654321.00",
 });
 
-defineScreenshots("insurance", async ({ app, t, captureScreen }) => {
+defineScreenshots("insurance", async ({ app, page, t, captureScreen }) => {
   await app.interceptApi(/^\/policies/, "noResponse");
   await app.signInNewFarmer("populated");
   await app.openModule("insurance");
@@ -35,10 +36,15 @@ defineScreenshots("insurance", async ({ app, t, captureScreen }) => {
   await app.getButton(t("common.refresh")).click();
   await app.getText("Traktör Kaskosu").waitFor();
   await captureScreen("insurance-full");
+  await scrollToEnd(page);
+  await captureScreen("insurance-end");
   await app.getButton(/^Traktör Kaskosu/).click();
   await captureScreen("insurance-detail");
+  await scrollToEnd(page);
+  await captureScreen("insurance-detail-end");
   await app.goBack();
 
   await app.setOffline(true);
+  await app.getText(t("common.states.offlineTitle")).scrollIntoViewIfNeeded();
   await captureScreen("insurance-offline");
 });

@@ -6,7 +6,6 @@ import { z } from "zod";
 
 import { submitApplication } from "../../services/loans/applicationApi";
 import { useFormatters } from "../../shared/i18n/useFormatters";
-import { playHaptic } from "../../shared/utils/haptics";
 import { invalidateTopics } from "../cache/queryClient";
 import { prepareAttempt, requestAttemptSchema } from "../drafts/requestAttempt";
 import { useDraftForm } from "../drafts/useDraftForm";
@@ -55,7 +54,6 @@ export function useApplicationForm() {
       discardDraft();
       void invalidateTopics(["banking"]);
     },
-    onError: () => playHaptic("error"),
   });
 
   return { ...draftForm, quoteQuery, submission };

@@ -11,7 +11,7 @@ import {
   type DrawdownAttempt,
 } from "./drawdownAttempt";
 
-export type { DrawdownAttempt };
+export type { DrawdownAttempt, DrawdownRequest };
 
 const RESOLUTION_INTERVAL_MS = 5000;
 
@@ -26,12 +26,14 @@ export function useDrawdownAttempt(): UseQueryResult<DrawdownAttempt | null> {
   });
 }
 
-export function useSubmitDrawdown(): (request: DrawdownRequest, code: string) => Promise<void> {
+/** Fails only when nothing was drawn. Otherwise the result is the stored attempt. */
+export function useSubmitDrawdown() {
   const userId = useProfile().id;
-  return async (request, code) => {
-    const attempt = await submitAttempt(userId, request, code);
-    queryClient.setQueryData(getAttemptQueryKey(userId), attempt);
-  };
+  return useMutation({
+    mutationFn: ({ request, code }: { request: DrawdownRequest; code: string }) =>
+      submitAttempt(userId, request, code),
+    onSuccess: (attempt) => queryClient.setQueryData(getAttemptQueryKey(userId), attempt),
+  });
 }
 
 export function useDismissAttempt(): () => void {

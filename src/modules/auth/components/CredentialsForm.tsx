@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { Controller, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 import { z } from "zod";
 
 import {
@@ -13,12 +14,18 @@ import { useSignInStore, useSubmitCredentials } from "../../../domain/auth/useSi
 import { Banner } from "../../../shared/components/Banner";
 import { Button } from "../../../shared/components/Button";
 import { ErrorBanner } from "../../../shared/components/ErrorBanner";
+import { getTextInputProps } from "../../../shared/components/form/inputProps";
 import { TextField } from "../../../shared/components/form/TextField";
 import { Icon } from "../../../shared/components/Icon";
 import { useCountdown } from "../../../shared/hooks/useCountdown";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { hasErrorCode } from "../../../shared/utils/ApiError";
+import { playHaptic } from "../../../shared/utils/haptics";
+import { CallCenterCard } from "../../contact/components/CallCenterCard";
 import { PasswordField } from "./PasswordField";
+
+// Refusals that only the contact centre can lift.
+const CALL_CENTER_ERROR_CODES = ["password_expired", "customer_blocked"];
 
 export function CredentialsForm({ onCodeSent }: { onCodeSent: () => void }) {
   const { t } = useTranslation();
@@ -40,14 +47,23 @@ export function CredentialsForm({ onCodeSent }: { onCodeSent: () => void }) {
     state.nationalId === nationalId ? state.lockedUntil : 0,
   );
   const lockedSeconds = useCountdown(lockedUntil);
+  const needsCallCenter = CALL_CENTER_ERROR_CODES.some((code) =>
+    hasErrorCode(submission.error, code),
+  );
 
-  const submitForm = form.handleSubmit((credentials) =>
-    submission.mutate(credentials, {
-      onSuccess() {
-        form.resetField("password");
-        onCodeSent();
-      },
-    }),
+  const submitForm = form.handleSubmit(
+    (credentials) => {
+      // The keyboard would cover a refusal.
+      Keyboard.dismiss();
+      submission.mutate(credentials, {
+        onSuccess() {
+          form.resetField("password");
+          onCodeSent();
+        },
+        onError: () => playHaptic("error"),
+      });
+    },
+    () => playHaptic("error"),
   );
 
   return (
@@ -70,6 +86,7 @@ export function CredentialsForm({ onCodeSent }: { onCodeSent: () => void }) {
             inputMode="numeric"
             autoComplete="username"
             enterKeyHint="next"
+            submitBehavior="submit"
             onSubmitEditing={() => form.setFocus("password")}
             leading={<Icon name="person-outline" color="primary" />}
           />
@@ -78,13 +95,10 @@ export function CredentialsForm({ onCodeSent }: { onCodeSent: () => void }) {
       <Controller
         control={form.control}
         name="password"
-        render={({ field, fieldState }) => (
+        render={(controller) => (
           <PasswordField
-            ref={field.ref}
+            {...getTextInputProps(controller)}
             label={t("auth.password")}
-            error={fieldState.error?.message}
-            value={field.value}
-            onChangeText={field.onChange}
             autoComplete="current-password"
             enterKeyHint="go"
             onSubmitEditing={() => submitForm()}
@@ -102,6 +116,7 @@ export function CredentialsForm({ onCodeSent }: { onCodeSent: () => void }) {
       {!hasErrorCode(submission.error, "account_locked") && (
         <ErrorBanner error={submission.error} />
       )}
+      {needsCallCenter && <CallCenterCard />}
       <Button
         label={t("common.signIn")}
         isLoading={submission.isPending}

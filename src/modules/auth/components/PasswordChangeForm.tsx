@@ -1,49 +1,38 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { Controller, useForm } from "react-hook-form";
+import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
 
-import type { PasswordMutation } from "../../../domain/auth/useChangePassword";
+import {
+  usePasswordChangeForm,
+  type PasswordKind,
+} from "../../../domain/auth/usePasswordChangeForm";
 import { AppBar } from "../../../shared/components/AppBar";
 import { Banner } from "../../../shared/components/Banner";
 import { Button } from "../../../shared/components/Button";
-import { ErrorBanner } from "../../../shared/components/ErrorBanner";
+import { getTextInputProps } from "../../../shared/components/form/inputProps";
+import { SubmissionErrorSheet } from "../../../shared/components/form/SubmissionErrorSheet";
 import { Screen } from "../../../shared/components/Screen";
+import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
+import { hasErrorCode } from "../../../shared/utils/ApiError";
 import { showToast } from "../../../shared/utils/toast";
 import { PasswordField } from "./PasswordField";
 
-const MIN_PASSWORD_LENGTH = 8;
-const MAX_PASSWORD_LENGTH = 128;
-
 interface PasswordChangeFormProps {
-  variant: "temporary" | "permanent";
-  mutation: PasswordMutation;
+  kind: PasswordKind;
   onChanged: () => void;
 }
 
-export function PasswordChangeForm({ variant, mutation, onChanged }: PasswordChangeFormProps) {
+export function PasswordChangeForm({ kind, onChanged }: PasswordChangeFormProps) {
   const { t } = useTranslation();
-  const schema = z
-    .object({
-      currentPassword: z.string().min(1, t("auth.passwordRequired")),
-      newPassword: z
-        .string()
-        .min(MIN_PASSWORD_LENGTH, t("auth.passwordChange.tooShort"))
-        .max(MAX_PASSWORD_LENGTH, t("auth.passwordChange.tooLong")),
-      confirmation: z.string(),
-    })
-    .refine((values) => values.confirmation === values.newPassword, {
-      path: ["confirmation"],
-      message: t("auth.passwordChange.mismatch"),
-    });
-  const form = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: { currentPassword: "", newPassword: "", confirmation: "" },
+  const navigation = useAppNavigation();
+  const { form, submission, submitForm } = usePasswordChangeForm(kind, () => {
+    showToast("success", t("auth.passwordChange.success"));
+    onChanged();
   });
+  const signInAction = { label: t("common.signIn"), onPress: () => navigation.popTo("SignIn") };
   const inputs = [
     {
       name: "currentPassword",
-      label: t(`auth.passwordChange.${variant}.current`),
+      label: t(`auth.passwordChange.${kind}.current`),
       autoComplete: "current-password",
     },
     {
@@ -59,53 +48,52 @@ export function PasswordChangeForm({ variant, mutation, onChanged }: PasswordCha
     },
   ] as const;
 
-  const submitForm = form.handleSubmit(({ currentPassword, newPassword }) =>
-    mutation.mutate(
-      { currentPassword, newPassword },
-      {
-        onSuccess() {
-          showToast("success", t("auth.passwordChange.success"));
-          onChanged();
-        },
-      },
-    ),
-  );
-
   return (
     <Screen
-      header={<AppBar title={t(`auth.passwordChange.${variant}.title`)} />}
+      header={<AppBar title={t(`auth.passwordChange.${kind}.title`)} />}
       footer={
-        <>
-          <ErrorBanner error={mutation.error} />
-          <Button
-            label={t("auth.passwordChange.submit")}
-            isLoading={mutation.isPending}
-            onPress={submitForm}
-          />
-        </>
+        <Button
+          label={t("auth.passwordChange.submit")}
+          isLoading={submission.isPending}
+          onPress={submitForm}
+        />
       }
     >
       <Banner
         tone="info"
         icon="shield-checkmark"
-        message={t(`auth.passwordChange.${variant}.message`)}
+        message={t(`auth.passwordChange.${kind}.message`)}
       />
-      {inputs.map(({ name, ...inputProps }) => (
-        <Controller
-          key={name}
-          control={form.control}
-          name={name}
-          render={({ field, fieldState }) => (
-            <PasswordField
-              {...inputProps}
-              ref={field.ref}
-              error={fieldState.error?.message}
-              value={field.value}
-              onChangeText={field.onChange}
-            />
-          )}
+      {inputs.map(({ name, ...inputProps }, index) => {
+        const nextName = inputs[index + 1]?.name;
+        return (
+          <Controller
+            key={name}
+            control={form.control}
+            name={name}
+            render={(controller) => (
+              <PasswordField
+                {...inputProps}
+                {...getTextInputProps(controller)}
+                enterKeyHint={nextName ? "next" : "done"}
+                submitBehavior={nextName ? "submit" : "blurAndSubmit"}
+                onSubmitEditing={() => nextName && form.setFocus(nextName)}
+              />
+            )}
+          />
+        );
+      })}
+      {submission.error && (
+        <SubmissionErrorSheet
+          title={t("auth.passwordChange.notSaved")}
+          error={submission.error}
+          refusalAction={
+            hasErrorCode(submission.error, "invalid_session") ? signInAction : undefined
+          }
+          onRetry={submitForm}
+          onClose={submission.reset}
         />
-      ))}
+      )}
     </Screen>
   );
 }

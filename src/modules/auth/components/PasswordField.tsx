@@ -1,14 +1,20 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
-import { Button } from "../../../shared/components/Button";
+import { AppText } from "../../../shared/components/AppText";
 import { TextField, type TextFieldProps } from "../../../shared/components/form/TextField";
 import { Icon } from "../../../shared/components/Icon";
+import { Touchable } from "../../../shared/components/Touchable";
+import { sizes, spacing } from "../../../shared/styles/tokens";
+
+const MIN_WIDTH_FOR_TOGGLE_TEXT = 300;
 
 export function PasswordField(fieldProps: TextFieldProps) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const [isVisible, setIsVisible] = useState(false);
+  const toggleLabel = t(isVisible ? "auth.hidePassword" : "auth.showPassword");
 
   return (
     <TextField
@@ -18,18 +24,30 @@ export function PasswordField(fieldProps: TextFieldProps) {
       autoCorrect={false}
       leading={<Icon name="lock-closed-outline" color="primary" />}
       trailing={
-        <Button
-          variant="text"
-          icon={isVisible ? "eye-off-outline" : "eye-outline"}
-          label={t(isVisible ? "auth.hidePassword" : "auth.showPassword")}
+        <Touchable
+          aria-label={`${toggleLabel}: ${fieldProps.label}`}
           onPress={() => setIsVisible(!isVisible)}
           style={styles.toggle}
-        />
+        >
+          <Icon name={isVisible ? "eye-off-outline" : "eye-outline"} color="primary" />
+          {width / fontScale >= MIN_WIDTH_FOR_TOGGLE_TEXT && (
+            <AppText weight="semibold" color="primary">
+              {toggleLabel}
+            </AppText>
+          )}
+        </Touchable>
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  toggle: { paddingHorizontal: 0 },
+  toggle: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: spacing.sm,
+  },
 });

@@ -15,7 +15,8 @@ const MIN_HEIGHT_FOR_LANDSCAPE = 720;
 export function SignInHero({ onClose }: { onClose: () => void }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const hasLandscape = useWindowDimensions().height >= MIN_HEIGHT_FOR_LANDSCAPE;
+  const { height, fontScale } = useWindowDimensions();
+  const hasLandscape = height / fontScale >= MIN_HEIGHT_FOR_LANDSCAPE;
 
   return (
     <View>

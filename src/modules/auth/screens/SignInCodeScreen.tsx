@@ -10,6 +10,8 @@ import { AppBar } from "../../../shared/components/AppBar";
 import { SmsCodeForm } from "../../../shared/components/form/SmsCodeForm";
 import { Screen } from "../../../shared/components/Screen";
 import type { ScreenProps } from "../../../shared/navigation/routes";
+import { hasErrorCode } from "../../../shared/utils/ApiError";
+import { showToast } from "../../../shared/utils/toast";
 
 export function SignInCodeScreen({ navigation }: ScreenProps<"SignInCode">) {
   const { t } = useTranslation();
@@ -29,6 +31,17 @@ export function SignInCodeScreen({ navigation }: ScreenProps<"SignInCode">) {
     }
   }
 
+  async function resendCode(challengeId: string) {
+    try {
+      await requestNewSignInCode(challengeId);
+    } catch (error) {
+      // The server renews neither a used challenge nor an old one: only the password starts another.
+      if (!hasErrorCode(error, "challenge_expired")) throw error;
+      showToast("error", t("auth.challengeEnded"));
+      navigation.goBack();
+    }
+  }
+
   return (
     <Screen header={<AppBar title={t("auth.verificationTitle")} />}>
       {challenge && (
@@ -37,7 +50,7 @@ export function SignInCodeScreen({ navigation }: ScreenProps<"SignInCode">) {
           submitLabel={t("auth.verify")}
           submitsAutomatically
           onSubmit={(code) => submitCode(challenge.challengeId, code)}
-          onResend={() => requestNewSignInCode(challenge.challengeId)}
+          onResend={() => resendCode(challenge.challengeId)}
         />
       )}
     </Screen>

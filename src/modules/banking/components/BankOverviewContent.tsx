@@ -1,8 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import type { BankOverview } from "../../../domain/banking/useBankOverview";
+import { Crossfade } from "../../../shared/components/Crossfade";
 import { SegmentedControl } from "../../../shared/components/SegmentedControl";
+import { spacing } from "../../../shared/styles/tokens";
 import { AssetsSection } from "./AssetsSection";
 import { LiabilitiesSection } from "./LiabilitiesSection";
 import { LoanHistoryLinks } from "./LoanHistoryLinks";
@@ -34,13 +37,19 @@ export function BankOverviewContent({ overview, isBankReachable }: BankOverviewC
         value={selectedTab}
         onChange={setSelectedTab}
       />
-      {selectedTab === "assets" ? (
-        <AssetsSection accounts={accounts} />
-      ) : (
-        <LiabilitiesSection liabilities={liabilities} />
-      )}
+      <Crossfade contentKey={selectedTab} style={styles.tab}>
+        {selectedTab === "assets" ? (
+          <AssetsSection accounts={accounts} />
+        ) : (
+          <LiabilitiesSection liabilities={liabilities} />
+        )}
+      </Crossfade>
       {!hasReadyLoans && readyLoans}
       <LoanHistoryLinks />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  tab: { gap: spacing.md },
+});

@@ -8,15 +8,14 @@ import { Screen } from "../../../shared/components/Screen";
 import { Skeleton } from "../../../shared/components/Skeleton";
 import { useRefreshAction } from "../../../shared/hooks/useRefreshAction";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
-import type { ScreenProps } from "../../../shared/navigation/routes";
 import { radii, sizes } from "../../../shared/styles/tokens";
 import { getIstanbulDate } from "../../../shared/utils/dates";
+import { ApplyForLoanButton } from "../../loans/components/ApplyForLoanButton";
 import { DrawdownAttemptBanner } from "../../loans/components/DrawdownAttemptNotice";
 import { HeroAmountSkeleton } from "../../loans/components/HeroAmountCard";
-import { OnlineOnlyButton } from "../../loans/components/OnlineOnlyButton";
 import { BankOverviewContent } from "../components/BankOverviewContent";
 
-export function MyBankScreen({ navigation }: ScreenProps<"MyBank">) {
+export function MyBankScreen() {
   const { t } = useTranslation();
   const { formatTime, formatTimestamp } = useFormatters();
   const query = useBankOverview();
@@ -41,14 +40,7 @@ export function MyBankScreen({ navigation }: ScreenProps<"MyBank">) {
           action={isCurrent ? refreshAction : undefined}
         />
       }
-      footer={
-        <OnlineOnlyButton
-          isBankReachable={isBankReachable}
-          icon="add"
-          label={t("loans.apply")}
-          onPress={() => navigation.navigate("LoanApplication")}
-        />
-      }
+      footer={<ApplyForLoanButton isBankReachable={isBankReachable} />}
     >
       <DrawdownAttemptBanner />
       <QueryView

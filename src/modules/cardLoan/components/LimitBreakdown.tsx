@@ -1,14 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import type { CardLoan } from "../../../domain/cardLoan/useCardLoan";
 import { useFormatBalance } from "../../../domain/settings/useFormatBalance";
-import { Icon } from "../../../shared/components/Icon";
-import { KeyValueRow } from "../../../shared/components/KeyValueRow";
-import { ListGroup } from "../../../shared/components/ListGroup";
-import { ProgressBar } from "../../../shared/components/ProgressBar";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
-import { spacing } from "../../../shared/styles/tokens";
+import { AmountBreakdown } from "../../loans/components/AmountBreakdown";
 
 export function LimitBreakdown({ cardLoan }: { cardLoan: CardLoan }) {
   const { t } = useTranslation();
@@ -21,34 +16,17 @@ export function LimitBreakdown({ cardLoan }: { cardLoan: CardLoan }) {
   }
 
   return (
-    <ListGroup>
-      <View style={styles.firstRow}>
-        <ProgressBar
-          segments={[
-            { value: availableLimit, color: "series1" },
-            { value: usedAmount, color: "series2" },
-          ]}
-        />
-        <KeyValueRow
-          leading={<Icon name="square" size={14} color="series1" />}
-          label={appendShare(t("cardLoan.available"), availableLimit)}
-          value={formatBalance(availableLimit)}
-        />
-      </View>
-      <KeyValueRow
-        leading={<Icon name="square" size={14} color="series2" />}
-        label={appendShare(t("cardLoan.used"), usedAmount)}
-        value={formatBalance(usedAmount)}
-      />
-      <KeyValueRow
-        isEmphasized
-        label={t("cardLoan.totalLimit")}
-        value={formatBalance(totalLimit)}
-      />
-    </ListGroup>
+    <AmountBreakdown
+      parts={[
+        {
+          label: appendShare(t("cardLoan.available"), availableLimit),
+          value: availableLimit,
+          color: "series1",
+        },
+        { label: appendShare(t("cardLoan.used"), usedAmount), value: usedAmount, color: "series2" },
+      ]}
+      total={{ label: t("cardLoan.totalLimit"), value: totalLimit }}
+      formatAmount={formatBalance}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  firstRow: { gap: spacing.sm, paddingTop: spacing.lg },
-});

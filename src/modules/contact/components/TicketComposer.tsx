@@ -8,11 +8,11 @@ import {
   useTicketForm,
 } from "../../../domain/contact/useTicketForm";
 import { AppBar } from "../../../shared/components/AppBar";
-import { Button } from "../../../shared/components/Button";
-import { ErrorBanner } from "../../../shared/components/ErrorBanner";
-import { Footnote } from "../../../shared/components/Footnote";
 import { DiscardDraftGuard } from "../../../shared/components/form/DiscardDraftGuard";
+import { getSelectProps, getTextInputProps } from "../../../shared/components/form/inputProps";
+import { OnlineOnlyButton } from "../../../shared/components/form/OnlineOnlyButton";
 import { SelectField } from "../../../shared/components/form/SelectField";
+import { SubmissionErrorSheet } from "../../../shared/components/form/SubmissionErrorSheet";
 import { TextField } from "../../../shared/components/form/TextField";
 import { Icon } from "../../../shared/components/Icon";
 import { IconTile } from "../../../shared/components/IconTile";
@@ -37,35 +37,29 @@ export function TicketComposer() {
   const isOnline = useIsOnline();
   const { form, hasDraft, discardDraft, submission } = useTicketForm();
 
-  const submitForm = form.handleSubmit((values) => {
+  function handleSent() {
     Keyboard.dismiss();
-    submission.mutate(values, {
-      onSuccess() {
-        showToast("success", t("contact.form.sent"));
-        navigation.navigate("Tickets");
-      },
-      onError: () => playHaptic("error"),
-    });
-  });
+    showToast("success", t("contact.form.sent"));
+    navigation.navigate("Tickets");
+  }
+
+  const submitForm = form.handleSubmit(
+    (values) => submission.mutate(values, { onSuccess: handleSent }),
+    () => playHaptic("error"),
+  );
 
   return (
     <Screen
       header={<AppBar title={t("common.modules.contact")} />}
       footer={
-        <>
-          {isOnline ? (
-            <ErrorBanner error={submission.error} />
-          ) : (
-            <Footnote icon="information-circle-outline">{t("contact.form.offline")}</Footnote>
-          )}
-          <Button
-            icon={isOnline ? "send" : "cloud-offline-outline"}
-            label={t("contact.form.send")}
-            isDisabled={!isOnline}
-            isLoading={submission.isPending}
-            onPress={submitForm}
-          />
-        </>
+        <OnlineOnlyButton
+          isBankReachable={isOnline}
+          offlineReason={t("contact.form.offline")}
+          icon="send"
+          label={t("contact.form.send")}
+          isLoading={submission.isPending}
+          onPress={submitForm}
+        />
       }
     >
       <CallCenterCard />
@@ -88,34 +82,29 @@ export function TicketComposer() {
       <Controller
         control={form.control}
         name="module"
-        render={({ field, fieldState }) => (
+        render={(controller) => (
           <SelectField
+            {...getSelectProps(controller)}
             label={t("contact.form.module")}
-            error={fieldState.error?.message}
             options={MODULE_IDS.map((id) => ({
               value: id,
               label: t(`common.modules.${id}`),
               leading: <Icon name={APP_MODULES[id].icon} color={APP_MODULES[id].tone} />,
             }))}
-            value={field.value}
-            onChange={field.onChange}
           />
         )}
       />
       <Controller
         control={form.control}
         name="message"
-        render={({ field, fieldState }) => (
+        render={(controller) => (
           <TextField
+            {...getTextInputProps(controller)}
             multiline
-            ref={field.ref}
             label={t("contact.form.message")}
             placeholder={t("contact.form.messagePlaceholder")}
-            hint={`${formatNumber(countMessageCharacters(field.value))} / ${formatNumber(MAX_MESSAGE_LENGTH)}`}
-            error={fieldState.error?.message}
+            hint={`${formatNumber(countMessageCharacters(controller.field.value))} / ${formatNumber(MAX_MESSAGE_LENGTH)}`}
             readOnly={submission.isPending}
-            value={field.value}
-            onChangeText={field.onChange}
           />
         )}
       />
@@ -128,6 +117,14 @@ export function TicketComposer() {
         />
       </ListGroup>
       <DiscardDraftGuard hasDraft={hasDraft} onDiscard={discardDraft} />
+      {submission.error && (
+        <SubmissionErrorSheet
+          title={t("contact.form.notSent")}
+          error={submission.error}
+          onRetry={submitForm}
+          onClose={submission.reset}
+        />
+      )}
     </Screen>
   );
 }

@@ -9,6 +9,8 @@ import type { DrawdownDetails } from "../../../domain/loans/useDrawdowns";
 import { Button } from "../../../shared/components/Button";
 import { AmountField } from "../../../shared/components/form/AmountField";
 import { DiscardDraftGuard } from "../../../shared/components/form/DiscardDraftGuard";
+import { getSelectProps, getTextInputProps } from "../../../shared/components/form/inputProps";
+import { OnlineOnlyButton } from "../../../shared/components/form/OnlineOnlyButton";
 import { SelectField } from "../../../shared/components/form/SelectField";
 import { Icon } from "../../../shared/components/Icon";
 import { KeyValueRow } from "../../../shared/components/KeyValueRow";
@@ -20,7 +22,6 @@ import { formatAmountInput } from "../../../shared/utils/amountInput";
 import { playHaptic } from "../../../shared/utils/haptics";
 import { DrawdownStepBar } from "./DrawdownStepBar";
 import { OfferCard } from "./OfferCard";
-import { OnlineOnlyButton } from "./OnlineOnlyButton";
 
 interface DrawdownAmountStepProps {
   offer: Offer;
@@ -46,6 +47,7 @@ export function DrawdownAmountStep({ offer, accounts, onContinue }: DrawdownAmou
       footer={
         <OnlineOnlyButton
           isBankReachable={isOnline}
+          offlineReason={t("loans.connectionRequired")}
           label={t("common.continue")}
           onPress={form.handleSubmit(
             (values) => onContinue({ offerId: offer.id, ...values }),
@@ -58,14 +60,11 @@ export function DrawdownAmountStep({ offer, accounts, onContinue }: DrawdownAmou
       <Controller
         control={form.control}
         name="amount"
-        render={({ field, fieldState }) => (
+        render={(controller) => (
           <AmountField
-            ref={field.ref}
+            {...getTextInputProps(controller)}
             label={t("loans.draw.amount")}
             hint={t("loans.draw.amountHint")}
-            error={fieldState.error?.message}
-            value={field.value}
-            onChangeText={field.onChange}
           />
         )}
       />
@@ -78,12 +77,10 @@ export function DrawdownAmountStep({ offer, accounts, onContinue }: DrawdownAmou
       <Controller
         control={form.control}
         name="accountId"
-        render={({ field, fieldState }) => (
+        render={(controller) => (
           <SelectField
+            {...getSelectProps(controller)}
             label={t("loans.draw.account")}
-            error={fieldState.error?.message}
-            value={field.value}
-            onChange={field.onChange}
             options={accounts.map((account) => ({
               value: account.id,
               label: account.name,

@@ -32,14 +32,13 @@ export function DrawdownAttemptNotice({ attempt, layout }: DrawdownAttemptNotice
   const Notice = layout === "banner" ? Banner : StateView;
 
   function handleAction() {
-    switch (attempt.status) {
-      case "pending":
-        return query.refetch({ cancelRefetch: false });
-      case "completed":
-        return navigation.navigate("DrawdownResult", { drawdownId: attempt.drawdownId });
-      case "failed":
-        return dismissAttempt();
+    if (attempt.status === "pending") return query.refetch({ cancelRefetch: false });
+    if (attempt.status === "completed") {
+      const params = { drawdownId: attempt.drawdownId };
+      if (layout === "page") navigation.replace("DrawdownResult", params);
+      else navigation.navigate("DrawdownResult", params);
     }
+    dismissAttempt();
   }
 
   const action = {

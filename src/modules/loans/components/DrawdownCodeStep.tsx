@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import { useSubmitDrawdown } from "../../../domain/loans/useDrawdownAttempt";
 import { useRequestDrawdownCode, type DrawdownDetails } from "../../../domain/loans/useDrawdowns";
 import { Banner } from "../../../shared/components/Banner";
 import { SmsCodeForm, type SmsChallenge } from "../../../shared/components/form/SmsCodeForm";
@@ -10,28 +9,26 @@ import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { DrawdownStepBar } from "./DrawdownStepBar";
 
 interface DrawdownCodeStepProps {
-  clientRequestId: string;
   details: DrawdownDetails;
   accountName: string;
   challenge: SmsChallenge;
   onCodeSent: (challenge: SmsChallenge) => void;
+  onSubmit: (code: string) => Promise<unknown>;
   onBack: () => void;
 }
 
 export function DrawdownCodeStep({
-  clientRequestId,
   details,
   accountName,
   challenge,
   onCodeSent,
+  onSubmit,
   onBack,
 }: DrawdownCodeStepProps) {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const isOnline = useIsOnline();
   const codeRequest = useRequestDrawdownCode(details);
-  const submitDrawdown = useSubmitDrawdown();
-  const request = { ...details, clientRequestId, challengeId: challenge.challengeId };
 
   return (
     <Screen header={<DrawdownStepBar stepNumber={3} onBack={onBack} />}>
@@ -39,7 +36,7 @@ export function DrawdownCodeStep({
         challenge={challenge}
         submitLabel={t("loans.draw.submit")}
         isSubmitDisabled={!isOnline}
-        onSubmit={(code) => submitDrawdown(request, code)}
+        onSubmit={onSubmit}
         onResend={() =>
           codeRequest.mutateAsync(undefined, {
             onSuccess: (newChallenge) => onCodeSent(newChallenge),

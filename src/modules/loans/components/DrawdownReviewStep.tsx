@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 import { useIsBankReachable } from "../../../domain/banking/useIsBankReachable";
 import { useRequestDrawdownCode, type DrawdownDetails } from "../../../domain/loans/useDrawdowns";
 import { useDrawdownQuote } from "../../../domain/loans/useQuotes";
-import { ErrorBanner } from "../../../shared/components/ErrorBanner";
+import { OnlineOnlyButton } from "../../../shared/components/form/OnlineOnlyButton";
 import type { SmsChallenge } from "../../../shared/components/form/SmsCodeForm";
+import { SubmissionErrorSheet } from "../../../shared/components/form/SubmissionErrorSheet";
 import { KeyValueRow } from "../../../shared/components/KeyValueRow";
 import { ListGroup } from "../../../shared/components/ListGroup";
 import { QueryView } from "../../../shared/components/QueryView";
@@ -12,7 +13,6 @@ import { Screen } from "../../../shared/components/Screen";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { DrawdownStepBar } from "./DrawdownStepBar";
 import { HeroAmountSkeleton } from "./HeroAmountCard";
-import { OnlineOnlyButton } from "./OnlineOnlyButton";
 import { QuoteCard } from "./QuoteCard";
 import { RepaymentSchedule } from "./RepaymentSchedule";
 
@@ -35,22 +35,22 @@ export function DrawdownReviewStep({
   const isBankReachable = useIsBankReachable(query);
   const codeRequest = useRequestDrawdownCode(details);
 
+  function requestCode() {
+    codeRequest.mutate(undefined, { onSuccess: (challenge) => onCodeSent(challenge) });
+  }
+
   return (
     <Screen
       header={<DrawdownStepBar stepNumber={2} onBack={onBack} />}
       footer={
-        <>
-          <ErrorBanner error={codeRequest.error} />
-          <OnlineOnlyButton
-            isBankReachable={isBankReachable}
-            label={t("loans.draw.sendCode")}
-            isDisabled={!query.isSuccess}
-            isLoading={codeRequest.isPending}
-            onPress={() =>
-              codeRequest.mutate(undefined, { onSuccess: (challenge) => onCodeSent(challenge) })
-            }
-          />
-        </>
+        <OnlineOnlyButton
+          isBankReachable={isBankReachable}
+          offlineReason={t("loans.connectionRequired")}
+          label={t("loans.draw.sendCode")}
+          isDisabled={!query.isSuccess}
+          isLoading={codeRequest.isPending}
+          onPress={requestCode}
+        />
       }
     >
       <ListGroup>
@@ -65,6 +65,14 @@ export function DrawdownReviewStep({
           </>
         )}
       </QueryView>
+      {codeRequest.error && (
+        <SubmissionErrorSheet
+          title={t("loans.draw.codeNotSent")}
+          error={codeRequest.error}
+          onRetry={requestCode}
+          onClose={codeRequest.reset}
+        />
+      )}
     </Screen>
   );
 }

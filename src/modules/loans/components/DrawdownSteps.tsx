@@ -1,7 +1,9 @@
+import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useDrawdownOptions } from "../../../domain/banking/useBankOverview";
+import type { DrawdownRequest } from "../../../domain/loans/useDrawdownAttempt";
 import type { DrawdownDetails } from "../../../domain/loans/useDrawdowns";
 import { AppBar } from "../../../shared/components/AppBar";
 import type { SmsChallenge } from "../../../shared/components/form/SmsCodeForm";
@@ -13,13 +15,14 @@ import { DrawdownUnavailableView } from "./DrawdownUnavailableView";
 
 interface DrawdownStepsProps {
   offerId: string;
-  clientRequestId: string;
+  onSubmit: (request: DrawdownRequest, code: string) => Promise<unknown>;
 }
 
 /** Amount and account, then the schedule, then the SMS code. */
-export function DrawdownSteps({ offerId, clientRequestId }: DrawdownStepsProps) {
+export function DrawdownSteps({ offerId, onSubmit }: DrawdownStepsProps) {
   const { t } = useTranslation();
   const query = useDrawdownOptions(offerId);
+  const [clientRequestId] = useState(randomUUID);
   const [details, setDetails] = useState<DrawdownDetails | null>(null);
   const [challenge, setChallenge] = useState<SmsChallenge | null>(null);
   const { offer, accounts = [] } = query.data ?? {};
@@ -28,11 +31,13 @@ export function DrawdownSteps({ offerId, clientRequestId }: DrawdownStepsProps) 
     const accountName = accounts.find(({ id }) => id === details.accountId)?.name ?? "";
     return challenge ? (
       <DrawdownCodeStep
-        clientRequestId={clientRequestId}
         details={details}
         accountName={accountName}
         challenge={challenge}
         onCodeSent={setChallenge}
+        onSubmit={(code) =>
+          onSubmit({ ...details, clientRequestId, challengeId: challenge.challengeId }, code)
+        }
         onBack={() => setChallenge(null)}
       />
     ) : (

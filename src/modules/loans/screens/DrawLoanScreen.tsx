@@ -1,35 +1,49 @@
-import { randomUUID } from "expo-crypto";
-import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useDrawdownAttempt } from "../../../domain/loans/useDrawdownAttempt";
+import {
+  useDismissAttempt,
+  useDrawdownAttempt,
+  useSubmitDrawdown,
+  type DrawdownRequest,
+} from "../../../domain/loans/useDrawdownAttempt";
 import { AppBar } from "../../../shared/components/AppBar";
 import { QueryView } from "../../../shared/components/QueryView";
 import { Screen } from "../../../shared/components/Screen";
 import type { ScreenProps } from "../../../shared/navigation/routes";
+import { playHaptic } from "../../../shared/utils/haptics";
 import { DrawdownAttemptNotice } from "../components/DrawdownAttemptNotice";
 import { DrawdownSteps } from "../components/DrawdownSteps";
 import { HeroAmountSkeleton } from "../components/HeroAmountCard";
 
 export function DrawLoanScreen({ navigation, route }: ScreenProps<"DrawLoan">) {
   const { t } = useTranslation();
-  const [clientRequestId] = useState(randomUUID);
   const attemptQuery = useDrawdownAttempt();
-  const attempt = attemptQuery.data;
-  const isOwnAttempt = attempt?.request.clientRequestId === clientRequestId;
-  const drawdownId = isOwnAttempt && attempt.status === "completed" ? attempt.drawdownId : null;
+  const submission = useSubmitDrawdown();
+  const dismissAttempt = useDismissAttempt();
 
-  useEffect(() => {
-    if (drawdownId) navigation.replace("DrawdownResult", { drawdownId });
-  }, [drawdownId, navigation]);
+  function submitDrawdown(request: DrawdownRequest, code: string) {
+    return submission.mutateAsync(
+      { request, code },
+      {
+        // Not called once the screen is unmounted. The attempt then stays, and a notice shows it.
+        onSuccess(attempt) {
+          const isOwnAttempt = attempt.request.clientRequestId === request.clientRequestId;
+          if (!isOwnAttempt || attempt.status !== "completed") return;
+          playHaptic("success");
+          navigation.replace("DrawdownResult", { drawdownId: attempt.drawdownId });
+          dismissAttempt();
+        },
+      },
+    );
+  }
 
-  if (attempt === null || drawdownId) {
-    return <DrawdownSteps offerId={route.params.offerId} clientRequestId={clientRequestId} />;
+  if (attemptQuery.data === null) {
+    return <DrawdownSteps offerId={route.params.offerId} onSubmit={submitDrawdown} />;
   }
   return (
     <Screen header={<AppBar title={t("loans.draw.title")} />}>
       <QueryView query={attemptQuery} skeleton={<HeroAmountSkeleton />}>
-        {(storedAttempt) => <DrawdownAttemptNotice attempt={storedAttempt} layout="page" />}
+        {(attempt) => <DrawdownAttemptNotice attempt={attempt} layout="page" />}
       </QueryView>
     </Screen>
   );

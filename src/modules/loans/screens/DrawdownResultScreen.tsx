@@ -1,7 +1,5 @@
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useDismissAttempt, useDrawdownAttempt } from "../../../domain/loans/useDrawdownAttempt";
 import { useDrawdown } from "../../../domain/loans/useDrawdowns";
 import { useShareReceipt } from "../../../domain/loans/useShareReceipt";
 import { useFormatBalance } from "../../../domain/settings/useFormatBalance";
@@ -13,7 +11,6 @@ import { ListGroup } from "../../../shared/components/ListGroup";
 import { QueryView } from "../../../shared/components/QueryView";
 import { Screen } from "../../../shared/components/Screen";
 import type { ScreenProps } from "../../../shared/navigation/routes";
-import { playHaptic } from "../../../shared/utils/haptics";
 import { DrawdownResultHero } from "../components/DrawdownResultHero";
 import { HeroAmountSkeleton } from "../components/HeroAmountCard";
 
@@ -21,18 +18,8 @@ export function DrawdownResultScreen({ navigation, route }: ScreenProps<"Drawdow
   const { t } = useTranslation();
   const formatBalance = useFormatBalance();
   const query = useDrawdown(route.params.drawdownId);
-  const attempt = useDrawdownAttempt().data;
-  const dismissAttempt = useDismissAttempt();
   const sharing = useShareReceipt();
   const drawdown = query.data;
-  const showsAttemptOutcome =
-    attempt?.status === "completed" && attempt.drawdownId === drawdown?.id;
-
-  useEffect(() => {
-    if (!showsAttemptOutcome) return;
-    playHaptic("success");
-    dismissAttempt();
-  }, [showsAttemptOutcome, dismissAttempt]);
 
   // A drawdown never changes, so a cached one is shown without an offline banner.
   if (!drawdown) {

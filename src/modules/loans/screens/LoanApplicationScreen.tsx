@@ -1,4 +1,3 @@
-import { useEffect } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -9,21 +8,23 @@ import {
 } from "../../../domain/loans/loanRules";
 import { useApplicationForm } from "../../../domain/loans/useApplicationForm";
 import { AppBar } from "../../../shared/components/AppBar";
-import { ErrorBanner } from "../../../shared/components/ErrorBanner";
 import { AmountField } from "../../../shared/components/form/AmountField";
 import { DiscardDraftGuard } from "../../../shared/components/form/DiscardDraftGuard";
 import { FormField } from "../../../shared/components/form/FormField";
+import { getSelectProps, getTextInputProps } from "../../../shared/components/form/inputProps";
+import { OnlineOnlyButton } from "../../../shared/components/form/OnlineOnlyButton";
 import { SelectField } from "../../../shared/components/form/SelectField";
+import { SubmissionErrorSheet } from "../../../shared/components/form/SubmissionErrorSheet";
 import { Screen } from "../../../shared/components/Screen";
 import { SegmentedControl } from "../../../shared/components/SegmentedControl";
 import { useIsOnline } from "../../../shared/hooks/useIsOnline";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import type { ScreenProps } from "../../../shared/navigation/routes";
+import { hasErrorCode } from "../../../shared/utils/ApiError";
 import { playHaptic } from "../../../shared/utils/haptics";
 import { showToast } from "../../../shared/utils/toast";
 import { LiveQuote } from "../components/LiveQuote";
 import { LoanIcon } from "../components/LoanIcon";
-import { OnlineOnlyButton } from "../components/OnlineOnlyButton";
 import { RelatedFieldSelect } from "../components/RelatedFieldSelect";
 import { TermStepper } from "../components/TermStepper";
 
@@ -34,41 +35,42 @@ export function LoanApplicationScreen({ navigation }: ScreenProps<"LoanApplicati
   const formatters = useFormatters();
   const isOnline = useIsOnline();
   const { form, hasDraft, discardDraft, quoteQuery, submission } = useApplicationForm();
-  const isSubmitted = submission.isSuccess;
 
-  useEffect(() => {
-    if (!isSubmitted) return;
+  function handleSubmitted() {
     showToast("success", t("loans.application.submitted"));
     navigation.popTo("LoanApplications");
-  }, [isSubmitted, navigation, t]);
+  }
+
+  const submitForm = form.handleSubmit(
+    (values) => submission.mutate(values, { onSuccess: handleSubmitted }),
+    () => playHaptic("error"),
+  );
+  // Unlike `popTo`, `navigate` keeps the form and its draft below the list.
+  const showApplicationsAction = {
+    label: t("loans.application.showApplications"),
+    onPress: () => navigation.navigate("LoanApplications"),
+  };
 
   return (
     <Screen
       header={<AppBar title={t("loans.application.title")} />}
       footer={
-        <>
-          <ErrorBanner error={submission.error} />
-          <OnlineOnlyButton
-            isBankReachable={isOnline}
-            label={t("loans.application.submit")}
-            isLoading={submission.isPending}
-            onPress={form.handleSubmit(
-              (values) => submission.mutate(values),
-              () => playHaptic("error"),
-            )}
-          />
-        </>
+        <OnlineOnlyButton
+          isBankReachable={isOnline}
+          offlineReason={t("loans.connectionRequired")}
+          label={t("loans.application.submit")}
+          isLoading={submission.isPending}
+          onPress={submitForm}
+        />
       }
     >
       <Controller
         control={form.control}
         name="purpose"
-        render={({ field, fieldState }) => (
+        render={(controller) => (
           <SelectField
+            {...getSelectProps(controller)}
             label={t("loans.application.purpose")}
-            error={fieldState.error?.message}
-            value={field.value}
-            onChange={field.onChange}
             options={LOAN_PURPOSES.map((purpose) => ({
               value: purpose,
               label: t(`loans.purposes.${purpose}`),
@@ -80,28 +82,18 @@ export function LoanApplicationScreen({ navigation }: ScreenProps<"LoanApplicati
       <Controller
         control={form.control}
         name="amount"
-        render={({ field, fieldState }) => (
+        render={(controller) => (
           <AmountField
-            ref={field.ref}
+            {...getTextInputProps(controller)}
             label={t("loans.application.amount")}
             hint={t("loans.application.amountLimits", formatAmountLimits(formatters))}
-            error={fieldState.error?.message}
-            value={field.value}
-            onChangeText={field.onChange}
           />
         )}
       />
       <Controller
         control={form.control}
         name="termMonths"
-        render={({ field, fieldState }) => (
-          <TermStepper
-            ref={field.ref}
-            error={fieldState.error?.message}
-            value={field.value}
-            onChangeText={field.onChange}
-          />
-        )}
+        render={(controller) => <TermStepper {...getTextInputProps(controller)} />}
       />
       <Controller
         control={form.control}
@@ -129,7 +121,20 @@ export function LoanApplicationScreen({ navigation }: ScreenProps<"LoanApplicati
         render={({ field }) => <RelatedFieldSelect value={field.value} onChange={field.onChange} />}
       />
       <LiveQuote query={quoteQuery} />
-      <DiscardDraftGuard hasDraft={hasDraft && !isSubmitted} onDiscard={discardDraft} />
+      <DiscardDraftGuard hasDraft={hasDraft} onDiscard={discardDraft} />
+      {submission.error && (
+        <SubmissionErrorSheet
+          title={t("loans.application.notSent")}
+          error={submission.error}
+          refusalAction={
+            hasErrorCode(submission.error, "open_application_exists")
+              ? showApplicationsAction
+              : undefined
+          }
+          onRetry={submitForm}
+          onClose={submission.reset}
+        />
+      )}
     </Screen>
   );
 }

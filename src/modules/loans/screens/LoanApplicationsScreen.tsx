@@ -7,12 +7,11 @@ import { AppBar } from "../../../shared/components/AppBar";
 import { PagedList } from "../../../shared/components/PagedList";
 import { Screen } from "../../../shared/components/Screen";
 import { StateView } from "../../../shared/components/StateView";
-import type { ScreenProps } from "../../../shared/navigation/routes";
 import { ApplicationCard } from "../components/ApplicationCard";
+import { ApplyForLoanButton } from "../components/ApplyForLoanButton";
 import { CancelApplicationDialog } from "../components/CancelApplicationDialog";
-import { OnlineOnlyButton } from "../components/OnlineOnlyButton";
 
-export function LoanApplicationsScreen({ navigation }: ScreenProps<"LoanApplications">) {
+export function LoanApplicationsScreen() {
   const { t } = useTranslation();
   const query = useApplications();
   const isBankReachable = useIsBankReachable(query);
@@ -22,14 +21,7 @@ export function LoanApplicationsScreen({ navigation }: ScreenProps<"LoanApplicat
     <Screen
       isScrollable={false}
       header={<AppBar title={t("loans.applications.title")} />}
-      footer={
-        <OnlineOnlyButton
-          isBankReachable={isBankReachable}
-          icon="add"
-          label={t("loans.apply")}
-          onPress={() => navigation.navigate("LoanApplication")}
-        />
-      }
+      footer={<ApplyForLoanButton isBankReachable={isBankReachable} />}
     >
       <PagedList
         query={query}

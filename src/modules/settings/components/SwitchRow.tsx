@@ -24,7 +24,8 @@ interface SwitchRowProps {
 export function SwitchRow({ title, leading, isOn, isDisabled, onChange }: SwitchRowProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const showsStateText = useWindowDimensions().width >= MIN_WIDTH_FOR_STATE_TEXT;
+  const { width, fontScale } = useWindowDimensions();
+  const showsStateText = width / fontScale >= MIN_WIDTH_FOR_STATE_TEXT;
 
   function toggleSwitch() {
     playHaptic("selection");

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useImperativeHandle, useState, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
@@ -19,6 +19,8 @@ export interface SelectOption<Value> {
 }
 
 interface SelectFieldProps<Value> extends FormFieldProps {
+  /** A form focuses its first invalid input, which opens the options. */
+  ref?: Ref<{ focus: () => void }>;
   options: SelectOption<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
@@ -41,6 +43,7 @@ function OptionContent({ option }: { option: SelectOption<unknown> }) {
 }
 
 export function SelectField<Value extends string | null>({
+  ref,
   options,
   value,
   onChange,
@@ -55,6 +58,8 @@ export function SelectField<Value extends string | null>({
     Keyboard.dismiss();
     setIsOpen(true);
   }
+
+  useImperativeHandle(ref, () => ({ focus: openOptions }), []);
 
   function selectOption(option: SelectOption<Value>) {
     playHaptic("selection");
@@ -80,7 +85,7 @@ export function SelectField<Value extends string | null>({
       </Touchable>
       {isOpen && (
         <ModalSheet title={fieldProps.label} onClose={() => setIsOpen(false)}>
-          <View role="radiogroup">
+          <View role="radiogroup" aria-label={fieldProps.label}>
             {options.map((option) => (
               <Touchable
                 key={String(option.value)}

@@ -1,8 +1,9 @@
 import { useState, type PropsWithChildren } from "react";
 import { Trans, useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useCountdown } from "../../hooks/useCountdown";
+import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 import { useFormatters } from "../../i18n/useFormatters";
 import { sizes, spacing } from "../../styles/tokens";
 import { isRefusal } from "../../utils/ApiError";
@@ -14,9 +15,6 @@ import { Footnote } from "../Footnote";
 import { IconTile } from "../IconTile";
 import { CodeInput, SMS_CODE_LENGTH } from "./CodeInput";
 import { FieldError } from "./FieldError";
-
-// Below this window height, the full introduction pushes the code under the keyboard.
-const SHORT_WINDOW_HEIGHT = 700;
 
 export interface SmsChallenge {
   challengeId: string;
@@ -47,7 +45,8 @@ export function SmsCodeForm({
 }: PropsWithChildren<SmsCodeFormProps>) {
   const { t } = useTranslation();
   const { formatCountdown } = useFormatters();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  // In a short window, the full introduction would push the code under the keyboard.
+  const isShortWindow = useIsShortWindow();
   const [code, setCode] = useState("");
   const [error, setError] = useState<unknown>(null);
   const [pendingAction, setPendingAction] = useState<"submit" | "resend" | null>(null);

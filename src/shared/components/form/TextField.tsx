@@ -7,6 +7,8 @@ import { emitUserActivity } from "../../utils/userActivity";
 import { FormField, type FormFieldProps } from "./FormField";
 import { useControlStyle } from "./useControlStyle";
 
+const MAX_FONT_SCALE = 2;
+
 export interface TextControlProps extends TextInputProps {
   ref?: Ref<TextInput>;
   value: string;
@@ -37,6 +39,7 @@ export function TextControl({
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
         keyboardAppearance={isDark ? "dark" : "light"}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
         onChangeText={(text) => {
           emitUserActivity();

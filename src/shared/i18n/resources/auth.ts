@@ -18,6 +18,7 @@ export const tr = {
   lockedMessage: "5 hatalı deneme yapıldı. {{time}} sonra yeniden deneyebilirsiniz.",
   verificationTitle: "Doğrulama",
   verify: "Doğrula",
+  challengeEnded: "Süre doldu. Yeni kod için şifrenizi tekrar girin.",
   passwordChange: {
     permanent: {
       title: "Şifre Değiştir",
@@ -25,7 +26,7 @@ export const tr = {
       message: "Şifrenizi değiştirince diğer telefonlardaki oturumlarınız kapanır.",
     },
     temporary: {
-      title: "Şifrenizi belirleyin",
+      title: "Şifrenizi Belirleyin",
       current: "Geçici şifre",
       message: "Bankanın verdiği şifre geçicidir. Yalnızca sizin bildiğiniz bir şifre seçin.",
     },
@@ -34,6 +35,8 @@ export const tr = {
     hint: "En az 8 karakter.",
     tooShort: "Şifre en az 8 karakter olmalı.",
     tooLong: "Şifre en çok 128 karakter olabilir.",
+    unchanged: "Yeni şifreniz eskisinden farklı olmalı.",
+    notSaved: "Şifre kaydedilemedi",
     mismatch: "İki şifre aynı değil.",
     submit: "Şifreyi kaydet",
     success: "Şifreniz değiştirildi.",
@@ -66,6 +69,7 @@ export const en: typeof tr = {
   lockedMessage: "There were 5 failed attempts. You can try again in {{time}}.",
   verificationTitle: "Verification",
   verify: "Verify",
+  challengeEnded: "Time ran out. Enter your password again for a new code.",
   passwordChange: {
     permanent: {
       title: "Change Password",
@@ -73,7 +77,7 @@ export const en: typeof tr = {
       message: "Changing your password signs you out on other phones.",
     },
     temporary: {
-      title: "Set your password",
+      title: "Set Your Password",
       current: "Temporary password",
       message: "The password from the bank is temporary. Choose one that only you know.",
     },
@@ -82,7 +86,9 @@ export const en: typeof tr = {
     hint: "At least 8 characters.",
     tooShort: "The password needs at least 8 characters.",
     tooLong: "The password can have at most 128 characters.",
-    mismatch: "The two passwords differ.",
+    unchanged: "Your new password must differ from the old one.",
+    notSaved: "Password not saved",
+    mismatch: "The passwords do not match.",
     submit: "Save password",
     success: "Your password has been changed.",
   },

@@ -25,6 +25,7 @@ export const tr = {
     messageTooLong: "En çok {{length}} karakter yazabilirsiniz. Mesajınızı kısaltın.",
     offline: "Göndermek için bağlantı gerekir.",
     send: "Gönder",
+    notSent: "Mesaj gönderilemedi",
     sent: "Mesajınız bize ulaştı",
   },
   tickets: {
@@ -68,6 +69,7 @@ export const en: typeof tr = {
     messageTooLong: "You can write at most {{length}} characters. Shorten your message.",
     offline: "You need a connection to send.",
     send: "Send",
+    notSent: "Message not sent",
     sent: "We received your message",
   },
   tickets: {

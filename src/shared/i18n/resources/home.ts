@@ -47,12 +47,12 @@ export const tr = {
 export const en: typeof tr = {
   greetings: {
     morning: "Good morning, {{name}}",
-    afternoon: "Good day, {{name}}",
+    afternoon: "Good afternoon, {{name}}",
     evening: "Good evening, {{name}}",
     night: "Hello, {{name}}",
   },
   date: "{{weekday}}, {{date}}",
-  welcome: "Welcome, and\na good harvest",
+  welcome: "Welcome.\nHave a good season.",
   invitationTitle: "Already a customer?",
   invitationMessage: "See your limit and fields.",
   availableLimit: "Available card limit",
