@@ -42,7 +42,7 @@ defineScreenshots("contact", async ({ app, page, t, captureScreen }) => {
   await sendTicket({ app, page, t }, "Bütçeye ortakçı payını da ekleyebilir misiniz?");
   await app.getText(t("contact.form.sent")).waitFor({ state: "hidden" });
   await captureScreen("contact-daily-limit");
-  await app.getButton(t("common.done")).click();
+  await app.getButton(t("common.close")).last().click();
   await app.setOffline(true);
   await captureScreen("contact-offline");
   await ticketsButton.click();

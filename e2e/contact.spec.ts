@@ -17,7 +17,7 @@ test("acceptance 10: the sixth ticket of a day shows the daily-limit message", a
   await sendTicket({ app, page, t }, "Bugünkü altıncı mesajım");
 
   await expect(app.getText(/^Günde en çok 5 mesaj gönderebilirsiniz/)).toBeVisible();
-  await app.getButton("Tamam").click();
+  await app.getButton("Kapat").last().click();
   await expect(app.getInput("Mesajınız")).toHaveValue("Bugünkü altıncı mesajım");
 });
 

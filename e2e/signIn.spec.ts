@@ -19,7 +19,7 @@ test("five wrong passwords lock the account with a countdown", async ({ app, pag
     await response;
   }
 
-  await expect(app.getText(/14:\d\d sonra yeniden deneyebilirsiniz/)).toBeVisible();
+  await expect(app.getText(/Kalan süre:\s14:\d\d/)).toBeVisible();
   await expect(app.getButton("Giriş yap")).toBeDisabled();
 });
 

@@ -9,13 +9,14 @@ import { CallCenterCard } from "../../contact/components/CallCenterCard";
 export function ForgotPasswordScreen() {
   const { t } = useTranslation();
   return (
-    <Screen header={<AppBar title={t("auth.forgotPassword")} />} footer={<CallCenterCard />}>
+    <Screen header={<AppBar title={t("auth.forgotPassword")} />}>
       <StateView
         icon="key"
         tone="warning"
         title={t("auth.passwordHelp.title")}
         message={t("auth.passwordHelp.message")}
       />
+      <CallCenterCard />
       <Footnote icon="shield-checkmark-outline">{t("auth.passwordHelp.warning")}</Footnote>
     </Screen>
   );

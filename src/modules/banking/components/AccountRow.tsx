@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { abbreviateIban } from "../../../domain/banking/accounts";
 import type { Account } from "../../../domain/banking/useBankOverview";
 import { useFormatBalance } from "../../../domain/settings/useFormatBalance";
-import { AppText } from "../../../shared/components/AppText";
 import { IconTile } from "../../../shared/components/IconTile";
 import { ListItem } from "../../../shared/components/ListItem";
+import { ListItemAmount } from "../../loans/components/ListItemAmount";
 import { AccountSheet } from "./AccountSheet";
 
 const KIND_ICONS = {
@@ -27,11 +27,7 @@ export function AccountRow({ account }: { account: Account }) {
         leading={<IconTile {...(currency === "TRY" ? KIND_ICONS[kind] : FOREIGN_CURRENCY_ICON)} />}
         title={account.name}
         subtitle={iban ? abbreviateIban(iban) : t(`banking.accountKinds.${kind}`)}
-        trailing={
-          <AppText weight="semibold" isTabular>
-            {formatBalance(account.balance, { currency })}
-          </AppText>
-        }
+        trailing={<ListItemAmount text={formatBalance(account.balance, { currency })} />}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && <AccountSheet account={account} onClose={() => setIsSheetOpen(false)} />}

@@ -5,7 +5,6 @@ import { View } from "react-native";
 import { formatIban } from "../../../domain/banking/accounts";
 import type { Account } from "../../../domain/banking/useBankOverview";
 import { useFormatBalance } from "../../../domain/settings/useFormatBalance";
-import { AmountText } from "../../../shared/components/AmountText";
 import { AppText } from "../../../shared/components/AppText";
 import { Button } from "../../../shared/components/Button";
 import { ErrorBanner } from "../../../shared/components/ErrorBanner";
@@ -23,7 +22,9 @@ function IbanSection({ iban }: { iban: string }) {
     <>
       <View accessible>
         <AppText color="textSecondary">{t("banking.iban")}</AppText>
-        <AmountText text={formatIban(iban)} variant="title3" />
+        <AppText selectable weight="semibold">
+          {formatIban(iban)}
+        </AppText>
       </View>
       <ErrorBanner error={sharing.error} />
       <Button icon="share-outline" label={t("banking.shareIban")} onPress={sharing.mutate} />

@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import {
   buildAccount,
@@ -46,7 +46,8 @@ test("shares an IBAN without its spaces", async () => {
 
   await userEvent.press(screen.getByRole("button", { name: "IBAN’ı paylaş" }));
 
-  expect(getDeviceAdapters().sharing.shareText).toHaveBeenCalledWith("TR330006100519786457841326");
+  const { shareText } = getDeviceAdapters().sharing;
+  await waitFor(() => expect(shareText).toHaveBeenCalledWith("TR330006100519786457841326"));
 });
 
 test("masking hides every amount", async () => {

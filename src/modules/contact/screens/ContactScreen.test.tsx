@@ -86,7 +86,16 @@ describe("after a timeout", () => {
     expect(secondId).toBe(firstId);
   });
 
+  test("the retry repeats the request id", async () => {
+    await pressButton("Tekrar dene");
+
+    await screen.findByText("Mesajınız bize ulaştı");
+    const [firstId, secondId] = listRequestIds();
+    expect(secondId).toBe(firstId);
+  });
+
   test("an edited message is sent with a new request id", async () => {
+    await pressButton("Kapat");
     await userEvent.type(screen.getByLabelText("Mesajınız"), "!");
 
     await pressButton("Gönder");

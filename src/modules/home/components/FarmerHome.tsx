@@ -1,12 +1,15 @@
+import { useTranslation } from "react-i18next";
+
 import { useHome } from "../../../domain/home/useHome";
 import { useHasAccess } from "../../../domain/session/sessionStore";
 import { requestSync } from "../../../domain/sync/syncScheduler";
+import { Banner } from "../../../shared/components/Banner";
 import { HeroHeader } from "../../../shared/components/HeroHeader";
-import { LoadErrorView } from "../../../shared/components/LoadErrorView";
 import { Screen } from "../../../shared/components/Screen";
 import { ListSkeleton } from "../../../shared/components/Skeleton";
 import { StaleDataBanner } from "../../../shared/components/StaleDataBanner";
 import { useIsOnline } from "../../../shared/hooks/useIsOnline";
+import { getErrorMessage } from "../../../shared/utils/getErrorMessage";
 import { DrawdownAttemptBanner } from "../../loans/components/DrawdownAttemptNotice";
 import { SyncBanner } from "../../sync/components/SyncBanner";
 import { WeatherAttribution } from "../../weather/components/WeatherSourceFooter";
@@ -21,6 +24,7 @@ import { WeatherCard } from "./WeatherCard";
 const CARD_OVERLAP = 76;
 
 export function FarmerHome() {
+  const { t } = useTranslation();
   const query = useHome();
   const isOnline = useIsOnline();
   const showsBanking = useHasAccess("signedIn");
@@ -41,6 +45,15 @@ export function FarmerHome() {
       }
     >
       {showsBanking && <StaleDataBanner query={query} />}
+      {showsBanking && query.isLoadingError && (
+        <Banner
+          tone="warning"
+          icon="alert-circle"
+          title={t("common.states.errorTitle")}
+          message={getErrorMessage(query.error, t)}
+          action={{ label: t("common.retry"), onPress: query.refetch }}
+        />
+      )}
       {showsBanking && home?.cardLoan && <LimitCard cardLoan={home.cardLoan} />}
       {query.isPending && <SummarySkeleton />}
       {showsBanking && <DrawdownAttemptBanner />}
@@ -54,7 +67,6 @@ export function FarmerHome() {
       )}
       <ModuleGrid />
       {query.isPending && <ListSkeleton />}
-      {query.isLoadingError && <LoadErrorView error={query.error} onRetry={query.refetch} />}
       {home && <LatestNews items={home.news} />}
       {home?.weather && <WeatherAttribution />}
     </Screen>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { HeadlinePrice } from "../../../domain/home/useHome";
 import { isStalePrice } from "../../../domain/markets/priceHistory";
@@ -12,10 +12,13 @@ import { spacing } from "../../../shared/styles/tokens";
 import { PriceChange } from "../../markets/components/PriceChange";
 import { StalePriceMark } from "../../markets/components/StalePriceMark";
 
+const MIN_ITEM_WIDTH = 130;
+
 export function HeadlinePrices({ prices }: { prices: HeadlinePrice[] }) {
   const navigation = useAppNavigation();
   const formatPrice = useFormatPrice();
   const now = useCurrentTime();
+  const { fontScale } = useWindowDimensions();
   if (prices.length === 0) return null;
 
   return (
@@ -26,7 +29,7 @@ export function HeadlinePrices({ prices }: { prices: HeadlinePrice[] }) {
           onPress={() =>
             navigation.navigate("PriceDetail", { category: item.category, itemId: item.id })
           }
-          style={styles.item}
+          style={[styles.item, { flexBasis: MIN_ITEM_WIDTH * fontScale }]}
         >
           <Card style={styles.card}>
             <AppText variant="label" color="textSecondary">
@@ -48,8 +51,8 @@ export function HeadlinePrices({ prices }: { prices: HeadlinePrice[] }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: spacing.md },
-  item: { flex: 1 },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
+  item: { flexGrow: 1, flexShrink: 1 },
   card: { flexGrow: 1, justifyContent: "space-between", gap: 0, padding: spacing.md },
   figures: {
     flexDirection: "row",

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useDefaultField } from "../../../domain/fields/useFields";
 import { getDayPeriod } from "../../../domain/home/getDayPeriod";
@@ -19,6 +19,7 @@ import { useWeatherFormatters } from "../../weather/useWeatherFormatters";
 
 // Cached conditions older than this would pass for the weather now.
 const MAX_WEATHER_AGE_MS = 3 * 3_600_000;
+const MIN_WIDTH_FOR_ONE_ROW = 360;
 
 function MissingWeatherCard() {
   const { t } = useTranslation();
@@ -47,36 +48,38 @@ export function WeatherCard({ weather }: { weather: HomeWeather | null }) {
   const navigation = useAppNavigation();
   const { formatTemperature, formatCondition, formatDepth } = useWeatherFormatters();
   const now = useCurrentTime();
+  const { width, fontScale } = useWindowDimensions();
+  const hasOneRow = width / fontScale >= MIN_WIDTH_FOR_ONE_ROW;
   if (!weather || now - Date.parse(weather.at) > MAX_WEATHER_AGE_MS) return <MissingWeatherCard />;
 
   const { fieldId, rainStartsAt } = weather;
   return (
     <Touchable onPress={() => navigation.navigate("FieldDetail", { fieldId, tab: "weather" })}>
-      <Card style={styles.card}>
-        <WeatherIcon condition={weather.condition} isDay={weather.isDay} size={44} />
-        <AppText variant="title1">{formatTemperature(weather.tempC)}</AppText>
-        <View style={styles.details}>
-          <View style={styles.location}>
-            <AppText weight="semibold" numberOfLines={1}>
+      <Card style={[styles.card, hasOneRow && styles.row]}>
+        <View style={[styles.row, hasOneRow && styles.flexible]}>
+          <WeatherIcon condition={weather.condition} isDay={weather.isDay} size={44} />
+          <AppText variant="title1">{formatTemperature(weather.tempC)}</AppText>
+          <View style={[styles.flexible, styles.location]}>
+            <AppText weight="semibold" numberOfLines={hasOneRow ? 1 : 2}>
               {weather.fieldName}
             </AppText>
             <AppText variant="label" color="textSecondary">
               {formatCondition(weather.condition)}
             </AppText>
           </View>
-          <View>
-            <View style={styles.rainDepth}>
-              <Icon name="water" size={15} color="info" />
-              <AppText weight="semibold" color="info">
-                {formatDepth(weather.todayRainMm)}
-              </AppText>
-            </View>
-            <AppText variant="label" color="textSecondary">
-              {rainStartsAt
-                ? t(`home.weather.rainStarts.${getDayPeriod(rainStartsAt)}`)
-                : t("home.weather.rainToday")}
+        </View>
+        <View style={hasOneRow ? styles.rainColumn : styles.rainRow}>
+          <View style={styles.rainDepth}>
+            <Icon name="water" size={15} color="info" />
+            <AppText weight="semibold" color="info">
+              {formatDepth(weather.todayRainMm)}
             </AppText>
           </View>
+          <AppText variant="label" color="textSecondary">
+            {rainStartsAt
+              ? t(`home.weather.rainStarts.${getDayPeriod(rainStartsAt)}`)
+              : t("home.weather.rainToday")}
+          </AppText>
         </View>
       </Card>
     </Touchable>
@@ -84,20 +87,17 @@ export function WeatherCard({ weather }: { weather: HomeWeather | null }) {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
-    paddingVertical: spacing.md,
-    paddingLeft: spacing.md,
-  },
-  details: {
-    flex: 1,
+  card: { gap: spacing.sm, paddingVertical: spacing.md, paddingLeft: spacing.md },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  flexible: { flex: 1 },
+  location: { paddingLeft: spacing.xs },
+  rainColumn: { alignItems: "flex-end" },
+  rainRow: {
     flexDirection: "row",
     flexWrap: "wrap",
-    gap: spacing.sm,
+    alignItems: "center",
+    columnGap: spacing.sm,
     paddingLeft: spacing.xs,
   },
-  location: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
   rainDepth: { flexDirection: "row", alignItems: "center", gap: 2 },
 });

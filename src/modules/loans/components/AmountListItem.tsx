@@ -7,6 +7,7 @@ import { ListItem } from "../../../shared/components/ListItem";
 import { Touchable } from "../../../shared/components/Touchable";
 import type { ColorName } from "../../../shared/styles/colors";
 import { spacing } from "../../../shared/styles/tokens";
+import { ListItemAmount } from "./ListItemAmount";
 
 interface AmountListItemProps {
   leading: ReactNode;
@@ -22,14 +23,7 @@ interface AmountListItemProps {
 export function AmountListItem({ amount, detail, onPress, ...itemProps }: AmountListItemProps) {
   return (
     <Touchable onPress={onPress}>
-      <ListItem
-        {...itemProps}
-        trailing={
-          <AppText weight="semibold" isTabular>
-            {amount}
-          </AppText>
-        }
-      />
+      <ListItem {...itemProps} trailing={<ListItemAmount text={amount} />} />
       <View style={styles.detail}>
         <View style={styles.texts}>
           <AppText variant="label" color={detail.color ?? "textSecondary"}>

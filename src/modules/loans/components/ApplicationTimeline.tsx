@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { isApplicationOpen, type LoanApplication } from "../../../domain/loans/useApplications";
 import { AppText } from "../../../shared/components/AppText";
@@ -7,7 +7,7 @@ import { Icon, type IconName } from "../../../shared/components/Icon";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import type { ColorName } from "../../../shared/styles/colors";
 import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
-import { spacing } from "../../../shared/styles/tokens";
+import { spacing, typography } from "../../../shared/styles/tokens";
 import { APPLICATION_STATUS_STYLES } from "./applicationStatusStyles";
 
 interface TimelineStep {
@@ -18,6 +18,7 @@ interface TimelineStep {
   time?: string;
 }
 
+const MAX_MARKER_SCALE = 1.75;
 const PAST_STEP_STYLE = { icon: "checkmark-circle", tone: "primary" } as const;
 const UPCOMING_STEP_STYLE = { icon: "ellipse-outline", tone: "borderStrong" } as const;
 
@@ -25,6 +26,8 @@ export function ApplicationTimeline({ application }: { application: LoanApplicat
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatTimestamp } = useFormatters();
+  const markerSize =
+    typography.label.lineHeight * Math.min(useWindowDimensions().fontScale, MAX_MARKER_SCALE);
 
   const steps = application.timeline.map(({ status, changedAt }): TimelineStep => ({
     ...(status === application.status ? APPLICATION_STATUS_STYLES[status] : PAST_STEP_STYLE),
@@ -45,7 +48,7 @@ export function ApplicationTimeline({ application }: { application: LoanApplicat
         return (
           <View key={label} accessible style={styles.step}>
             <View style={styles.marker}>
-              <Icon name={icon} size={20} color={tone} />
+              <Icon name={icon} size={markerSize} color={tone} />
               {hasNextStep && <View style={styles.connector} />}
             </View>
             <View style={[styles.texts, hasNextStep && styles.spacedTexts]}>

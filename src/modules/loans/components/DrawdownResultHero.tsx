@@ -23,7 +23,8 @@ export function DrawdownResultHero({ drawdown }: { drawdown: Drawdown }) {
   const formatters = useFormatters();
   const formatBalance = useFormatBalance();
   const navigation = useAppNavigation();
-  const markSize = useWindowDimensions().height * MARK_HEIGHT_RATIO;
+  const { height, fontScale } = useWindowDimensions();
+  const markSize = (height / fontScale) * MARK_HEIGHT_RATIO;
 
   return (
     <HeroHeader overlap={CARD_OVERLAP}>

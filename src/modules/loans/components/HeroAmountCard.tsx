@@ -27,17 +27,17 @@ export function HeroAmountCard({
   return (
     <BalanceCard variant="hero">
       <View style={styles.row}>
-        <View accessible style={styles.texts}>
-          <AppText color="onHeroSecondary">{label}</AppText>
-          <AmountText text={amount} color="onHero" />
-          {caption ? (
-            <AppText variant="label" color="onHeroSecondary">
-              {caption}
-            </AppText>
-          ) : null}
-        </View>
-        {action}
+        <AppText color="onHeroSecondary" style={styles.label}>
+          {label}
+        </AppText>
+        {action ? <View style={styles.action}>{action}</View> : null}
       </View>
+      <AmountText text={amount} color="onHero" />
+      {caption ? (
+        <AppText variant="label" color="onHeroSecondary">
+          {caption}
+        </AppText>
+      ) : null}
       {children}
     </BalanceCard>
   );
@@ -55,5 +55,7 @@ export function HeroAmountSkeleton() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  texts: { flex: 1 },
+  label: { flex: 1 },
+  // The button reaches into the card's padding, so that the amount has the full width.
+  action: { marginTop: -spacing.sm, marginRight: -spacing.md, marginBottom: -spacing.xs },
 });

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { Offer } from "../../../domain/banking/useBankOverview";
 import { useFormatBalance } from "../../../domain/settings/useFormatBalance";
@@ -13,6 +13,8 @@ import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { spacing } from "../../../shared/styles/tokens";
 
+const MIN_TEXT_WIDTH = 130;
+
 interface OfferCardProps {
   offer: Offer;
   /** Gold means available credit, so an offer that cannot be drawn now is a plain card. */
@@ -23,10 +25,11 @@ export function OfferCard({ offer, isAvailable, children }: PropsWithChildren<Of
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const formatBalance = useFormatBalance();
+  const { fontScale } = useWindowDimensions();
   const secondaryColor = isAvailable ? "onAccentSecondary" : "textSecondary";
   const content = (
     <>
-      <View accessible style={styles.texts}>
+      <View accessible style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText variant="label" weight="semibold" color={secondaryColor}>
           {t("loans.offer.remaining", { product: t(`loans.products.${offer.purpose}`) })}
         </AppText>
@@ -66,6 +69,7 @@ export function ReadyOfferCard({ offer, isAvailable }: OfferCardProps) {
         })}
         isDisabled={!isAvailable}
         onPress={() => navigation.navigate("DrawLoan", { offerId: offer.id })}
+        style={styles.button}
       />
     </OfferCard>
   );
@@ -80,5 +84,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  // The texts take nearly all free width, so the button only stretches on a line of its own.
+  texts: { flexGrow: 100, flexShrink: 1 },
+  button: { flexGrow: 1 },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import type { Quote } from "../../../domain/loans/useQuotes";
 import { AppText } from "../../../shared/components/AppText";
@@ -12,6 +12,7 @@ import { radii, spacing } from "../../../shared/styles/tokens";
 import type { CalendarDate } from "../../../shared/utils/dates";
 
 const INSTALMENT_PARTS = ["principal", "interest", "bsmv"] as const;
+const MIN_WIDTH_FOR_COLUMNS = 280;
 
 interface RepaymentScheduleProps {
   schedule: Quote["schedule"];
@@ -24,6 +25,8 @@ export function RepaymentSchedule({ schedule, formatAmount, nextDueDate }: Repay
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const hasColumns = width / fontScale >= MIN_WIDTH_FOR_COLUMNS;
   return (
     <>
       <SectionHeader title={t("loans.cost.schedule")} />
@@ -48,9 +51,12 @@ export function RepaymentSchedule({ schedule, formatAmount, nextDueDate }: Repay
                   {t("loans.cost.nextInstalment")}
                 </AppText>
               )}
-              <View style={styles.line}>
+              <View style={hasColumns && styles.line}>
                 {INSTALMENT_PARTS.map((part) => (
-                  <View key={part} style={styles[part]}>
+                  <View
+                    key={part}
+                    style={hasColumns ? styles[part] : [styles.line, styles.stackedPart]}
+                  >
                     <AppText variant="caption" color="textSecondary">
                       {t(`loans.cost.${part}`)}
                     </AppText>
@@ -71,6 +77,7 @@ const useStyles = createThemedStyles((colors) => ({
   number: {
     minWidth: spacing.xxl,
     minHeight: spacing.xxl,
+    paddingHorizontal: spacing.xs,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.full,
@@ -79,6 +86,7 @@ const useStyles = createThemedStyles((colors) => ({
   nextNumber: { backgroundColor: colors.primary },
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
   amount: { flexGrow: 1 },
+  stackedPart: { justifyContent: "space-between" },
   // The minimum widths align the columns from row to row. Wider amounts wrap.
   principal: { minWidth: 88, flexGrow: 1 },
   interest: { minWidth: 80, flexGrow: 1 },

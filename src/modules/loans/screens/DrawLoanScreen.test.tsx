@@ -1,5 +1,5 @@
 import { onlineManager } from "@tanstack/react-query";
-import { act, cleanup, screen, userEvent } from "@testing-library/react-native";
+import { act, cleanup, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import {
   buildAccount,
@@ -9,8 +9,10 @@ import {
 } from "../../../../test/builders/banking";
 import { createFakeApi, type FakeApi } from "../../../../test/fakeApi";
 import { renderApp, signInFarmer } from "../../../../test/renderApp";
+import { navigationRef } from "../../../app/navigation/navigationRef";
 import { invalidateTopics } from "../../../domain/cache/queryClient";
-import { signOut } from "../../../domain/session/sessionLifecycle";
+import { expireSession, signOut } from "../../../domain/session/sessionLifecycle";
+import { useSessionStore } from "../../../domain/session/sessionStore";
 import { getUserStorage } from "../../../services/storage/storage";
 import { StorageError } from "../../../shared/utils/StorageError";
 
@@ -18,6 +20,11 @@ const DRAWDOWNS_PATH = "/offers/{offer_id}/drawdowns";
 const CHALLENGES_PATH = "/offers/{offer_id}/drawdown-challenges";
 const RESOLUTIONS_PATH = "/offers/{offer_id}/drawdown-resolutions";
 const DRAWDOWN = buildDrawdown();
+const CHALLENGE = {
+  challengeId: "challenge-1",
+  maskedPhone: "0532 ••• •• 47",
+  resendDelaySeconds: 0,
+};
 const PENDING_TITLE = "İşleminizin sonucu bekleniyor";
 
 let api: FakeApi;
@@ -29,11 +36,7 @@ beforeEach(async () => {
   api.setResponse("get", "/liabilities", []);
   api.setResponse("get", "/offers", [buildOffer()]);
   api.setResponse("get", "/offers/{offer_id}/quote", buildQuote());
-  api.setResponse("post", CHALLENGES_PATH, {
-    challengeId: "challenge-1",
-    maskedPhone: "0532 ••• •• 47",
-    resendDelaySeconds: 60,
-  });
+  api.setResponse("post", CHALLENGES_PATH, CHALLENGE);
   userId = (await signInFarmer()).id;
 });
 
@@ -47,10 +50,14 @@ async function enterAmount(amount: string) {
   await pressButton("Devam et");
 }
 
+async function pasteCode() {
+  await userEvent.paste(await screen.findByLabelText("SMS kodu"), "123456");
+}
+
 async function enterCode(amount = "10.000") {
   await enterAmount(amount);
   await pressButton("Onayla ve SMS kodu iste");
-  await userEvent.paste(await screen.findByLabelText("SMS kodu"), "123456");
+  await pasteCode();
 }
 
 async function drawLoan(amount?: string) {
@@ -70,6 +77,70 @@ test("shows the schedule before any SMS is sent", async () => {
 
   expect(await screen.findByText("Ödeme planı")).toBeOnTheScreen();
   expect(api.listRequests("post", CHALLENGES_PATH)).toEqual([]);
+});
+
+test("repeats the amount as it was read before asking for a code", async () => {
+  await enterAmount("10000.5");
+
+  expect(await screen.findByText("₺10.000,50")).toBeOnTheScreen();
+});
+
+test("says why no code was sent", async () => {
+  api.setProblem("post", CHALLENGES_PATH, { status: 429, detail: "Çok fazla kod istediniz." });
+  await enterAmount("10.000");
+
+  await pressButton("Onayla ve SMS kodu iste");
+
+  expect(await screen.findByText("Çok fazla kod istediniz.")).toBeOnTheScreen();
+});
+
+test("a changed amount gets a code of its own", async () => {
+  await enterCode("1.000");
+  await pressButton("Geri");
+  await pressButton("Geri");
+
+  await userEvent.paste(screen.getByLabelText("Kullanılacak tutar"), "20.000");
+  await pressButton("Devam et");
+  await pressButton("Onayla ve SMS kodu iste");
+
+  await screen.findByLabelText("SMS kodu");
+  const amounts = api.listRequests("post", CHALLENGES_PATH).map(({ body }) => body.amount);
+  expect(amounts).toEqual(["1000.00", "20000.00"]);
+});
+
+test("answers the new challenge after a resend", async () => {
+  api.setResponse("post", DRAWDOWNS_PATH, DRAWDOWN);
+  await enterCode();
+  api.setResponse("post", CHALLENGES_PATH, { ...CHALLENGE, challengeId: "challenge-2" });
+  await pressButton("Yeni kod gönder");
+  await screen.findByDisplayValue("");
+
+  await pasteCode();
+  await pressButton("Krediyi kullan");
+
+  await screen.findByText(DRAWDOWN.reference);
+  expect(api.listRequests("post", DRAWDOWNS_PATH)[0]?.body.challengeId).toBe("challenge-2");
+});
+
+test("session expiry keeps the amount and drops the code", async () => {
+  await enterCode();
+
+  await act(async () => expireSession());
+  await act(() => signInFarmer({ id: userId }));
+  await act(async () => navigationRef.goBack());
+
+  expect(await screen.findByLabelText("Kullanılacak tutar")).toHaveDisplayValue("10.000");
+  expect(screen.queryByLabelText("SMS kodu")).toBeNull();
+});
+
+test("a drawdown lockout keeps the farmer signed in", async () => {
+  const lockout = { status: 423, code: "account_locked", detail: "İşlem kilitlendi." };
+  api.setProblem("post", DRAWDOWNS_PATH, lockout);
+
+  await drawLoan();
+
+  await screen.findByText(lockout.detail);
+  expect(useSessionStore.getState().status).toBe("signedIn");
 });
 
 test("sends a Turkish amount as an exact decimal string", async () => {
@@ -108,8 +179,9 @@ test("accepts the right code after a wrong one", async () => {
 test.each([502, 408])("resolves a proxy's %i by the request's id", async (status) => {
   api.setProblem("post", DRAWDOWNS_PATH, { status });
   api.setResponse("post", RESOLUTIONS_PATH, { status: "completed", drawdown: DRAWDOWN });
-
   await drawLoan();
+
+  await pressButton("Dekontu gör");
 
   expect(await screen.findByText(DRAWDOWN.reference)).toBeOnTheScreen();
   expect(api.listRequests("post", RESOLUTIONS_PATH)[0]?.body).toEqual({
@@ -129,6 +201,32 @@ test("resolves a request that got a 401 on Home, after the next sign-in", async 
   await renderApp("Tabs");
 
   expect(await screen.findByText("₺10.000,00 hesabınıza geçti.")).toBeOnTheScreen();
+});
+
+test("a drawdown that completes after the farmer left is reported on Home", async () => {
+  let deliverResponse = () => {};
+  api.setResponse(
+    "post",
+    DRAWDOWNS_PATH,
+    () => new Promise((resolve) => (deliverResponse = () => resolve(DRAWDOWN))),
+  );
+  await drawLoan();
+  await waitFor(() => expect(api.listRequests("post", DRAWDOWNS_PATH)).toHaveLength(1));
+  await act(async () => navigationRef.goBack());
+
+  await act(async () => deliverResponse());
+
+  expect(await screen.findByText("₺10.000,00 hesabınıza geçti.")).toBeOnTheScreen();
+});
+
+test("offers the form again once the result has been shown", async () => {
+  api.setResponse("post", DRAWDOWNS_PATH, DRAWDOWN);
+  await drawLoan();
+  await screen.findByText(DRAWDOWN.reference);
+
+  await reopenAsFarmer(userId);
+
+  expect(await screen.findByLabelText("Kullanılacak tutar")).toHaveDisplayValue("");
 });
 
 test("offers no second drawdown while an outcome is unknown, even after a new sign-in", async () => {

@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { buildDrawdown } from "../../../../test/builders/banking";
 import { createFakeApi } from "../../../../test/fakeApi";
@@ -17,6 +17,7 @@ async function shareReceipt(drawdown = buildDrawdown()) {
   await renderApp("Drawdowns");
   await userEvent.press(await screen.findByText(drawdown.reference));
   await userEvent.press(await screen.findByRole("button", { name: "Dekontu paylaş (PDF)" }));
+  await waitFor(() => expect(getSharePdfMock()).toHaveBeenCalled());
   return getSharePdfMock().mock.lastCall?.[0];
 }
 

@@ -36,16 +36,7 @@ export function DrawdownResultScreen({ navigation, route }: ScreenProps<"Drawdow
     <Screen
       hero={<DrawdownResultHero drawdown={drawdown} />}
       footer={
-        <>
-          <Button label={t("loans.result.backToBank")} onPress={() => navigation.popTo("MyBank")} />
-          <Button
-            variant="text"
-            icon="share-outline"
-            label={t("loans.result.share")}
-            isLoading={sharing.isPending}
-            onPress={() => sharing.mutate(drawdown)}
-          />
-        </>
+        <Button label={t("loans.result.backToBank")} onPress={() => navigation.popTo("MyBank")} />
       }
     >
       <ListGroup>
@@ -67,6 +58,13 @@ export function DrawdownResultScreen({ navigation, route }: ScreenProps<"Drawdow
       {drawdown.offerRemainingAfter === 0 && (
         <Footnote icon="checkmark-done">{t("loans.offer.used")}</Footnote>
       )}
+      <Button
+        variant="secondary"
+        icon="share-outline"
+        label={t("loans.result.share")}
+        isLoading={sharing.isPending}
+        onPress={() => sharing.mutate(drawdown)}
+      />
     </Screen>
   );
 }

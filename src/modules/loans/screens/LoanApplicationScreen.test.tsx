@@ -83,6 +83,24 @@ test("a refusal is shown and keeps the form", async () => {
   expect(screen.getByLabelText("Tutar")).toHaveDisplayValue("10.000");
 });
 
+test("the refusal of a second open application leads to the first", async () => {
+  api.setProblem("post", "/loan-applications", { status: 409, code: "open_application_exists" });
+  await fillApplication();
+  await pressButton("Başvuruyu gönder");
+
+  await pressButton("Başvurularımı gör");
+
+  expect(await screen.findByText("Başvuru alındı")).toBeOnTheScreen();
+});
+
+test("submitting without a purpose opens the purposes", async () => {
+  await renderApp("LoanApplication");
+
+  await pressButton("Başvuruyu gönder");
+
+  expect(await screen.findByRole("radio", { name: /Sulama sistemi/ })).toBeOnTheScreen();
+});
+
 test("submitting is disabled offline, with the reason", async () => {
   onlineManager.setOnline(false);
 

@@ -51,10 +51,12 @@ export function CardLoanRow() {
   const { t } = useTranslation();
   const formatBalance = useFormatBalance();
   const cardLoan = useCardLoan().data;
-  const summary = cardLoan
-    ? t("more.availableLimit", { amount: formatBalance(cardLoan.availableLimit) })
-    : undefined;
-  return <ModuleRow moduleId="card_loan" summary={summary} />;
+  if (!cardLoan) return <ModuleRow moduleId="card_loan" />;
+
+  // Whole lira, rounded down, fit the row at every text size.
+  const roundedLimit = Math.floor(cardLoan.availableLimit / 100) * 100;
+  const amount = formatBalance(roundedLimit, { fractionDigits: 0 });
+  return <ModuleRow moduleId="card_loan" summary={t("more.availableLimit", { amount })} />;
 }
 
 export function InsuranceRow() {

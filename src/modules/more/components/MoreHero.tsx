@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useHasAccess, useProfile } from "../../../domain/session/sessionStore";
 import { AppText } from "../../../shared/components/AppText";
@@ -9,6 +9,8 @@ import { HeroHeader } from "../../../shared/components/HeroHeader";
 import { Rings } from "../../../shared/components/Rings";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { spacing } from "../../../shared/styles/tokens";
+
+const MIN_WIDTH_FOR_ONE_ROW = 260;
 
 function FarmerSummary() {
   const { t } = useTranslation();
@@ -50,6 +52,8 @@ function GuestSummary() {
 export function MoreHero() {
   const { t } = useTranslation();
   const isFarmer = useHasAccess("localData");
+  const { width, fontScale } = useWindowDimensions();
+  const hasOneRow = width / fontScale >= MIN_WIDTH_FOR_ONE_ROW;
   return (
     <HeroHeader>
       <Rings opacity={0.06} />
@@ -57,7 +61,9 @@ export function MoreHero() {
         <AppText role="heading" variant="title1" color="onHero">
           {t("common.tabs.More")}
         </AppText>
-        <View style={styles.summary}>{isFarmer ? <FarmerSummary /> : <GuestSummary />}</View>
+        <View style={[styles.summary, hasOneRow && styles.row]}>
+          {isFarmer ? <FarmerSummary /> : <GuestSummary />}
+        </View>
       </View>
     </HeroHeader>
   );
@@ -65,6 +71,7 @@ export function MoreHero() {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.md },
-  summary: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  texts: { flex: 1 },
+  summary: { gap: spacing.md },
+  row: { flexDirection: "row", alignItems: "center" },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

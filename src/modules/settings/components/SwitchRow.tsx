@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
+import Animated from "react-native-reanimated";
 
 import { AppText } from "../../../shared/components/AppText";
 import { Icon } from "../../../shared/components/Icon";
 import { ListItem } from "../../../shared/components/ListItem";
 import { Touchable } from "../../../shared/components/Touchable";
+import { controlTransition } from "../../../shared/styles/motion";
 import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
 import { radii, spacing } from "../../../shared/styles/tokens";
 import { playHaptic } from "../../../shared/utils/haptics";
@@ -50,11 +52,18 @@ export function SwitchRow({ title, leading, isOn, isDisabled, onChange }: Switch
                 {t(isOn ? "settings.on" : "settings.off")}
               </AppText>
             )}
-            <View style={[styles.track, isOn && styles.trackOn, isDisabled && styles.disabled]}>
-              <View style={[styles.thumb, isOn && styles.thumbOn]}>
+            <Animated.View
+              style={[
+                styles.track,
+                controlTransition,
+                isOn && styles.trackOn,
+                isDisabled && styles.disabled,
+              ]}
+            >
+              <Animated.View style={[styles.thumb, controlTransition, isOn && styles.thumbOn]}>
                 {isOn && <Icon name="checkmark" size={16} color="primary" />}
-              </View>
-            </View>
+              </Animated.View>
+            </Animated.View>
           </View>
         }
       />
@@ -71,7 +80,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 2,
     borderColor: colors.borderStrong,
   },
-  trackOn: { alignItems: "flex-end", borderColor: colors.primary, backgroundColor: colors.primary },
+  trackOn: { borderColor: colors.primary, backgroundColor: colors.primary },
   thumb: {
     width: 24,
     height: 24,
@@ -80,6 +89,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.full,
     backgroundColor: colors.borderStrong,
   },
-  thumbOn: { backgroundColor: colors.onPrimary },
+  thumbOn: { transform: [{ translateX: 20 }], backgroundColor: colors.onPrimary },
   disabled: { opacity: 0.5 },
 }));

@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { buildProduct } from "../../../../test/builders/records";
 import { renderApp, signInFarmer } from "../../../../test/renderApp";
@@ -22,7 +22,9 @@ test("a toggle that the server did not store returns to its value, with the reas
   await userEvent.press(screen.getByRole("switch", { name: "Fırtına ve don" }));
 
   expect(await screen.findByText(/^Bağlantı kurulamadı/)).toBeOnTheScreen();
-  expect(screen.getByRole("switch", { name: "Fırtına ve don" })).toBeChecked();
+  expect(
+    await screen.findByRole("switch", { name: "Fırtına ve don", checked: true }),
+  ).toBeOnTheScreen();
 });
 
 test("a denied notification permission leads to the system settings", async () => {
@@ -31,5 +33,5 @@ test("a denied notification permission leads to the system settings", async () =
 
   await userEvent.press(await screen.findByText("İzin ver"));
 
-  expect(getDeviceAdapters().openSystemSettings).toHaveBeenCalled();
+  await waitFor(() => expect(getDeviceAdapters().openSystemSettings).toHaveBeenCalled());
 });

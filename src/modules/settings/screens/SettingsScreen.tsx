@@ -56,9 +56,9 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
 
 const styles = StyleSheet.create({
   version: {
-    flexGrow: 1,
+    marginTop: "auto",
     flexDirection: "row",
-    alignItems: "flex-end",
+    alignItems: "center",
     justifyContent: "center",
     gap: spacing.sm,
     paddingTop: spacing.md,

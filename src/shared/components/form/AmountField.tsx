@@ -5,8 +5,10 @@ import { AppText } from "../AppText";
 import { TextField, type TextFieldProps } from "./TextField";
 import { useAmountInput } from "./useAmountInput";
 
-// The screen width that one character of the display style needs, margins included.
-const DISPLAY_CHARACTER_WIDTH = 34;
+// The mean advance of Inter Bold's digits and separators, relative to the font size.
+const CHARACTER_WIDTH_RATIO = 0.62;
+// The screen's gutters and the control's padding.
+const HORIZONTAL_INSETS = 72;
 
 type AmountFieldProps = Pick<
   TextFieldProps,
@@ -17,8 +19,10 @@ type AmountFieldProps = Pick<
 export function AmountField({ value, onChangeText, ...fieldProps }: AmountFieldProps) {
   const inputProps = useAmountInput(value, onChangeText);
   const { width } = useWindowDimensions();
-  const variant = inputProps.value.length * DISPLAY_CHARACTER_WIDTH > width ? "title2" : "display";
-  const { fontFamily, fontSize, letterSpacing } = typography[variant];
+  const { fontFamily, fontSize: maxFontSize } = typography.display;
+  const characterCount = `₺${inputProps.value}`.length;
+  const fittingFontSize = (width - HORIZONTAL_INSETS) / (characterCount * CHARACTER_WIDTH_RATIO);
+  const fontSize = Math.min(maxFontSize, fittingFontSize);
 
   return (
     <TextField
@@ -27,11 +31,11 @@ export function AmountField({ value, onChangeText, ...fieldProps }: AmountFieldP
       placeholder="0"
       allowFontScaling={false}
       leading={
-        <AppText aria-hidden variant={variant} allowFontScaling={false}>
+        <AppText aria-hidden variant="display" allowFontScaling={false} style={{ fontSize }}>
           ₺
         </AppText>
       }
-      style={{ minHeight: 68, marginLeft: -6, fontFamily, fontSize, letterSpacing }}
+      style={{ minHeight: 68, marginLeft: -6, fontFamily, fontSize }}
     />
   );
 }

@@ -41,7 +41,11 @@ export function SubmissionErrorSheet({
   return (
     <ModalSheet title={title} onClose={onClose}>
       <ErrorBanner error={error} />
-      <Button label={action?.label ?? t("common.done")} onPress={runAction} />
+      <Button
+        variant={action ? "primary" : "secondary"}
+        label={action?.label ?? t("common.close")}
+        onPress={runAction}
+      />
     </ModalSheet>
   );
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from "react";
-import { TextInput, View, type TextInputProps } from "react-native";
+import { TextInput, useWindowDimensions, View, type TextInputProps } from "react-native";
 
 import { createThemedStyles, useTheme } from "../../styles/ThemeProvider";
 import { fontFamilies, sizes, spacing, typography } from "../../styles/tokens";
@@ -8,6 +8,7 @@ import { FormField, type FormFieldProps } from "./FormField";
 import { useControlStyle } from "./useControlStyle";
 
 const MAX_FONT_SCALE = 2;
+const MULTILINE_TEXT_HEIGHT = 4 * typography.body.lineHeight;
 
 export interface TextControlProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -29,6 +30,7 @@ export function TextControl({
 }: TextControlProps & { hasError?: boolean }) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const [isFocused, setIsFocused] = useState(false);
   const controlStyle = useControlStyle({ isFocused, hasError });
 
@@ -50,7 +52,14 @@ export function TextControl({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline, style]}
+        style={[
+          styles.input,
+          inputProps.multiline && [
+            styles.multiline,
+            { minHeight: 2 * spacing.md + MULTILINE_TEXT_HEIGHT * fontScale },
+          ],
+          style,
+        ]}
       />
       {trailing}
     </View>
@@ -78,7 +87,6 @@ const useStyles = createThemedStyles((colors) => ({
     color: colors.text,
   },
   multiline: {
-    minHeight: 112,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
     textAlignVertical: "top",

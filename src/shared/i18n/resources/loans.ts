@@ -247,7 +247,7 @@ export const en: typeof tr = {
     cancel: "Cancel application",
     cancelTitle: "Withdraw this application?",
     cancelMessage:
-      "{{product}}: your application will be withdrawn. You can apply again at any time.",
+      "{{product}}: the bank will not review this application. You can apply again at any time.",
     confirmCancellation: "Yes, withdraw it",
     cancelled: "Your application is cancelled",
   },
@@ -301,7 +301,7 @@ export const en: typeof tr = {
     product: "Loan",
     account: "Paid into",
     balanceAfter: "Balance afterwards",
-    remainingAfter: "Ready loan left",
+    remainingAfter: "Left to draw",
     backToBank: "Back to My Bank",
     share: "Share receipt (PDF)",
   },

@@ -13,7 +13,7 @@ export const tr = {
   },
   protection: {
     title: "Nasıl koruruz?",
-    body: "Bilgileriniz şifrelenerek iletilir. Telefonunuzdaki kayıtlar şifreli tutulur; fotoğraflar başka uygulamaların açamadığı bir klasörde durur. 15 dakika işlem yapmazsanız oturumunuz kapanır. Uygulamada reklam ya da izleme aracı yoktur.",
+    body: "Bilgileriniz şifrelenerek iletilir. Telefonunuzdaki kayıtlar ve not fotoğrafları şifreli tutulur. 15 dakika işlem yapmazsanız oturumunuz kapanır. Uygulamada reklam ya da izleme aracı yoktur.",
   },
   rights: {
     title: "Haklarınız",
@@ -36,7 +36,7 @@ export const en: typeof tr = {
   },
   protection: {
     title: "How we protect it",
-    body: "Your details are sent encrypted. Records on your phone are stored encrypted; photos stay in a folder that other apps cannot open. Your session ends after 15 minutes without use. The app has no advertising or tracking tools.",
+    body: "Your details are sent encrypted. Records and note photos on your phone are stored encrypted. Your session ends after 15 minutes without use. The app has no advertising or tracking tools.",
   },
   rights: {
     title: "Your rights",

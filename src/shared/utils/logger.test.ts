@@ -1,0 +1,10 @@
+const { logWarning } = jest.requireActual<typeof import("./logger")>("./logger");
+
+test("logs an error's class without its message", () => {
+  const warn = jest.spyOn(console, "warn").mockImplementation();
+
+  logWarning("request_failed", new TypeError("password=marker"));
+
+  expect(warn.mock.calls).toEqual([["request_failed: TypeError"]]);
+  warn.mockRestore();
+});
