@@ -1,4 +1,7 @@
-const { logWarning } = jest.requireActual<typeof import("./logger")>("./logger");
+import type * as logger from "./logger";
+
+// The test set-up mocks this module.
+const { logWarning } = jest.requireActual<typeof logger>("./logger");
 
 test("logs an error's class without its message", () => {
   const warn = jest.spyOn(console, "warn").mockImplementation();
