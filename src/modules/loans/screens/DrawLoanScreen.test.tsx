@@ -9,12 +9,11 @@ import {
 } from "../../../../test/builders/banking";
 import { createFakeApi, type FakeApi } from "../../../../test/fakeApi";
 import { renderApp, signInFarmer } from "../../../../test/renderApp";
+import { failStorageMethod } from "../../../../test/storageFaults";
 import { navigationRef } from "../../../app/navigation/navigationRef";
 import { invalidateTopics } from "../../../domain/cache/queryClient";
 import { expireSession, signOut } from "../../../domain/session/sessionLifecycle";
 import { useSessionStore } from "../../../domain/session/sessionStore";
-import { getUserStorage } from "../../../services/storage/storage";
-import { StorageError } from "../../../shared/utils/StorageError";
 
 const DRAWDOWNS_PATH = "/offers/{offer_id}/drawdowns";
 const CHALLENGES_PATH = "/offers/{offer_id}/drawdown-challenges";
@@ -275,9 +274,7 @@ test("a refetch does not resolve a request that is still in flight", async () =>
 
 test("sends nothing when the request cannot be stored first", async () => {
   await enterCode();
-  jest
-    .spyOn(getUserStorage(userId), "writeValue")
-    .mockRejectedValue(new StorageError("write", new Error("disk full")));
+  failStorageMethod("multiSet");
 
   await pressButton("Krediyi kullan");
 

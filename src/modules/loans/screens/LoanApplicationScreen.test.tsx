@@ -1,5 +1,5 @@
 import { onlineManager } from "@tanstack/react-query";
-import { cleanup, screen, userEvent } from "@testing-library/react-native";
+import { act, cleanup, screen, userEvent } from "@testing-library/react-native";
 
 import { buildApplication, buildQuote } from "../../../../test/builders/banking";
 import { createFakeApi, type FakeApi } from "../../../../test/fakeApi";
@@ -18,6 +18,13 @@ beforeEach(async () => {
 
 async function pressButton(name: string) {
   await userEvent.press(await screen.findByRole("button", { name }));
+}
+
+/** FlashList renders once more, a frame after its items appear. */
+async function findInList(text: string) {
+  await screen.findByText(text);
+  await act(() => new Promise((resolve) => requestAnimationFrame(resolve)));
+  return screen.getByText(text);
 }
 
 async function fillApplication({ amount = "10.000", termMonths = "10" } = {}) {
@@ -68,7 +75,7 @@ test("a retry after a timeout and a new sign-in repeats the same request", async
   await renderApp("LoanApplication");
   await pressButton("Başvuruyu gönder");
 
-  await screen.findByText("Başvuru alındı");
+  await findInList("Başvuru alındı");
   const [firstRequest, retry] = api.listRequests("post", "/loan-applications");
   expect(retry?.body).toEqual(firstRequest?.body);
 });
@@ -90,7 +97,7 @@ test("the refusal of a second open application leads to the first", async () => 
 
   await pressButton("Başvurularımı gör");
 
-  expect(await screen.findByText("Başvuru alındı")).toBeOnTheScreen();
+  expect(await findInList("Başvuru alındı")).toBeOnTheScreen();
 });
 
 test("submitting without a purpose opens the purposes", async () => {
@@ -113,6 +120,7 @@ test("submitting is disabled offline, with the reason", async () => {
 describe("the status list", () => {
   test("cancels a submitted application after confirmation", async () => {
     await renderApp("LoanApplications");
+    await findInList("Başvuru alındı");
     await pressButton("Başvuruyu iptal et");
     const cancelledApplication = buildApplication({ status: "cancelled" });
     api.setResponse("post", "/loan-applications/{application_id}/cancel", cancelledApplication);
@@ -123,7 +131,7 @@ describe("the status list", () => {
 
     await pressButton("Evet, iptal et");
 
-    expect(await screen.findByText("İptal edildi")).toBeOnTheScreen();
+    expect(await findInList("İptal edildi")).toBeOnTheScreen();
   });
 
   test("offers no cancellation during the review", async () => {
@@ -132,7 +140,7 @@ describe("the status list", () => {
 
     await renderApp("LoanApplications");
 
-    await screen.findByText("İnceleniyor");
+    await findInList("İnceleniyor");
     expect(screen.queryByRole("button", { name: "Başvuruyu iptal et" })).toBeNull();
   });
 });
