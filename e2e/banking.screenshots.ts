@@ -52,6 +52,8 @@ defineScreenshots("my bank", async (context) => {
   await app.setOffline(true);
   await app.getText(t("common.states.offlineTitle")).scrollIntoViewIfNeeded();
   await captureScreen("my-bank-offline");
+  await bank.openListItem(t("loans.applications.title"));
+  await captureScreen("loan-applications-offline");
 });
 
 defineScreenshots("my bank limits", async (context) => {
@@ -63,7 +65,16 @@ defineScreenshots("my bank limits", async (context) => {
   await app.openModule("banking");
   await app.getText(t("banking.noAccountsTitle")).waitFor();
   await captureScreen("my-bank-empty");
+  await app.interceptApi(/^\/drawdowns/, "noResponse");
   await bank.openListItem(t("loans.drawdowns.title"));
+  await captureScreen("drawdowns-loading");
+  await app.goBack();
+  await app.interceptApi(/^\/drawdowns/, "serverError");
+  await bank.openListItem(t("loans.drawdowns.title"));
+  await app.getButton(t("common.retry")).waitFor();
+  await captureScreen("drawdowns-error");
+  await app.interceptApi(/^\/drawdowns/, { json: { items: [], nextCursor: null } });
+  await app.getButton(t("common.retry")).click();
   await app.getText(t("loans.drawdowns.emptyTitle")).waitFor();
   await captureScreen("drawdowns-empty");
   await app.goBack();
@@ -102,6 +113,11 @@ defineScreenshots("my bank limits", async (context) => {
   await bank.getDrawButton().click();
   await app.getText(t("loans.draw.noAccountTitle")).waitFor();
   await captureScreen("draw-loan-no-account");
+  await app.goBack();
+  await app.interceptApi(/^\/offers$/, { json: [] });
+  await bank.getDrawButton().click();
+  await app.getText(t("loans.draw.unavailableTitle")).waitFor();
+  await captureScreen("draw-loan-unavailable");
 });
 
 defineScreenshots("draw loan", async (context) => {
@@ -194,6 +210,19 @@ defineScreenshots("loan application", async (context) => {
   await app.setOffline(true);
   await bank.fillApplication("land", "5000000");
   await page.getByRole("radio", { name: t("loans.application.planOptions.at_maturity") }).click();
-  await app.getText(t("loans.application.quoteFailed")).scrollIntoViewIfNeeded();
+  await app.getText(t("loans.application.quoteFailed")).waitFor();
+  await scrollToEnd(page);
   await captureScreen("loan-application-offline");
+});
+
+defineScreenshots("lost drawdown response", async (context) => {
+  const { app, t, captureScreen } = context;
+  const bank = new BankingDriver(context);
+  const login = await app.signInNewFarmer("minimal");
+  await app.openModule("banking");
+
+  await bank.dropDrawdownResponses();
+  await bank.drawLoan(login, "5000");
+  await app.getText(t("loans.attempt.completed.title")).waitFor();
+  await captureScreen("draw-loan-completed");
 });

@@ -87,10 +87,7 @@ export function PasswordChangeForm({ kind, onChanged }: PasswordChangeFormProps)
         <SubmissionErrorSheet
           title={t("auth.passwordChange.notSaved")}
           error={submission.error}
-          refusalAction={
-            hasErrorCode(submission.error, "invalid_session") ? signInAction : undefined
-          }
-          onRetry={submitForm}
+          action={hasErrorCode(submission.error, "invalid_session") ? signInAction : undefined}
           onClose={submission.reset}
         />
       )}

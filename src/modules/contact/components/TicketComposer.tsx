@@ -121,7 +121,6 @@ export function TicketComposer() {
         <SubmissionErrorSheet
           title={t("contact.form.notSent")}
           error={submission.error}
-          onRetry={submitForm}
           onClose={submission.reset}
         />
       )}

@@ -72,6 +72,7 @@ describe("after a timeout", () => {
   beforeEach(async () => {
     await sendMessage(TICKET.message);
     await screen.findByText(/^Bağlantı kurulamadı/);
+    await userEvent.press(screen.getByText("Kapat"));
     api.setResponse("post", "/tickets", TICKET);
   });
 
@@ -87,7 +88,7 @@ describe("after a timeout", () => {
   });
 
   test("the retry repeats the request id", async () => {
-    await pressButton("Tekrar dene");
+    await pressButton("Gönder");
 
     await screen.findByText("Mesajınız bize ulaştı");
     const [firstId, secondId] = listRequestIds();
@@ -95,7 +96,6 @@ describe("after a timeout", () => {
   });
 
   test("an edited message is sent with a new request id", async () => {
-    await pressButton("Kapat");
     await userEvent.type(screen.getByLabelText("Mesajınız"), "!");
 
     await pressButton("Gönder");

@@ -69,7 +69,6 @@ export function DrawdownReviewStep({
         <SubmissionErrorSheet
           title={t("loans.draw.codeNotSent")}
           error={codeRequest.error}
-          onRetry={requestCode}
           onClose={codeRequest.reset}
         />
       )}

@@ -88,7 +88,7 @@ const useStyles = createThemedStyles((colors) => ({
   amount: { flexGrow: 1 },
   stackedPart: { justifyContent: "space-between" },
   // The minimum widths align the columns from row to row. Wider amounts wrap.
-  principal: { minWidth: 88, flexGrow: 1 },
-  interest: { minWidth: 80, flexGrow: 1 },
-  bsmv: { minWidth: 64, flexGrow: 1, alignItems: "flex-end" },
+  principal: { minWidth: "38%" },
+  interest: { minWidth: "30%" },
+  bsmv: { flexGrow: 1, alignItems: "flex-end" },
 }));

@@ -126,12 +126,11 @@ export function LoanApplicationScreen({ navigation }: ScreenProps<"LoanApplicati
         <SubmissionErrorSheet
           title={t("loans.application.notSent")}
           error={submission.error}
-          refusalAction={
+          action={
             hasErrorCode(submission.error, "open_application_exists")
               ? showApplicationsAction
               : undefined
           }
-          onRetry={submitForm}
           onClose={submission.reset}
         />
       )}

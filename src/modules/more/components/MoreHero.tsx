@@ -11,6 +11,8 @@ import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { spacing } from "../../../shared/styles/tokens";
 
 const MIN_WIDTH_FOR_ONE_ROW = 260;
+// A long surname would break inside the word at a larger scale.
+const MAX_NAME_FONT_SCALE = 1.5;
 
 function FarmerSummary() {
   const { t } = useTranslation();
@@ -20,7 +22,7 @@ function FarmerSummary() {
     <>
       <Avatar person={profile} variant="accent" />
       <View accessible style={styles.texts}>
-        <AppText variant="title3" color="onHero">
+        <AppText variant="title3" color="onHero" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
           {firstName} {lastName}
         </AppText>
         <AppText variant="label" color="onHeroSecondary">

@@ -2,7 +2,6 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
-import { isRefusal } from "../../utils/ApiError";
 import { playHaptic } from "../../utils/haptics";
 import { Button, type ButtonProps } from "../Button";
 import { ErrorBanner } from "../ErrorBanner";
@@ -11,22 +10,14 @@ import { ModalSheet } from "../ModalSheet";
 interface SubmissionErrorSheetProps {
   title: string;
   error: Error;
-  /** The next step after a refusal that has one. */
-  refusalAction?: Pick<ButtonProps, "label" | "onPress">;
-  onRetry: () => void;
+  /** The next step, if not sending again: iOS cannot reopen a modal that is still closing. */
+  action?: Pick<ButtonProps, "label" | "onPress">;
   onClose: () => void;
 }
 
 /** Says why a form was not sent, wherever the form is scrolled to. It is open while mounted. */
-export function SubmissionErrorSheet({
-  title,
-  error,
-  refusalAction,
-  onRetry,
-  onClose,
-}: SubmissionErrorSheetProps) {
+export function SubmissionErrorSheet({ title, error, action, onClose }: SubmissionErrorSheetProps) {
   const { t } = useTranslation();
-  const action = isRefusal(error) ? refusalAction : { label: t("common.retry"), onPress: onRetry };
 
   useEffect(() => {
     Keyboard.dismiss();
