@@ -82,6 +82,8 @@ export function CredentialsForm({ onCodeSent }: { onCodeSent: () => void }) {
               field.onChange(digits);
               if (digits.length === NATIONAL_ID_LENGTH) void form.trigger("nationalId");
               else form.clearErrors("nationalId");
+              // The iOS number pad has no "next" key.
+              if (isValidNationalId(digits)) form.setFocus("password");
             }}
             inputMode="numeric"
             autoComplete="username"

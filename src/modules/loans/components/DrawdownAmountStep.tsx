@@ -7,9 +7,9 @@ import { formatRate } from "../../../domain/loans/formatRate";
 import { useDrawdownForm } from "../../../domain/loans/useDrawdownForm";
 import type { DrawdownDetails } from "../../../domain/loans/useDrawdowns";
 import { Button } from "../../../shared/components/Button";
-import { AmountField } from "../../../shared/components/form/AmountField";
+import { ControlledAmountField } from "../../../shared/components/form/ControlledAmountField";
 import { DiscardDraftGuard } from "../../../shared/components/form/DiscardDraftGuard";
-import { getSelectProps, getTextInputProps } from "../../../shared/components/form/inputProps";
+import { getSelectProps } from "../../../shared/components/form/inputProps";
 import { OnlineOnlyButton } from "../../../shared/components/form/OnlineOnlyButton";
 import { SelectField } from "../../../shared/components/form/SelectField";
 import { Icon } from "../../../shared/components/Icon";
@@ -57,16 +57,11 @@ export function DrawdownAmountStep({ offer, accounts, onContinue }: DrawdownAmou
       }
     >
       <OfferCard offer={offer} isAvailable={isOnline} />
-      <Controller
+      <ControlledAmountField
         control={form.control}
         name="amount"
-        render={(controller) => (
-          <AmountField
-            {...getTextInputProps(controller)}
-            label={t("loans.draw.amount")}
-            hint={t("loans.draw.amountHint")}
-          />
-        )}
+        label={t("loans.draw.amount")}
+        hint={t("loans.draw.amountHint")}
       />
       <Button
         isCompact

@@ -8,7 +8,7 @@ import {
 } from "../../../domain/loans/loanRules";
 import { useApplicationForm } from "../../../domain/loans/useApplicationForm";
 import { AppBar } from "../../../shared/components/AppBar";
-import { AmountField } from "../../../shared/components/form/AmountField";
+import { ControlledAmountField } from "../../../shared/components/form/ControlledAmountField";
 import { DiscardDraftGuard } from "../../../shared/components/form/DiscardDraftGuard";
 import { FormField } from "../../../shared/components/form/FormField";
 import { getSelectProps, getTextInputProps } from "../../../shared/components/form/inputProps";
@@ -79,16 +79,11 @@ export function LoanApplicationScreen({ navigation }: ScreenProps<"LoanApplicati
           />
         )}
       />
-      <Controller
+      <ControlledAmountField
         control={form.control}
         name="amount"
-        render={(controller) => (
-          <AmountField
-            {...getTextInputProps(controller)}
-            label={t("loans.application.amount")}
-            hint={t("loans.application.amountLimits", formatAmountLimits(formatters))}
-          />
-        )}
+        label={t("loans.application.amount")}
+        hint={t("loans.application.amountLimits", formatAmountLimits(formatters))}
       />
       <Controller
         control={form.control}

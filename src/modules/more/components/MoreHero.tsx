@@ -8,6 +8,7 @@ import { Button } from "../../../shared/components/Button";
 import { HeroHeader } from "../../../shared/components/HeroHeader";
 import { Rings } from "../../../shared/components/Rings";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
+import { useTheme } from "../../../shared/styles/ThemeProvider";
 import { spacing } from "../../../shared/styles/tokens";
 
 const MIN_WIDTH_FOR_ONE_ROW = 260;
@@ -36,6 +37,7 @@ function FarmerSummary() {
 function GuestSummary() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { isDark } = useTheme();
   return (
     <>
       <AppText color="onHeroSecondary" style={styles.texts}>
@@ -43,7 +45,7 @@ function GuestSummary() {
       </AppText>
       <Button
         isCompact
-        variant="secondary"
+        variant={isDark ? "primary" : "secondary"}
         label={t("common.signIn")}
         onPress={() => navigation.navigate("SignIn")}
       />
