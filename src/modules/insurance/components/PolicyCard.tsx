@@ -28,9 +28,15 @@ export function PolicyCard({ policy, onPress }: { policy: Policy; onPress: () =>
           <IconTile {...TYPE_TILES[policy.type]} />
           <View style={styles.titles}>
             <AppText weight="semibold">{policy.product}</AppText>
-            <AppText variant="label" color="textSecondary">
-              {t(`insurance.types.${policy.type}`)} · {policy.policyNo}
-            </AppText>
+            <View style={styles.subtitle}>
+              <AppText variant="label" color="textSecondary">
+                {t(`insurance.types.${policy.type}`)}
+                {" · "}
+              </AppText>
+              <AppText variant="label" color="textSecondary" style={styles.policyNo}>
+                {policy.policyNo}
+              </AppText>
+            </View>
           </View>
           <Icon name="chevron-forward" size={18} color="textSecondary" />
         </View>
@@ -47,4 +53,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   header: { flexDirection: "row", alignItems: "center", gap: spacing.md, marginBottom: spacing.xs },
   titles: { flex: 1 },
+  // The number moves to the next line whole, instead of breaking at its hyphen.
+  subtitle: { flexDirection: "row", flexWrap: "wrap" },
+  policyNo: { flexShrink: 1 },
 });

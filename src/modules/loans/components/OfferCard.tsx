@@ -13,7 +13,7 @@ import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { spacing } from "../../../shared/styles/tokens";
 
-const MIN_TEXT_WIDTH = 130;
+const MIN_TEXT_WIDTH = 150;
 
 interface OfferCardProps {
   offer: Offer;

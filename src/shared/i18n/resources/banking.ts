@@ -33,7 +33,7 @@ export const tr = {
     title: "Kredi Detayı",
     outstanding: "Kalan borç",
     nextInstalment: "Sonraki taksit",
-    dueDate: "Son ödeme günü",
+    dueDate: "Ödeme günü",
     overdue: "Ödeme günü geçti",
     overdueMessage: "Ödeme yaptıysanız banka kayıtları güncellenince burada görünür.",
     principal: "Kredi tutarı",
