@@ -72,6 +72,7 @@ describe("after a timeout", () => {
   beforeEach(async () => {
     await sendMessage(TICKET.message);
     await screen.findByText(/^Bağlantı kurulamadı/);
+    await userEvent.press(screen.getByText("Kapat"));
     api.setResponse("post", "/tickets", TICKET);
   });
 
@@ -79,6 +80,14 @@ describe("after a timeout", () => {
     screen.unmount();
     await renderApp("Contact");
 
+    await pressButton("Gönder");
+
+    await screen.findByText("Mesajınız bize ulaştı");
+    const [firstId, secondId] = listRequestIds();
+    expect(secondId).toBe(firstId);
+  });
+
+  test("the retry repeats the request id", async () => {
     await pressButton("Gönder");
 
     await screen.findByText("Mesajınız bize ulaştı");

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useHasAccess, useProfile } from "../../../domain/session/sessionStore";
 import { AppText } from "../../../shared/components/AppText";
@@ -8,7 +8,12 @@ import { Button } from "../../../shared/components/Button";
 import { HeroHeader } from "../../../shared/components/HeroHeader";
 import { Rings } from "../../../shared/components/Rings";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
+import { useTheme } from "../../../shared/styles/ThemeProvider";
 import { spacing } from "../../../shared/styles/tokens";
+
+const MIN_WIDTH_FOR_ONE_ROW = 260;
+// A long surname would break inside the word at a larger scale.
+const MAX_NAME_FONT_SCALE = 1.5;
 
 function FarmerSummary() {
   const { t } = useTranslation();
@@ -18,7 +23,7 @@ function FarmerSummary() {
     <>
       <Avatar person={profile} variant="accent" />
       <View accessible style={styles.texts}>
-        <AppText variant="title3" color="onHero">
+        <AppText variant="title3" color="onHero" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
           {firstName} {lastName}
         </AppText>
         <AppText variant="label" color="onHeroSecondary">
@@ -32,6 +37,7 @@ function FarmerSummary() {
 function GuestSummary() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { isDark } = useTheme();
   return (
     <>
       <AppText color="onHeroSecondary" style={styles.texts}>
@@ -39,7 +45,7 @@ function GuestSummary() {
       </AppText>
       <Button
         isCompact
-        variant="secondary"
+        variant={isDark ? "primary" : "secondary"}
         label={t("common.signIn")}
         onPress={() => navigation.navigate("SignIn")}
       />
@@ -50,6 +56,8 @@ function GuestSummary() {
 export function MoreHero() {
   const { t } = useTranslation();
   const isFarmer = useHasAccess("localData");
+  const { width, fontScale } = useWindowDimensions();
+  const hasOneRow = width / fontScale >= MIN_WIDTH_FOR_ONE_ROW;
   return (
     <HeroHeader>
       <Rings opacity={0.06} />
@@ -57,7 +65,9 @@ export function MoreHero() {
         <AppText role="heading" variant="title1" color="onHero">
           {t("common.tabs.More")}
         </AppText>
-        <View style={styles.summary}>{isFarmer ? <FarmerSummary /> : <GuestSummary />}</View>
+        <View style={[styles.summary, hasOneRow && styles.row]}>
+          {isFarmer ? <FarmerSummary /> : <GuestSummary />}
+        </View>
       </View>
     </HeroHeader>
   );
@@ -65,6 +75,7 @@ export function MoreHero() {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.md },
-  summary: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  texts: { flex: 1 },
+  summary: { gap: spacing.md },
+  row: { flexDirection: "row", alignItems: "center" },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });
