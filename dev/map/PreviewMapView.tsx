@@ -68,6 +68,8 @@ export function PreviewMapView({
       zoomAnimation: false,
       fadeAnimation: false,
       keyboard: false,
+      // Leaflet's own resize handler fires `moveend` from a timer that outlives the map.
+      trackResize: false,
       doubleClickZoom: false,
       minZoom: 4,
       maxZoom: DEFAULT_MAX_ZOOM,

@@ -54,14 +54,3 @@ export function groupEntries<Entry extends BudgetEntry, Key>(
 export function getSignedAmount({ type, amount }: BudgetEntry): number {
   return type === "income" ? amount : -amount;
 }
-
-export function listLastCreated<Entry extends BudgetEntry>(
-  entries: Entry[],
-  count: number,
-): Entry[] {
-  return entries
-    .map((entry) => ({ entry, creationTime: Date.parse(entry.createdAt) }))
-    .sort((left, right) => right.creationTime - left.creationTime)
-    .slice(0, count)
-    .map(({ entry }) => entry);
-}

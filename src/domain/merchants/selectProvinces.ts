@@ -8,18 +8,12 @@ import {
   type Coordinate,
 } from "../../shared/utils/geometry";
 import { normalizeSearchText } from "../../shared/utils/search";
+import { computeDistanceToBounds } from "../location/computeDistanceToBounds";
 
 const NEARBY_PROVINCE_COUNT = 3;
 const MAX_VISIBLE_PROVINCE_COUNT = 6;
 const MAX_SEARCHED_PROVINCE_COUNT = 3;
 const MIN_PROVINCE_PREFIX_LENGTH = 3;
-
-function computeDistanceToBounds(point: Coordinate, bounds: Bounds): number {
-  return computeDistanceMeters(point, {
-    lat: Math.min(Math.max(point.lat, bounds.south), bounds.north),
-    lng: Math.min(Math.max(point.lng, bounds.west), bounds.east),
-  });
-}
 
 function listProvinces(coverage: { province: string }[]): string[] {
   return [...new Set(coverage.map(({ province }) => province))];

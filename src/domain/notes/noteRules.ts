@@ -2,7 +2,6 @@ import type { TFunction } from "i18next";
 import { z } from "zod";
 
 import type { RecordData } from "../../services/sync/records";
-import { computeBounds, computeDistanceMeters, type Coordinate } from "../../shared/utils/geometry";
 
 export const MAX_TEXT_LENGTH = 1000;
 export const MAX_PHOTO_COUNT = 4;
@@ -52,13 +51,4 @@ export function getNoteDraftKey({
   noteId?: string;
 }): string {
   return NOTE_DRAFT_KEY_PREFIX + (noteId ?? `new/${fieldId}`);
-}
-
-/** Returns the distance from `pin` to the bounding box of `polygon`; 0 inside it. */
-export function computePinDistanceMeters(pin: Coordinate, polygon: Coordinate[]): number {
-  const { south, west, north, east } = computeBounds(polygon);
-  return computeDistanceMeters(pin, {
-    lat: Math.min(Math.max(pin.lat, south), north),
-    lng: Math.min(Math.max(pin.lng, west), east),
-  });
 }

@@ -9,3 +9,5 @@ export const CATEGORY_TILES: Record<MerchantCategory, { icon: IconName; tone: To
   feed: { icon: "mci:cow", tone: "warning" },
   machinery: { icon: "mci:tractor", tone: "neutral" },
 };
+
+export const CATEGORIES = Object.keys(CATEGORY_TILES) as MerchantCategory[];

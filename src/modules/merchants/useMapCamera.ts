@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState, type RefObject } from "react";
-import { useTranslation } from "react-i18next";
 
+import { showLocationFailure } from "../../domain/location/showLocationFailure";
 import { useLocateDevice } from "../../domain/location/useLocateDevice";
 import { storeDevicePosition, type Origin } from "../../domain/merchants/useOrigin";
 import { useProfile } from "../../domain/session/sessionStore";
@@ -11,7 +11,6 @@ import {
   type Bounds,
   type Coordinate,
 } from "../../shared/utils/geometry";
-import { showToast } from "../../shared/utils/toast";
 import { computeTownBounds } from "./cameraTargets";
 
 const PAN_THRESHOLD_METERS = 1000;
@@ -32,7 +31,6 @@ export interface MapCamera {
 
 /** Starts on `origin` without waiting, asks for the location, and moves there once it is found. */
 export function useMapCamera({ mapRef, origin, hasSelection }: MapCameraOptions): MapCamera {
-  const { t } = useTranslation();
   const userId = useProfile().id;
   const [initialCenter] = useState(origin.coordinate);
   const [viewport, setViewport] = useState(() => computeTownBounds(initialCenter));
@@ -58,14 +56,10 @@ export function useMapCamera({ mapRef, origin, hasSelection }: MapCameraOptions)
 
   function centerOnDevice() {
     locateDevice(undefined, {
-      onSuccess({ status, coordinate }) {
-        if (status === "found") {
-          storeDevicePosition(userId, coordinate);
-        } else {
-          const reason = status === "denied" ? "locationDenied" : "locationUnavailable";
-          showToast("error", t(`common.map.${reason}`));
-        }
-        moveCamera(coordinate ?? origin.coordinate);
+      onSuccess(result) {
+        if (result.coordinate) storeDevicePosition(userId, result.coordinate);
+        showLocationFailure(result);
+        moveCamera(result.coordinate ?? origin.coordinate);
       },
     });
   }

@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import type { MerchantCluster } from "../../domain/merchants/MerchantIndex";
 import type { Merchant } from "../../domain/merchants/useMerchants";
 import type { Origin } from "../../domain/merchants/useOrigin";
+import { LOCATION_DOT_APPEARANCE } from "../../shared/components/map/LocationDot";
+import { buildPinAppearance } from "../../shared/components/map/MapPin";
 import type { MapMarker } from "../../shared/device/map";
-import { useTheme } from "../../shared/styles/ThemeProvider";
+import { CATEGORY_TILES } from "./categoryTiles";
 import { CLUSTER_SIZE, ClusterMarker } from "./components/ClusterMarker";
-import { DEVICE_DOT_SIZE, DeviceDot } from "./components/DeviceDot";
-import { getPinSize, MerchantPin } from "./components/MerchantPin";
 
 interface MarkerOptions {
   clusters: MerchantCluster[];
@@ -23,16 +23,12 @@ export function useMerchantMarkers({
   onPressCluster,
 }: MarkerOptions): MapMarker[] {
   const { t } = useTranslation();
-  const { isDark } = useTheme();
 
   function buildPin(merchant: Merchant, isSelected: boolean): MapMarker {
     return {
       id: isSelected ? `selected/${merchant.id}` : merchant.id,
       coordinate: merchant,
-      content: <MerchantPin category={merchant.category} isSelected={isSelected} />,
-      contentKey: `${merchant.category}/${isDark}`,
-      ...getPinSize(isSelected),
-      anchor: "bottom",
+      ...buildPinAppearance({ icon: CATEGORY_TILES[merchant.category].icon, isSelected }),
       zIndex: isSelected ? 3 : 2,
       accessibilityLabel: `${merchant.name}, ${t(`merchants.categories.${merchant.category}`)}`,
     };
@@ -44,7 +40,7 @@ export function useMerchantMarkers({
       id: `cluster/${coordinate.lat}/${coordinate.lng}`,
       coordinate,
       content: <ClusterMarker merchantCount={merchantCount} />,
-      contentKey: `${merchantCount}/${isDark}`,
+      contentKey: String(merchantCount),
       width: CLUSTER_SIZE,
       height: CLUSTER_SIZE,
       zIndex: 1,
@@ -61,9 +57,7 @@ export function useMerchantMarkers({
     markers.push({
       id: "device",
       coordinate: origin.coordinate,
-      content: <DeviceDot />,
-      width: DEVICE_DOT_SIZE,
-      height: DEVICE_DOT_SIZE,
+      ...LOCATION_DOT_APPEARANCE,
       accessibilityLabel: t("merchants.yourLocation"),
     });
   }

@@ -3,13 +3,16 @@ import { StyleSheet, View } from "react-native";
 import { Marker } from "react-native-maps";
 
 import type { MapMarker } from "../../shared/device/map";
+import { useTheme } from "../../shared/styles/ThemeProvider";
 import { fromLatLng, toLatLng } from "./mapCoordinates";
 
 // While tracking is on, Android redraws the marker every 40 ms.
 const TRACKING_DURATION_MS = 500;
 
 export function NativeMapMarker({ marker }: { marker: MapMarker }) {
-  const { contentKey = "", width, height, onDragEnd } = marker;
+  const { width, height, onDragEnd } = marker;
+  const { isDark } = useTheme();
+  const contentKey = `${marker.contentKey}/${isDark}`;
   const [drawnContentKey, setDrawnContentKey] = useState<string | null>(null);
 
   useEffect(() => {

@@ -15,16 +15,19 @@ export interface MapShape {
   fillColor?: string;
 }
 
-export interface MapMarker {
-  id: string;
-  coordinate: Coordinate;
-  /** Phones draw it as a bitmap, and draw it again only when `contentKey` changes. */
+export interface MarkerAppearance {
+  /** Phones draw it as a bitmap, and again only when `contentKey` or the theme changes. */
   content: ReactElement;
   contentKey?: string;
   width: number;
   height: number;
-  /** The point of `content` that sits on `coordinate`. The default is its centre. */
+  /** The point of `content` that sits on the coordinate. The default is its centre. */
   anchor?: "center" | "bottom";
+}
+
+export interface MapMarker extends MarkerAppearance {
+  id: string;
+  coordinate: Coordinate;
   zIndex?: number;
   accessibilityLabel?: string;
   onPress?: () => void;

@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
-import { View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { useBudgetLabels } from "../../../domain/budget/budgetLabels";
 import { groupEntries } from "../../../domain/budget/budgetRecords";
@@ -8,10 +8,9 @@ import { getMonthStart } from "../../../domain/budget/periods";
 import { sumEntries } from "../../../domain/budget/totals";
 import type { LocalRecord } from "../../../domain/sync/activeRecords";
 import { AppText } from "../../../shared/components/AppText";
-import { Divider } from "../../../shared/components/Divider";
+import { ListGroupCell } from "../../../shared/components/ListGroupCell";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
-import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
-import { radii, spacing } from "../../../shared/styles/tokens";
+import { spacing } from "../../../shared/styles/tokens";
 import type { CalendarDate } from "../../../shared/utils/dates";
 import { EntryRow } from "./EntryRow";
 import { SignedAmount } from "./SignedAmount";
@@ -20,7 +19,7 @@ import { SplitRow } from "./SplitRow";
 type Entry = LocalRecord<"budget_entry">;
 type ListRow =
   | { type: "month"; month: CalendarDate; profit: number }
-  | { type: "entry"; entry: Entry; isFirst: boolean; isLast: boolean };
+  | { type: "entry"; entry: Entry; index: number; rowCount: number };
 
 function buildRows(entries: Entry[]): ListRow[] {
   const groups = groupEntries(entries, (entry) => getMonthStart(entry.date));
@@ -29,15 +28,14 @@ function buildRows(entries: Entry[]): ListRow[] {
     ...group.map((entry, index) => ({
       type: "entry" as const,
       entry,
-      isFirst: index === 0,
-      isLast: index === group.length - 1,
+      index,
+      rowCount: group.length,
     })),
   ]);
 }
 
 /** A virtualized list of `entries`, with one card and one total per month. */
 export function EntryList({ entries }: { entries: Entry[] }) {
-  const styles = useStyles();
   const { formatDate } = useFormatters();
   const labels = useBudgetLabels();
   const rows = useMemo(() => buildRows(entries), [entries]);
@@ -54,10 +52,9 @@ export function EntryList({ entries }: { entries: Entry[] }) {
       );
     }
     return (
-      <View style={[styles.cell, row.isFirst && styles.firstCell, row.isLast && styles.lastCell]}>
+      <ListGroupCell index={row.index} rowCount={row.rowCount}>
         <EntryRow showsNote entry={row.entry} labels={labels} />
-        {!row.isLast && <Divider />}
-      </View>
+      </ListGroupCell>
     );
   }
 
@@ -75,25 +72,7 @@ export function EntryList({ entries }: { entries: Entry[] }) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  month: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
-  cell: {
-    paddingHorizontal: spacing.lg,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  firstCell: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  lastCell: {
-    marginBottom: spacing.sm,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
-}));
+  month: { paddingHorizontal: spacing.xs, paddingTop: spacing.md, paddingBottom: spacing.sm },
+});

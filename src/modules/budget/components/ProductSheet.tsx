@@ -27,14 +27,17 @@ export function ProductSheet({ product, onSaved, onClose }: ProductSheetProps) {
   const { t } = useTranslation();
   const { productId, form, saveMutation } = useProductEditor(product);
 
-  const submitForm = form.handleSubmit((content) =>
-    saveMutation.mutate(content, {
-      onSuccess() {
-        playHaptic("success");
-        onSaved?.(productId);
-        onClose();
-      },
-    }),
+  const submitForm = form.handleSubmit(
+    (content) =>
+      saveMutation.mutate(content, {
+        onSuccess() {
+          playHaptic("success");
+          onSaved?.(productId);
+          onClose();
+        },
+        onError: () => playHaptic("error"),
+      }),
+    () => playHaptic("error"),
   );
 
   return (

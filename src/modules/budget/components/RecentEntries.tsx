@@ -1,25 +1,17 @@
-import { useMemo } from "react";
-
 import { useBudgetLabels } from "../../../domain/budget/budgetLabels";
-import { listLastCreated, type BudgetEntry } from "../../../domain/budget/budgetRecords";
-import { useRecords } from "../../../domain/sync/useRecords";
+import type { LocalRecord } from "../../../domain/sync/activeRecords";
 import { ListGroup } from "../../../shared/components/ListGroup";
 import { EntryRow } from "./EntryRow";
 
 const RECENT_ENTRY_COUNT = 4;
 
-/** Lists by creation time, so that a backdated entry is visible right after it is saved. */
-export function RecentEntries({ entries }: { entries: BudgetEntry[] }) {
+/** `entries` is in creation order, so a backdated entry comes first right after it is saved. */
+export function RecentEntries({ entries }: { entries: LocalRecord<"budget_entry">[] }) {
   const labels = useBudgetLabels();
-  const recentEntries = useMemo(() => listLastCreated(entries, RECENT_ENTRY_COUNT), [entries]);
-  // The report's entries do not follow the sync status.
-  const records = useRecords("budget_entry");
-  const recentRecords = recentEntries.flatMap(
-    ({ id }) => records.find((record) => record.id === id) ?? [],
-  );
+  const recentEntries = entries.slice(-RECENT_ENTRY_COUNT).reverse();
   return (
     <ListGroup>
-      {recentRecords.map((entry) => (
+      {recentEntries.map((entry) => (
         <EntryRow key={entry.id} entry={entry} labels={labels} />
       ))}
     </ListGroup>

@@ -46,6 +46,7 @@ function EntryEditor({ entry }: { entry: BudgetEntry | undefined }) {
     (content) =>
       saveMutation.mutate(content, {
         onSuccess: () => closeEditor(t(`budget.form.saved.${type}`)),
+        onError: () => playHaptic("error"),
       }),
     handleInvalidForm,
   );

@@ -33,7 +33,7 @@ export function BudgetScreen() {
   const periodName = usePeriodName(period);
   const report = useBudgetReport(period);
   const exportMutation = useExportEntries();
-  const hasEntries = allEntries.length > 0;
+  const hasEntries = report.hasAnyEntry;
   const hasPeriodEntries = report.entries.length > 0;
   const addEntryAction = {
     icon: "add",
@@ -103,7 +103,7 @@ export function BudgetScreen() {
               leading={<IconTile icon="share-outline" tone="info" />}
               title={t("budget.export.action")}
               subtitle={`${periodName} · ${t("budget.entryCount", { count: report.entries.length })}`}
-              onPress={() => exportMutation.mutate(report.entries)}
+              onPress={() => exportMutation.mutate(sortNewestFirst(report.entries))}
             />
           )}
         </ListGroup>

@@ -3,45 +3,29 @@ import { StyleSheet, View } from "react-native";
 
 import type { PriceItem } from "../../../domain/markets/usePrices";
 import { AppText } from "../../../shared/components/AppText";
-import { Icon } from "../../../shared/components/Icon";
-import { Touchable } from "../../../shared/components/Touchable";
 import { useLayoutWidth } from "../../../shared/hooks/useLayoutWidth";
-import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
 import { radii, spacing } from "../../../shared/styles/tokens";
 import { usePriceLabels } from "../usePriceLabels";
 import { PriceChange } from "./PriceChange";
+import { PriceLink } from "./PriceLink";
+import { PriceName } from "./PriceName";
 import { Sparkline } from "./Sparkline";
-import { StalePriceMark } from "./StalePriceMark";
 import { UnitPrice } from "./UnitPrice";
 
 const SPARKLINE_HEIGHT = 68;
 const MIN_SPARKLINE_WIDTH = 60;
 
 export function FeaturedPriceCard({ item, isFavorite }: { item: PriceItem; isFavorite: boolean }) {
-  const navigation = useAppNavigation();
   const { colors } = useTheme();
   const { width, onLayout } = useLayoutWidth();
   const { accessibilityLabel, isStale, shortUpdateTime } = usePriceLabels(item, isFavorite);
 
   return (
-    <Touchable
-      aria-label={accessibilityLabel}
-      onPress={() =>
-        navigation.navigate("PriceDetail", { category: item.category, itemId: item.id })
-      }
-    >
+    <PriceLink item={item} aria-label={accessibilityLabel}>
       <LinearGradient colors={[colors.heroStart, colors.heroEnd]} style={styles.card}>
         <View style={styles.heading}>
-          <AppText weight="semibold" color="onHero" style={styles.name}>
-            {item.name}
-            {isFavorite && (
-              <>
-                &nbsp;
-                <Icon name="star" size={14} color="accent" />
-              </>
-            )}
-          </AppText>
+          <PriceName name={item.name} isFavorite={isFavorite} isOnHero />
           <AppText variant="label" color="onHeroSecondary" style={styles.shrinking}>
             {item.source} · {shortUpdateTime}
           </AppText>
@@ -49,11 +33,7 @@ export function FeaturedPriceCard({ item, isFavorite }: { item: PriceItem; isFav
         <View style={styles.body}>
           <View style={styles.shrinking}>
             <UnitPrice item={item} isOnHero />
-            {isStale ? (
-              <StalePriceMark color="accent" />
-            ) : (
-              <PriceChange changePct={item.changePct} color="accent" />
-            )}
+            <PriceChange changePct={item.changePct} isStale={isStale} color="accent" />
           </View>
           <View onLayout={onLayout} style={styles.sparkline}>
             {width >= MIN_SPARKLINE_WIDTH && (
@@ -68,7 +48,7 @@ export function FeaturedPriceCard({ item, isFavorite }: { item: PriceItem; isFav
           </View>
         </View>
       </LinearGradient>
-    </Touchable>
+    </PriceLink>
   );
 }
 
@@ -78,8 +58,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
     borderRadius: radii.balanceCard,
   },
-  heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
-  name: { flexGrow: 1, flexShrink: 1 },
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
   shrinking: { flexShrink: 1 },
   body: { flexDirection: "row", alignItems: "center", gap: spacing.md, marginTop: spacing.xs },
   sparkline: { flex: 1, height: SPARKLINE_HEIGHT },

@@ -3,15 +3,13 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useFormatPrice } from "../../../domain/markets/useFormatPrice";
 import type { PriceItem } from "../../../domain/markets/usePrices";
 import { AppText } from "../../../shared/components/AppText";
-import { Icon } from "../../../shared/components/Icon";
-import { Touchable } from "../../../shared/components/Touchable";
-import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { sizes, spacing } from "../../../shared/styles/tokens";
 import { getTrend } from "../getTrend";
 import { usePriceLabels } from "../usePriceLabels";
 import { PriceChange } from "./PriceChange";
+import { PriceLink } from "./PriceLink";
+import { PriceName } from "./PriceName";
 import { Sparkline } from "./Sparkline";
-import { StalePriceMark } from "./StalePriceMark";
 
 const MIN_NAME_WIDTH = 96;
 const NARROW_WINDOW_WIDTH = 360;
@@ -24,30 +22,15 @@ interface PriceRowProps {
 }
 
 export function PriceRow({ item, isFavorite, caption }: PriceRowProps) {
-  const navigation = useAppNavigation();
   const formatPrice = useFormatPrice();
   const { width, fontScale } = useWindowDimensions();
   const { accessibilityLabel, isStale, shortUpdateTime } = usePriceLabels(item, isFavorite);
 
   return (
-    <Touchable
-      aria-label={accessibilityLabel}
-      onPress={() =>
-        navigation.navigate("PriceDetail", { category: item.category, itemId: item.id })
-      }
-      style={styles.row}
-    >
+    <PriceLink item={item} aria-label={accessibilityLabel} style={styles.row}>
       <View style={styles.columns}>
         <View style={[styles.texts, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
-          <AppText weight="semibold">
-            {item.name}
-            {isFavorite && (
-              <>
-                &nbsp;
-                <Icon name="star" size={14} color="warning" />
-              </>
-            )}
-          </AppText>
+          <PriceName name={item.name} isFavorite={isFavorite} />
           <AppText variant="label" color="textSecondary">
             {item.unit} · {shortUpdateTime}
           </AppText>
@@ -63,7 +46,7 @@ export function PriceRow({ item, isFavorite, caption }: PriceRowProps) {
             <AppText weight="bold" color={isStale ? "textSecondary" : "text"} isTabular>
               {formatPrice(item.price)}
             </AppText>
-            {isStale ? <StalePriceMark /> : <PriceChange changePct={item.changePct} />}
+            <PriceChange changePct={item.changePct} isStale={isStale} />
           </View>
         </View>
       </View>
@@ -72,7 +55,7 @@ export function PriceRow({ item, isFavorite, caption }: PriceRowProps) {
           {caption}
         </AppText>
       ) : null}
-    </Touchable>
+    </PriceLink>
   );
 }
 

@@ -3,8 +3,7 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { buildPriceItem } from "../../../../test/builders/content";
 import { createFakeApi, type FakeApi } from "../../../../test/fakeApi";
 import { renderApp } from "../../../../test/renderApp";
-import { deviceStorage } from "../../../services/storage/storage";
-import { StorageError } from "../../../shared/utils/StorageError";
+import { failStorageMethod } from "../../../../test/storageFaults";
 
 const WHEAT = buildPriceItem({
   changePct: 1.23,
@@ -129,7 +128,7 @@ describe("price detail", () => {
   test("reports a favourite that could not be saved", async () => {
     await renderApp("PriceDetail", { category: "exchange", itemId: WHEAT.id });
     const button = await screen.findByRole("button", { name: "Favorilere ekle" });
-    jest.spyOn(deviceStorage, "writeValue").mockRejectedValueOnce(new StorageError("write", null));
+    failStorageMethod("multiSet");
 
     await userEvent.press(button);
 

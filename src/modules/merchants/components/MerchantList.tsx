@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 
 import type { Merchant, MerchantsQuery } from "../../../domain/merchants/useMerchants";
 import type { Origin } from "../../../domain/merchants/useOrigin";
-import { Card } from "../../../shared/components/Card";
 import { Footnote } from "../../../shared/components/Footnote";
+import { ListGroupCell } from "../../../shared/components/ListGroupCell";
 import { QueryView } from "../../../shared/components/QueryView";
 import { ScrollContent } from "../../../shared/components/ScrollContent";
 import { ListSkeleton } from "../../../shared/components/Skeleton";
@@ -77,10 +77,11 @@ export function MerchantList({
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={<StaleDataBanner query={query} />}
-      renderItem={({ item: merchant }) => (
-        <Card style={styles.row}>
+      ListHeaderComponentStyle={styles.header}
+      renderItem={({ item: merchant, index }) => (
+        <ListGroupCell index={index} rowCount={merchants.length}>
           <MerchantRow merchant={merchant} origin={origin} onPress={() => onSelect(merchant)} />
-        </Card>
+        </ListGroupCell>
       )}
       ListFooterComponent={
         <View style={styles.footer}>
@@ -95,6 +96,6 @@ export function MerchantList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg },
-  row: { marginTop: spacing.sm, paddingVertical: 0 },
+  header: { paddingBottom: spacing.sm },
   footer: { padding: spacing.lg },
 });

@@ -1,14 +1,14 @@
 import { useEffect, useEffectEvent, useState, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { MerchantCluster } from "../../../domain/merchants/MerchantIndex";
 import { sortByDistance } from "../../../domain/merchants/sortByDistance";
 import type { MerchantsQuery } from "../../../domain/merchants/useMerchants";
 import type { Origin } from "../../../domain/merchants/useOrigin";
-import { IconButton } from "../../../shared/components/IconButton";
 import { AppMap } from "../../../shared/components/map/AppMap";
+import { LocateButton } from "../../../shared/components/map/LocateButton";
 import type { MapHandle } from "../../../shared/device/map";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
 import { spacing } from "../../../shared/styles/tokens";
@@ -17,10 +17,13 @@ import { playHaptic } from "../../../shared/utils/haptics";
 import { computeExpansionBounds, computePannedBounds, computeStreetBounds } from "../cameraTargets";
 import type { MapCamera } from "../useMapCamera";
 import { useMerchantMarkers } from "../useMerchantMarkers";
-import { MapNotice } from "./MapNotice";
+import { EmptyMapNotice } from "./EmptyMapNotice";
+import { MapFooterNotice } from "./MapFooterNotice";
 import { MerchantSheet, type MerchantSelection } from "./MerchantSheet";
 
 const ATTRIBUTION_HEIGHT = 32;
+// Room for the selected pin between the header and the sheet.
+const MIN_VISIBLE_MAP_HEIGHT = 140;
 
 interface MerchantMapProps {
   mapRef: RefObject<MapHandle | null>;
@@ -31,6 +34,7 @@ interface MerchantMapProps {
   headerHeight: number;
   selection: MerchantSelection | null;
   onSelect: (selection: MerchantSelection | null) => void;
+  onShowList: () => void;
 }
 
 export function MerchantMap({
@@ -42,10 +46,12 @@ export function MerchantMap({
   headerHeight,
   selection,
   onSelect,
+  onShowList,
 }: MerchantMapProps) {
   const { t } = useTranslation();
   const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
   const [sheetHeight, setSheetHeight] = useState(0);
   const bottomPadding = selection ? sheetHeight : insets.bottom;
   const selectedId = selection?.merchant.id;
@@ -90,38 +96,37 @@ export function MerchantMap({
     <AppMap
       ref={mapRef}
       accessibilityLabel={t("merchants.mapLabel")}
-      tileFailureMessage={t("merchants.tileFailure")}
       mapType={isDark ? "darkStreets" : "streets"}
       initialBounds={camera.viewport}
       padding={{ top: headerHeight, bottom: bottomPadding }}
       markers={markers}
       onPress={() => onSelect(null)}
       onBoundsChange={camera.setViewport}
-      style={StyleSheet.absoluteFill}
+      renderFooter={(hasTileFailure) =>
+        !selection && (
+          <MapFooterNotice
+            query={query}
+            hasTileFailure={hasTileFailure}
+            isLocationDenied={camera.isLocationDenied}
+            onShowList={onShowList}
+          />
+        )
+      }
+      style={styles.map}
     >
       <View style={[styles.controls, { bottom: bottomPadding + ATTRIBUTION_HEIGHT }]}>
         <View style={styles.locateButton}>
-          <IconButton
-            variant="floating"
-            icon="locate"
-            label={t("common.map.myLocation")}
-            isLoading={camera.isLocating}
-            onPress={camera.centerOnDevice}
-          />
+          <LocateButton isLocating={camera.isLocating} onPress={camera.centerOnDevice} />
         </View>
-        {!selection && (
-          <MapNotice
-            query={query}
-            isViewportEmpty={clusters.length === 0}
-            isLocationDenied={camera.isLocationDenied}
-            onShowNearest={selectNearestMerchant}
-          />
+        {!selection && clusters.length === 0 && (
+          <EmptyMapNotice query={query} onShowNearest={selectNearestMerchant} />
         )}
       </View>
       {selection && (
         <MerchantSheet
           selection={selection}
           origin={origin}
+          maxHeight={windowHeight - headerHeight - MIN_VISIBLE_MAP_HEIGHT}
           onSelect={onSelect}
           onHeightChange={setSheetHeight}
         />
@@ -131,6 +136,7 @@ export function MerchantMap({
 }
 
 const styles = StyleSheet.create({
+  map: { flex: 1 },
   controls: {
     position: "absolute",
     left: spacing.lg,

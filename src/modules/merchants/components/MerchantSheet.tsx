@@ -1,6 +1,6 @@
-import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useCardLoan } from "../../../domain/cardLoan/useCardLoan";
@@ -22,8 +22,8 @@ import { useDescribeMerchant } from "../useDescribeMerchant";
 
 const ANIMATION_CONFIG = { duration: durations.sheet };
 const LONG_NAME_LENGTH = 24;
-// The sheet does not scroll, and larger titles would push it under the map's header.
-const MAX_TITLE_FONT_SCALE = 1.3;
+// At a larger font scale, the name needs the width of the category tile.
+const MAX_FONT_SCALE_WITH_TILE = 1.3;
 
 export interface MerchantSelection {
   merchant: Merchant;
@@ -34,14 +34,23 @@ export interface MerchantSelection {
 interface MerchantSheetProps {
   selection: MerchantSelection;
   origin: Origin;
+  /** Taller content scrolls. */
+  maxHeight: number;
   onSelect: (selection: MerchantSelection | null) => void;
   onHeightChange: (height: number) => void;
 }
 
-export function MerchantSheet({ selection, origin, onSelect, onHeightChange }: MerchantSheetProps) {
+export function MerchantSheet({
+  selection,
+  origin,
+  maxHeight,
+  onSelect,
+  onHeightChange,
+}: MerchantSheetProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const formatBalance = useFormatBalance();
   const describeMerchant = useDescribeMerchant(origin);
   const cardLoan = useCardLoan().data;
@@ -59,34 +68,31 @@ export function MerchantSheet({ selection, origin, onSelect, onHeightChange }: M
       accessibilityLabel={null}
       handleComponent={null}
       backgroundComponent={null}
+      maxDynamicContentSize={maxHeight}
       enablePanDownToClose
       enableOverDrag={false}
       animationConfigs={ANIMATION_CONFIG}
       onClose={closeSheet}
       style={styles.sheet}
     >
-      <BottomSheetView
-        onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
-        style={[styles.content, { paddingBottom: insets.bottom + spacing.sm }]}
+      <BottomSheetScrollView
+        onContentSizeChange={(_width, height) => onHeightChange(Math.min(height, maxHeight))}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.sm }]}
       >
         <View style={styles.handle} />
         <View style={styles.header}>
-          <IconTile {...CATEGORY_TILES[merchant.category]} size={sizes.control} />
+          {fontScale <= MAX_FONT_SCALE_WITH_TILE && (
+            <IconTile {...CATEGORY_TILES[merchant.category]} size={sizes.control} />
+          )}
           <View aria-live="polite" style={styles.titles}>
             <AppText
               role="heading"
               variant={merchant.name.length > LONG_NAME_LENGTH ? "body" : "title2"}
               weight="bold"
-              numberOfLines={3}
-              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
             >
               {merchant.name}
             </AppText>
-            <AppText
-              variant="label"
-              color="textSecondary"
-              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-            >
+            <AppText variant="label" color="textSecondary">
               {describeMerchant(merchant)}
             </AppText>
           </View>
@@ -114,7 +120,7 @@ export function MerchantSheet({ selection, origin, onSelect, onHeightChange }: M
             onPress={() => onSelect({ merchant: nextMerchant, siteMerchants })}
           />
         )}
-      </BottomSheetView>
+      </BottomSheetScrollView>
     </BottomSheet>
   );
 }

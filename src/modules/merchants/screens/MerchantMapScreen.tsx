@@ -6,13 +6,14 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MerchantIndex } from "../../../domain/merchants/MerchantIndex";
 import { useMerchants } from "../../../domain/merchants/useMerchants";
 import { useOrigin } from "../../../domain/merchants/useOrigin";
-import { FocusedStatusBar } from "../../../shared/components/FocusedStatusBar";
 import { SearchField } from "../../../shared/components/form/SearchField";
+import { MapFilterChips } from "../../../shared/components/map/MapFilterChips";
+import { StatusBarScrim } from "../../../shared/components/map/StatusBarScrim";
 import type { MapHandle } from "../../../shared/device/map";
 import type { ScreenProps } from "../../../shared/navigation/routes";
 import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
 import { spacing } from "../../../shared/styles/tokens";
-import { CategoryChips } from "../components/CategoryChips";
+import { CATEGORIES, CATEGORY_TILES } from "../categoryTiles";
 import { MerchantList } from "../components/MerchantList";
 import { MerchantMap } from "../components/MerchantMap";
 import { MerchantTitleBar } from "../components/MerchantTitleBar";
@@ -45,17 +46,27 @@ export function MerchantMapScreen({ route }: ScreenProps<"MerchantMap">) {
 
   return (
     <View style={styles.screen}>
-      <FocusedStatusBar />
       <View
         onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
-        style={[styles.header, { paddingTop: insets.top }]}
+        style={[showsMap && styles.floatingHeader, { paddingTop: insets.top }]}
       >
+        <StatusBarScrim />
         <MerchantTitleBar
           merchantCount={data && (showsMap ? visibleCount : matches.length)}
           isOverMap={showsMap}
           onToggleView={view.toggleView}
         />
-        <CategoryChips value={category} isFloating={showsMap} onChange={view.setCategory} />
+        <MapFilterChips
+          allLabel={t("merchants.allCategories")}
+          options={CATEGORIES.map((value) => ({
+            value,
+            label: t(`merchants.categories.${value}`),
+            icon: CATEGORY_TILES[value].icon,
+          }))}
+          value={category}
+          isFloating={showsMap}
+          onChange={view.setCategory}
+        />
       </View>
       {showsMap ? (
         <MerchantMap
@@ -67,6 +78,7 @@ export function MerchantMapScreen({ route }: ScreenProps<"MerchantMap">) {
           headerHeight={headerHeight}
           selection={linkedMerchant ? { merchant: linkedMerchant } : selection}
           onSelect={view.setSelection}
+          onShowList={view.toggleView}
         />
       ) : (
         <View style={[styles.list, { paddingBottom: insets.bottom }]}>
@@ -95,7 +107,7 @@ export function MerchantMapScreen({ route }: ScreenProps<"MerchantMap">) {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  header: { zIndex: 1 },
+  floatingHeader: { position: "absolute", left: 0, right: 0, zIndex: 1 },
   list: { flex: 1 },
   search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 }));

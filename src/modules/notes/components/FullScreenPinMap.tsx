@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { Modal, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { AppBar } from "../../../shared/components/AppBar";
 import { Button } from "../../../shared/components/Button";
 import { Footnote } from "../../../shared/components/Footnote";
 import { Screen } from "../../../shared/components/Screen";
+import { FullScreenModal } from "./FullScreenModal";
 import { NotesMap, type NotesMapProps } from "./NotesMap";
 
 interface FullScreenPinMapProps extends Omit<NotesMapProps, "style"> {
@@ -16,13 +17,7 @@ export function FullScreenPinMap({ onClose, ...mapProps }: FullScreenPinMapProps
   const { t } = useTranslation();
   const title = t("notes.pin.title");
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <FullScreenModal title={title} onClose={onClose}>
       <Screen
         isScrollable={false}
         header={<AppBar title={title} onNavigate={onClose} />}
@@ -35,7 +30,7 @@ export function FullScreenPinMap({ onClose, ...mapProps }: FullScreenPinMapProps
       >
         <NotesMap {...mapProps} isInteractive style={styles.map} />
       </Screen>
-    </Modal>
+    </FullScreenModal>
   );
 }
 

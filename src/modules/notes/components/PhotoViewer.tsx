@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Modal, View } from "react-native";
+import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -11,6 +11,7 @@ import { Icon } from "../../../shared/components/Icon";
 import { IconButton } from "../../../shared/components/IconButton";
 import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
 import { spacing } from "../../../shared/styles/tokens";
+import { FullScreenModal } from "./FullScreenModal";
 import { ZoomablePhoto } from "./ZoomablePhoto";
 
 interface PhotoViewerProps {
@@ -42,13 +43,7 @@ export function PhotoViewer({
   }
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <FullScreenModal title={title} onClose={onClose}>
       <FocusedStatusBar isOnDarkBackground />
       <GestureHandlerRootView
         style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
@@ -95,7 +90,7 @@ export function PhotoViewer({
           </View>
         )}
       </GestureHandlerRootView>
-    </Modal>
+    </FullScreenModal>
   );
 }
 

@@ -3,11 +3,13 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import type { Field } from "../../../domain/fields/useFields";
-import { computePinDistanceMeters, type NoteTag } from "../../../domain/notes/noteRules";
+import { computeDistanceToBounds } from "../../../domain/location/computeDistanceToBounds";
+import type { NoteTag } from "../../../domain/notes/noteRules";
 import type { NotePin } from "../../../domain/notes/useNotePin";
 import { Banner } from "../../../shared/components/Banner";
 import { FormField } from "../../../shared/components/form/FormField";
 import { IconButton } from "../../../shared/components/IconButton";
+import { LocateButton } from "../../../shared/components/map/LocateButton";
 import { getDeviceAdapters } from "../../../shared/device/deviceAdapters";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { radii, spacing } from "../../../shared/styles/tokens";
@@ -30,7 +32,8 @@ export function PinInput({ field, tag, pin }: PinInputProps) {
   const { formatNumber } = useFormatters();
   const [isFullScreen, setIsFullScreen] = useState(false);
   const { coordinate, gpsStatus } = pin;
-  const distanceMeters = coordinate ? computePinDistanceMeters(coordinate, field.polygon) : 0;
+  const fieldBounds = computeBounds(field.polygon);
+  const distanceMeters = coordinate ? computeDistanceToBounds(coordinate, fieldBounds) : 0;
   const isLocating = gpsStatus === "locating";
 
   function placePin(target: Coordinate) {
@@ -39,7 +42,7 @@ export function PinInput({ field, tag, pin }: PinInputProps) {
   }
 
   function placePinAtCenter() {
-    placePin(computeCenter(computeBounds(field.polygon)));
+    placePin(computeCenter(fieldBounds));
   }
 
   function openFullScreenMap() {
@@ -76,11 +79,9 @@ export function PinInput({ field, tag, pin }: PinInputProps) {
               label={t("notes.pin.useCenter")}
               onPress={placePinAtCenter}
             />
-            <IconButton
-              variant="floating"
-              icon="locate"
+            <LocateButton
               label={t("notes.pin.useDevice")}
-              isLoading={isLocating}
+              isLocating={isLocating}
               onPress={pin.placePinAtDevice}
             />
           </View>

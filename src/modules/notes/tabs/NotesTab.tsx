@@ -4,9 +4,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { Field } from "../../../domain/fields/useFields";
-import type { NoteTag } from "../../../domain/notes/noteRules";
+import { NOTE_TAGS, type NoteTag } from "../../../domain/notes/noteRules";
 import { useFieldNotes, useHasNewNoteDraft } from "../../../domain/notes/useNotes";
 import { Button, type ButtonProps } from "../../../shared/components/Button";
+import { MapFilterChips } from "../../../shared/components/map/MapFilterChips";
 import { ScrollContent } from "../../../shared/components/ScrollContent";
 import { StateView } from "../../../shared/components/StateView";
 import { useIsShortWindow } from "../../../shared/hooks/useIsShortWindow";
@@ -15,7 +16,7 @@ import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { spacing } from "../../../shared/styles/tokens";
 import { NoteCard } from "../components/NoteCard";
 import { NotesMap } from "../components/NotesMap";
-import { TagFilter } from "../components/TagFilter";
+import { TAG_STYLES } from "../tagStyles";
 
 // Each pin is a bitmap on phones, so the map shows only the newest notes.
 const MAX_PIN_COUNT = 40;
@@ -27,13 +28,14 @@ export function NotesTab({ field }: { field: Field }) {
   const isShortWindow = useIsShortWindow();
   const notes = useFieldNotes(field.id);
   const hasDraft = useHasNewNoteDraft(field.id);
-  const [selectedTag, setSelectedTag] = useState<NoteTag | null>(null);
-  const activeTag = notes.some((note) => note.tag === selectedTag) ? selectedTag : null;
+  const [selectedTag, setSelectedTag] = useState<NoteTag>();
+  const usedTags = NOTE_TAGS.filter((tag) => notes.some((note) => note.tag === tag));
+  const activeTag = usedTags.find((tag) => tag === selectedTag);
   const visibleNotes = activeTag ? notes.filter((note) => note.tag === activeTag) : notes;
 
   function openEditor(noteId?: string) {
     // The filter could hide the note that is about to be added.
-    if (!noteId) setSelectedTag(null);
+    if (!noteId) setSelectedTag(undefined);
     navigation.navigate("NoteEditor", { fieldId: field.id, noteId });
   }
 
@@ -79,7 +81,16 @@ export function NotesTab({ field }: { field: Field }) {
         ListHeaderComponent={
           <>
             {!isShortWindow && map}
-            <TagFilter notes={notes} value={activeTag} onChange={setSelectedTag} />
+            <MapFilterChips
+              allLabel={t("notes.allNotes", { total: notes.length })}
+              options={usedTags.map((value) => ({
+                value,
+                label: t(`notes.tags.${value}`),
+                icon: TAG_STYLES[value].icon,
+              }))}
+              value={activeTag}
+              onChange={setSelectedTag}
+            />
           </>
         }
         // Above the list, the map would leave a short window no room for a note.

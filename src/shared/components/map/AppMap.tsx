@@ -1,4 +1,4 @@
-import { useEffect, useState, type PropsWithChildren } from "react";
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 
@@ -15,6 +15,8 @@ interface AppMapProps extends Omit<MapViewProps, "onTilesLoad"> {
   accessibilityLabel: string;
   /** Replaces the default notice about missing tiles. */
   tileFailureMessage?: string;
+  /** Renders below the map, and takes over the notice about missing tiles. */
+  renderFooter?: (hasTileFailure: boolean) => ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,6 +24,7 @@ interface AppMapProps extends Omit<MapViewProps, "onTilesLoad"> {
 export function AppMap({
   accessibilityLabel,
   tileFailureMessage,
+  renderFooter,
   style,
   children,
   ...mapProps
@@ -41,18 +44,21 @@ export function AppMap({
   }, []);
 
   return (
-    <View role="group" aria-label={accessibilityLabel} style={[styles.container, style]}>
-      <MapView {...mapProps} onTilesLoad={() => setHasLoadedTiles(true)} />
-      {hasTileFailure && (
-        <View style={[styles.notice, { top: (mapProps.padding?.top ?? 0) + spacing.sm }]}>
-          <MapLabel
-            icon="cloud-offline"
-            text={tileFailureMessage ?? t("common.map.tilesUnavailable")}
-          />
-        </View>
-      )}
-      {children}
-    </View>
+    <>
+      <View role="group" aria-label={accessibilityLabel} style={[styles.container, style]}>
+        <MapView {...mapProps} onTilesLoad={() => setHasLoadedTiles(true)} />
+        {hasTileFailure && !renderFooter && (
+          <View style={[styles.notice, { top: (mapProps.padding?.top ?? 0) + spacing.sm }]}>
+            <MapLabel
+              icon="cloud-offline"
+              text={tileFailureMessage ?? t("common.map.tilesUnavailable")}
+            />
+          </View>
+        )}
+        {children}
+      </View>
+      {renderFooter?.(hasTileFailure)}
+    </>
   );
 }
 

@@ -48,6 +48,7 @@ export const tr = {
     perUnit: "{{unit}} başına",
     breakEvenPrice: "Başabaş",
     averagePrice: "Ortalama satış",
+    showAllRows: "Tümünü göster ({{total}})",
   },
   list: {
     title: "Kayıtlar",
@@ -228,6 +229,7 @@ export const en: typeof tr = {
     perUnit: "per {{unit}}",
     breakEvenPrice: "Break-even",
     averagePrice: "Average sale",
+    showAllRows: "Show all ({{total}})",
   },
   list: {
     title: "Entries",
@@ -250,7 +252,7 @@ export const en: typeof tr = {
     field: "Field (optional)",
     noField: "No field",
     note: "Note (optional)",
-    invalid: "Check the marked details.",
+    invalid: "Check the highlighted details.",
     productRequired: "Choose a product or add a new one.",
     productDeleted: "The product of this entry was deleted. Choose another product.",
     categoryRequired: "Choose a category.",
