@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import {
   MARKET_CATEGORIES,
@@ -7,6 +8,7 @@ import {
   usePrices,
   type MarketCategory,
 } from "../../../domain/markets/usePrices";
+import { Crossfade } from "../../../shared/components/Crossfade";
 import { IconButton } from "../../../shared/components/IconButton";
 import { Screen } from "../../../shared/components/Screen";
 import { ScrollableTabs } from "../../../shared/components/ScrollableTabs";
@@ -50,7 +52,11 @@ export function MarketsScreen() {
 
   return (
     <Screen header={header} isScrollable={false}>
-      {isSearching ? <PriceSearch /> : <CategoryPrices key={category} query={query} />}
+      <Crossfade contentKey={isSearching ? "search" : category} style={styles.content}>
+        {isSearching ? <PriceSearch /> : <CategoryPrices query={query} />}
+      </Crossfade>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

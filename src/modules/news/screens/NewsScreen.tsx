@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { NEWS_FILTERS, type NewsFilter } from "../../../domain/news/useNewsFeed";
 import { AppBar } from "../../../shared/components/AppBar";
+import { Crossfade } from "../../../shared/components/Crossfade";
 import { Screen } from "../../../shared/components/Screen";
 import { SegmentedControl } from "../../../shared/components/SegmentedControl";
 import { spacing } from "../../../shared/styles/tokens";
@@ -23,11 +24,14 @@ export function NewsScreen() {
           onChange={setFilter}
         />
       </View>
-      <NewsFeed key={filter} filter={filter} />
+      <Crossfade contentKey={filter} style={styles.feed}>
+        <NewsFeed filter={filter} />
+      </Crossfade>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   filter: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  feed: { flex: 1 },
 });

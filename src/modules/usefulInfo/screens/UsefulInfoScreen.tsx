@@ -1,13 +1,16 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { useFaq, useInfoLinks } from "../../../domain/usefulInfo/useUsefulInfo";
 import { AppBar } from "../../../shared/components/AppBar";
+import { Crossfade } from "../../../shared/components/Crossfade";
 import { SearchField } from "../../../shared/components/form/SearchField";
 import { QueryView } from "../../../shared/components/QueryView";
 import { Screen } from "../../../shared/components/Screen";
 import { SegmentedControl } from "../../../shared/components/SegmentedControl";
 import { ListSkeleton } from "../../../shared/components/Skeleton";
+import { spacing } from "../../../shared/styles/tokens";
 import { FaqAccordion } from "../components/FaqAccordion";
 import { InstitutionList } from "../components/InstitutionList";
 import { NoContentView } from "../components/NoContentView";
@@ -46,15 +49,19 @@ export function UsefulInfoScreen() {
         value={searchText}
         onChangeText={setSearchText}
       />
-      {section === "faq" ? (
-        <QueryView query={faqQuery} skeleton={skeleton} empty={empty}>
-          {(items) => <FaqAccordion items={items} searchText={searchText} />}
-        </QueryView>
-      ) : (
-        <QueryView query={linksQuery} skeleton={skeleton} empty={empty}>
-          {(links) => <InstitutionList links={links} searchText={searchText} />}
-        </QueryView>
-      )}
+      <Crossfade contentKey={section} style={styles.section}>
+        {section === "faq" ? (
+          <QueryView query={faqQuery} skeleton={skeleton} empty={empty}>
+            {(items) => <FaqAccordion items={items} searchText={searchText} />}
+          </QueryView>
+        ) : (
+          <QueryView query={linksQuery} skeleton={skeleton} empty={empty}>
+            {(links) => <InstitutionList links={links} searchText={searchText} />}
+          </QueryView>
+        )}
+      </Crossfade>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ section: { flexGrow: 1, gap: spacing.md } });
