@@ -5,7 +5,6 @@ import type { RecordData } from "../../services/sync/records";
 
 export const MAX_TEXT_LENGTH = 1000;
 export const MAX_PHOTO_COUNT = 4;
-export const NOTE_DRAFT_KEY_PREFIX = "note/";
 
 export type NoteTag = RecordData["note"]["tag"];
 export const NOTE_TAGS = ["pest", "disease", "weed", "nutrient", "other"] satisfies NoteTag[];
@@ -50,5 +49,5 @@ export function getNoteDraftKey({
   fieldId?: string;
   noteId?: string;
 }): string {
-  return NOTE_DRAFT_KEY_PREFIX + (noteId ?? `new/${fieldId}`);
+  return noteId ? `note/${noteId}` : `note/new/${fieldId}`;
 }
