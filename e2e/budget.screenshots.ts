@@ -1,29 +1,41 @@
+import type { Page } from "@playwright/test";
+
 import { BudgetDriver } from "./support/budget";
 import { defineScreenshots } from "./support/screenshots";
 import { selectOption } from "./support/selectOption";
 
+async function scrollToHeading(page: Page, name: string): Promise<void> {
+  await page.getByRole("heading", { name }).evaluate((heading) => heading.scrollIntoView());
+}
+
 defineScreenshots("budget of a full farm", async ({ app, page, t, captureScreen }) => {
   const budget = new BudgetDriver(app, page, t);
-
-  async function scrollToHeading(name: string) {
-    await page.getByRole("heading", { name }).evaluate((heading) => heading.scrollIntoView());
-  }
 
   await app.signInNewFarmer("populated");
   await app.openTab("Budget");
   await app.getText(t("budget.report.productProfit")).waitFor();
   await captureScreen("budget-month");
-  await scrollToHeading(t("budget.report.expenseCategories"));
+  await scrollToHeading(page, t("budget.report.expenseCategories"));
   await captureScreen("budget-charts");
-  await scrollToHeading(t("budget.report.breakEven"));
+  await scrollToHeading(page, t("budget.report.monthlyProfit"));
+  await captureScreen("budget-monthly-profit");
+  await scrollToHeading(page, t("budget.report.perDecare"));
+  await captureScreen("budget-field-figures");
+  await scrollToHeading(page, t("budget.report.breakEven"));
   await captureScreen("budget-unit-figures");
   await page.getByRole("radio", { name: t("budget.period.kinds.season") }).click();
   await captureScreen("budget-season");
+  await scrollToHeading(page, t("budget.report.productProfit"));
+  await captureScreen("budget-product-profit");
+  await scrollToHeading(page, t("budget.report.expenseCategories"));
+  await captureScreen("budget-season-categories");
 
   await budget.openEntryList();
   await captureScreen("budget-list");
   await budget.getRow(t("budget.categories.fertilizer")).click();
   await captureScreen("budget-entry-edit");
+  await app.getInput(t("budget.form.note")).scrollIntoViewIfNeeded();
+  await captureScreen("budget-entry-optional");
   await app.getButton(t("common.close")).click();
   await page.getByRole("searchbox").fill("zeytin");
   await captureScreen("budget-list-empty");
@@ -59,6 +71,11 @@ defineScreenshots("first budget entry", async ({ app, page, t, captureScreen }) 
   await app.getText(t("budget.report.productProfit")).waitFor();
   await app.getText(t("budget.form.saved.expense")).waitFor({ state: "hidden" });
   await captureScreen("budget-first-offline");
+  await scrollToHeading(page, t("budget.report.productProfit"));
+  await captureScreen("budget-first-report");
+  await scrollToHeading(page, t("budget.report.monthlyProfit"));
+  await captureScreen("budget-first-monthly-profit");
   await app.getButton(t("budget.period.next")).click();
+  await app.getButton(t("budget.empty.goToLatest")).scrollIntoViewIfNeeded();
   await captureScreen("budget-first-empty-period");
 });

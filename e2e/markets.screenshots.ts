@@ -31,6 +31,8 @@ defineScreenshots("markets", async ({ app, page, t, captureScreen }) => {
   await app.getButton(t("markets.favorite.add")).click();
   await page.getByRole("img", { name: /₺/ }).click();
   await captureScreen("price-full");
+  await app.getText(t("markets.detail.periodHigh")).scrollIntoViewIfNeeded();
+  await captureScreen("price-statistics");
   await app.goBack();
 
   await openCategory(page, t("markets.categories.fertilizer"));
@@ -42,6 +44,8 @@ defineScreenshots("markets", async ({ app, page, t, captureScreen }) => {
   await captureScreen("markets-search-empty");
   await page.getByRole("searchbox").fill(t("markets.categories.exchange"));
   await captureScreen("markets-search");
+  const isTurkish = await page.evaluate(() => navigator.language === "tr-TR");
+  await page.getByRole("searchbox").fill(isTurkish ? "pamuk" : "cotton");
   await getPriceButton(page, "Kütlü pamuk|Seed cotton").click();
   await captureScreen("price-stale");
   await app.goBack();
@@ -55,7 +59,7 @@ defineScreenshots("markets", async ({ app, page, t, captureScreen }) => {
 defineScreenshots("markets states", async ({ app, page, t, captureScreen }) => {
   const oldItem = buildPriceItem({ name: "Arpa", price: "0.7182", quotedOn: "2016-12-19" });
   await app.interceptApi(/^\/markets\/exchange/, {
-    json: [buildLongItem("first"), oldItem, buildLongItem("second")],
+    json: [buildLongItem("first"), buildLongItem("second"), oldItem],
   });
   await app.interceptApi(/^\/markets\/wholesale/, "noResponse");
   await app.interceptApi(/^\/markets\/fertilizer/, "serverError");
@@ -64,9 +68,13 @@ defineScreenshots("markets states", async ({ app, page, t, captureScreen }) => {
   await app.openTab("Markets");
   await getPriceButton(page, LONG_NAME).first().waitFor();
   await captureScreen("markets-long-values");
+  await getPriceButton(page, LONG_NAME).last().scrollIntoViewIfNeeded();
+  await captureScreen("markets-long-row");
 
-  await getPriceButton(page, LONG_NAME).first().click();
+  await getPriceButton(page, LONG_NAME).last().click();
   await captureScreen("price-long-values");
+  await page.getByRole("img", { name: /₺/ }).scrollIntoViewIfNeeded();
+  await captureScreen("price-long-chart");
   await app.goBack();
   await getPriceButton(page, "Arpa").click();
   await captureScreen("price-single-quote");
@@ -78,4 +86,6 @@ defineScreenshots("markets states", async ({ app, page, t, captureScreen }) => {
   await captureScreen("markets-error");
   await openCategory(page, t("markets.categories.feed"));
   await captureScreen("markets-empty");
+  await app.getButton(t("markets.search.open")).click();
+  await captureScreen("markets-search-incomplete");
 });

@@ -20,8 +20,11 @@ defineScreenshots("merchants", async ({ app, page, t, captureScreen }) => {
   await page.getByRole("searchbox").fill("karaaslan");
   await app.getButton(/^Karaaslan/).click();
   await captureScreen("merchants-sheet-long-name");
+  await app.getButton(t("merchants.directions")).scrollIntoViewIfNeeded();
+  await captureScreen("merchants-sheet-scrolled");
   await app.getButton(t("common.close")).click();
 
+  await app.getButton(t("common.map.myLocation")).click();
   await app.setOffline(true);
   await captureScreen("merchants-map-offline");
   await app.getButton(t("merchants.showList")).click();

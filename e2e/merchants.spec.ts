@@ -76,3 +76,20 @@ test("the list is searchable after a restart without the server", async ({ app, 
   await expect(app.getText("Işık Ziraat")).toBeVisible();
   await expect(app.getText("Bereket Tarım")).toBeHidden();
 });
+
+test("the offline notice leaves every pin uncovered on a small phone", async ({ app, page, t }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await denyLocation(page);
+  await app.signInNewFarmer("minimal");
+  await openMerchantMap(app, t);
+  await app
+    .getButton(/^\d+ iş yeri$/)
+    .first()
+    .waitFor();
+
+  await app.setOffline(true);
+
+  const noticeBox = await app.getText("Harita yüklenemedi").boundingBox();
+  const mapBox = await page.getByTestId("map").boundingBox();
+  expect(noticeBox!.y + noticeBox!.height).toBeGreaterThan(mapBox!.y + mapBox!.height);
+});

@@ -14,6 +14,7 @@ defineScreenshots("news", async ({ app, page, t, captureScreen }) => {
   await app.goBack();
 
   await app.setOffline(true);
+  await app.getText(t("common.states.offlineTitle")).scrollIntoViewIfNeeded();
   await captureScreen("news-offline");
   await app.getButton(SECURITY_TITLE).click();
   await captureScreen("article-offline");

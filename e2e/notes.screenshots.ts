@@ -7,6 +7,8 @@ defineScreenshots("notes", async ({ app, page, t, captureScreen }) => {
   const firstPhotoLabel = t("notes.photos.position", { number: 1, total: 3 });
   await page.getByAltText(firstPhotoLabel).waitFor();
   await captureScreen("notes-full");
+  await page.getByTestId("map").last().scrollIntoViewIfNeeded();
+  await captureScreen("notes-map");
 
   await app.getButton(firstPhotoLabel).click();
   await captureScreen("notes-photo-viewer");

@@ -15,6 +15,11 @@ export interface NotePin {
   placePinAtDevice: () => void;
 }
 
+function setLocation(form: NoteEditor["form"], coordinate: Coordinate): void {
+  form.setValue("location", coordinate);
+  form.clearErrors("location");
+}
+
 /** The note's pin: the form's location or, for a note without one, the phone's position. */
 export function useNotePin({ form, hasDraft }: NoteEditor): NotePin {
   const location = useWatch({ control: form.control, name: "location" });
@@ -35,12 +40,12 @@ export function useNotePin({ form, hasDraft }: NoteEditor): NotePin {
   // The default enters the form with the farmer's first change, so it is never a draft by itself.
   useEffect(() => {
     if (!hasDraft || !defaultCoordinate) return;
-    form.setValue("location", defaultCoordinate, { shouldValidate: true });
+    setLocation(form, defaultCoordinate);
   }, [form, hasDraft, defaultCoordinate]);
 
   function placePin(coordinate: Coordinate) {
     cancelLocating();
-    form.setValue("location", coordinate, { shouldValidate: true });
+    setLocation(form, coordinate);
   }
 
   return {

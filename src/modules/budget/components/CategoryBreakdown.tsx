@@ -8,6 +8,7 @@ import { ProgressBar } from "../../../shared/components/ProgressBar";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { spacing } from "../../../shared/styles/tokens";
 import { getCategoryTile } from "../budgetIcons";
+import { RowAmount } from "./RowAmount";
 import { SplitRow } from "./SplitRow";
 
 interface CategoryBreakdownProps {
@@ -16,7 +17,7 @@ interface CategoryBreakdownProps {
 }
 
 export function CategoryBreakdown({ categoryTotals, totalExpense }: CategoryBreakdownProps) {
-  const { formatAmount, formatPercent } = useFormatters();
+  const { formatPercent } = useFormatters();
   const { getCategoryName } = useBudgetLabels();
 
   return categoryTotals.map(({ category, expense }) => (
@@ -30,9 +31,7 @@ export function CategoryBreakdown({ categoryTotals, totalExpense }: CategoryBrea
               {` · ${formatPercent((100 * expense) / totalExpense)}`}
             </AppText>
           </AppText>
-          <AppText isTabular weight="semibold">
-            {formatAmount(expense)}
-          </AppText>
+          <RowAmount amount={expense} isSigned={false} />
         </SplitRow>
         <ProgressBar
           height={8}

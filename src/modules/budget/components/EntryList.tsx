@@ -13,7 +13,7 @@ import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { spacing } from "../../../shared/styles/tokens";
 import type { CalendarDate } from "../../../shared/utils/dates";
 import { EntryRow } from "./EntryRow";
-import { SignedAmount } from "./SignedAmount";
+import { RowAmount } from "./RowAmount";
 import { SplitRow } from "./SplitRow";
 
 type Entry = LocalRecord<"budget_entry">;
@@ -47,7 +47,7 @@ export function EntryList({ entries }: { entries: Entry[] }) {
           <AppText role="heading" variant="title3">
             {formatDate(row.month, "monthYear")}
           </AppText>
-          <SignedAmount amount={row.profit} />
+          <RowAmount amount={row.profit} />
         </SplitRow>
       );
     }

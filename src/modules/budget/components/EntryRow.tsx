@@ -13,7 +13,7 @@ import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { spacing } from "../../../shared/styles/tokens";
 import { getIstanbulDate, parseCalendarDate } from "../../../shared/utils/dates";
 import { getCategoryTile } from "../budgetIcons";
-import { SignedAmount } from "./SignedAmount";
+import { RowAmount } from "./RowAmount";
 import { SplitRow } from "./SplitRow";
 
 interface EntryRowProps {
@@ -40,7 +40,7 @@ export function EntryRow({ entry, labels, showsNote }: EntryRowProps) {
       <View style={styles.body}>
         <SplitRow>
           <AppText weight="semibold">{labels.getCategoryName(entry.category)}</AppText>
-          <SignedAmount
+          <RowAmount
             amount={getSignedAmount(entry)}
             color={entry.type === "income" ? "primary" : "text"}
           />

@@ -12,7 +12,7 @@ import { spacing } from "../../../shared/styles/tokens";
 import type { CalendarDate } from "../../../shared/utils/dates";
 import { playHaptic } from "../../../shared/utils/haptics";
 import { ProfitBar } from "./ProfitBar";
-import { SignedAmount } from "./SignedAmount";
+import { RowAmount } from "./RowAmount";
 import { SplitRow } from "./SplitRow";
 
 const MIN_LABEL_WIDTH = 30;
@@ -80,7 +80,7 @@ export function MonthlyProfitChart({ monthTotals, initialMonth }: MonthlyProfitC
         <View accessible>
           <SplitRow>
             <AppText weight="semibold">{formatDate(selectedMonth, "monthYear")}</AppText>
-            <SignedAmount amount={selectedTotals.profit} />
+            <RowAmount amount={selectedTotals.profit} />
           </SplitRow>
           <SplitRow>
             {(["income", "expense"] as const).map((type) => (

@@ -6,11 +6,9 @@ import { AppText } from "../../../shared/components/AppText";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { spacing } from "../../../shared/styles/tokens";
 import { ProfitBar } from "./ProfitBar";
-import { SignedAmount } from "./SignedAmount";
+import { CHARACTER_WIDTH, RowAmount } from "./RowAmount";
 import { SplitRow } from "./SplitRow";
 
-// The mean advance of a character of body text.
-const CHARACTER_WIDTH = 10.5;
 // The screen's gutters, the card's padding and the shortest readable plot.
 const RESERVED_WIDTH = 170;
 
@@ -41,13 +39,13 @@ export function ProductProfitChart({ productTotals }: { productTotals: ProductTo
           <View key={productId} accessible style={styles.row}>
             <AppText style={{ width: nameWidth }}>{getProductName(productId)}</AppText>
             {bar}
-            <SignedAmount amount={profit} align="right" style={{ minWidth: amountWidth }} />
+            <RowAmount amount={profit} align="right" style={{ minWidth: amountWidth }} />
           </View>
         ) : (
           <View key={productId} accessible>
             <SplitRow>
               <AppText>{getProductName(productId)}</AppText>
-              <SignedAmount amount={profit} />
+              <RowAmount amount={profit} />
             </SplitRow>
             <View style={styles.stackedPlot}>{bar}</View>
           </View>

@@ -36,7 +36,7 @@ export function ProfitCard({ period, totals }: { period: Period; totals: Totals 
           onPress={() => setIsPickerOpen(true)}
           style={styles.periodButton}
         >
-          <AppText color="onHeroSecondary" style={styles.title}>
+          <AppText color="onHeroSecondary" maxFontSizeMultiplier={1.4} style={styles.title}>
             {title}
           </AppText>
           <Icon name="chevron-down" size={16} color="onHeroSecondary" />

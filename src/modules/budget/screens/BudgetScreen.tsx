@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { sortNewestFirst } from "../../../domain/budget/budgetRecords";
 import { PERIOD_KINDS } from "../../../domain/budget/periods";
@@ -11,6 +12,7 @@ import { useBudgetReport } from "../../../domain/budget/useBudgetReport";
 import { useExportEntries } from "../../../domain/budget/useExportEntries";
 import { useRecords } from "../../../domain/sync/useRecords";
 import { Button } from "../../../shared/components/Button";
+import { IconButton } from "../../../shared/components/IconButton";
 import { IconTile } from "../../../shared/components/IconTile";
 import { ListGroup } from "../../../shared/components/ListGroup";
 import { ListItem } from "../../../shared/components/ListItem";
@@ -24,9 +26,13 @@ import { PeriodReport } from "../components/PeriodReport";
 import { ProfitCard } from "../components/ProfitCard";
 import { usePeriodName } from "../usePeriodName";
 
+// At a larger font scale, the labelled button would double the height of the fixed header.
+const MAX_FONT_SCALE_WITH_LABEL = 1.4;
+
 export function BudgetScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { fontScale } = useWindowDimensions();
   const allEntries = useRecords("budget_entry");
   const productCount = useRecords("product").length;
   const period = useSelectedPeriod();
@@ -50,7 +56,12 @@ export function BudgetScreen() {
     <Screen
       header={
         <TabHeader title={t("common.modules.budget")}>
-          {hasEntries && <Button isCompact {...addEntryAction} />}
+          {hasEntries &&
+            (fontScale > MAX_FONT_SCALE_WITH_LABEL ? (
+              <IconButton {...addEntryAction} />
+            ) : (
+              <Button isCompact {...addEntryAction} />
+            ))}
         </TabHeader>
       }
     >

@@ -15,6 +15,11 @@ import { FeaturedPriceCard } from "./FeaturedPriceCard";
 import { PriceList } from "./PriceList";
 
 const FEATURED_CARD_HEIGHT = 126;
+const COLUMN_LABEL_PROPS = {
+  variant: "label",
+  color: "textSecondary",
+  maxFontSizeMultiplier: 1.3,
+} as const;
 
 export function CategoryPrices({ query }: { query: ReturnType<typeof usePrices> }) {
   const { t } = useTranslation();
@@ -63,15 +68,8 @@ export function CategoryPrices({ query }: { query: ReturnType<typeof usePrices> 
           />
           {otherItems.length > 0 && (
             <View aria-hidden style={styles.columnLabels}>
-              <AppText variant="label" color="textSecondary">
-                {t("markets.itemColumn")}
-              </AppText>
-              <AppText
-                variant="label"
-                color="textSecondary"
-                align="right"
-                style={styles.priceLabel}
-              >
+              <AppText {...COLUMN_LABEL_PROPS}>{t("markets.itemColumn")}</AppText>
+              <AppText {...COLUMN_LABEL_PROPS} align="right" style={styles.priceLabel}>
                 {t("markets.priceColumn")}
               </AppText>
             </View>

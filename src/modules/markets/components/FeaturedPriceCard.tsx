@@ -11,6 +11,7 @@ import { PriceChange } from "./PriceChange";
 import { PriceLink } from "./PriceLink";
 import { PriceName } from "./PriceName";
 import { Sparkline } from "./Sparkline";
+import { StalePriceMark } from "./StalePriceMark";
 import { UnitPrice } from "./UnitPrice";
 
 const SPARKLINE_HEIGHT = 68;
@@ -27,13 +28,17 @@ export function FeaturedPriceCard({ item, isFavorite }: { item: PriceItem; isFav
         <View style={styles.heading}>
           <PriceName name={item.name} isFavorite={isFavorite} isOnHero />
           <AppText variant="label" color="onHeroSecondary" style={styles.shrinking}>
-            {item.source} · {shortUpdateTime}
+            {item.source} ·&nbsp;{shortUpdateTime}
           </AppText>
         </View>
         <View style={styles.body}>
           <View style={styles.shrinking}>
             <UnitPrice item={item} isOnHero />
-            <PriceChange changePct={item.changePct} isStale={isStale} color="accent" />
+            {isStale ? (
+              <StalePriceMark color="accent" />
+            ) : (
+              <PriceChange changePct={item.changePct} color="accent" />
+            )}
           </View>
           <View onLayout={onLayout} style={styles.sparkline}>
             {width >= MIN_SPARKLINE_WIDTH && (

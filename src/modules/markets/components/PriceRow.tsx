@@ -10,8 +10,11 @@ import { PriceChange } from "./PriceChange";
 import { PriceLink } from "./PriceLink";
 import { PriceName } from "./PriceName";
 import { Sparkline } from "./Sparkline";
+import { StalePriceMark } from "./StalePriceMark";
 
 const MIN_NAME_WIDTH = 96;
+// A nine-digit price with four decimals still fits one line.
+const MAX_PRICE_FONT_SCALE = 1.6;
 const NARROW_WINDOW_WIDTH = 360;
 
 interface PriceRowProps {
@@ -43,10 +46,15 @@ export function PriceRow({ item, isFavorite, caption }: PriceRowProps) {
             color={isStale ? "borderStrong" : getTrend(item.changePct).tone}
           />
           <View style={styles.price}>
-            <AppText weight="bold" color={isStale ? "textSecondary" : "text"} isTabular>
+            <AppText
+              weight="bold"
+              color={isStale ? "textSecondary" : "text"}
+              isTabular
+              maxFontSizeMultiplier={MAX_PRICE_FONT_SCALE}
+            >
               {formatPrice(item.price)}
             </AppText>
-            <PriceChange changePct={item.changePct} isStale={isStale} />
+            {isStale ? <StalePriceMark /> : <PriceChange changePct={item.changePct} />}
           </View>
         </View>
       </View>
@@ -69,6 +77,13 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   texts: { flexGrow: 1, flexShrink: 1 },
-  figures: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  figures: {
+    flexShrink: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: spacing.sm,
+  },
   price: { minWidth: 82, alignItems: "flex-end" },
 });

@@ -22,7 +22,9 @@ export function UnitPrice({ item, isOnHero }: { item: PriceItem; isOnHero?: bool
       >
         {text}
       </AppText>
-      <AppText color={isOnHero ? "onHeroSecondary" : "textSecondary"}>/ {item.unit}</AppText>
+      <AppText color={isOnHero ? "onHeroSecondary" : "textSecondary"} maxFontSizeMultiplier={1.4}>
+        / {item.unit}
+      </AppText>
     </View>
   );
 }

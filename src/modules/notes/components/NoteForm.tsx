@@ -1,7 +1,8 @@
 import { useState } from "react";
-import { useFormState, useWatch } from "react-hook-form";
+import { useFormState, useWatch, type FieldErrors } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import type { NoteFormValues } from "../../../domain/notes/noteRules";
 import { useNoteEditor } from "../../../domain/notes/useNoteEditor";
 import { useNotePin } from "../../../domain/notes/useNotePin";
 import type { Note } from "../../../domain/notes/useNotes";
@@ -17,6 +18,7 @@ import type { RootStackParamList } from "../../../shared/navigation/routes";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { playHaptic } from "../../../shared/utils/haptics";
 import { showToast } from "../../../shared/utils/toast";
+import { useFullScreenMap } from "../useFullScreenMap";
 import { NoteInputs } from "./NoteInputs";
 
 interface NoteFormProps {
@@ -30,6 +32,7 @@ export function NoteForm({ params, note }: NoteFormProps) {
   const editor = useNoteEditor(params, note);
   const { form, photoMutation, saveMutation, deleteMutation } = editor;
   const pin = useNotePin(editor);
+  const fullScreenMap = useFullScreenMap();
   const { errors } = useFormState({ control: form.control });
   const field = useRecord("field", useWatch({ control: form.control, name: "fieldId" }));
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
@@ -40,13 +43,19 @@ export function NoteForm({ params, note }: NoteFormProps) {
     navigation.goBack();
   }
 
+  function handleInvalidForm({ location, ...otherErrors }: FieldErrors<NoteFormValues>) {
+    playHaptic("error");
+    // The inline map is usually below the fold or behind the keyboard.
+    if (location && Object.keys(otherErrors).length === 0) fullScreenMap.open();
+  }
+
   const submitForm = form.handleSubmit(
     (values) =>
       saveMutation.mutate(values, {
         onSuccess: () => closeEditor(t("notes.saved")),
         onError: () => playHaptic("error"),
       }),
-    () => playHaptic("error"),
+    handleInvalidForm,
   );
 
   return (
@@ -78,7 +87,12 @@ export function NoteForm({ params, note }: NoteFormProps) {
         </>
       }
     >
-      <NoteInputs editor={editor} pin={pin} isRefused={note?.syncStatus === "refused"} />
+      <NoteInputs
+        editor={editor}
+        pin={pin}
+        fullScreenMap={fullScreenMap}
+        isRefused={note?.syncStatus === "refused"}
+      />
       <DiscardDraftGuard hasDraft={editor.hasDraft} onDiscard={editor.discardDraft} />
       {isConfirmingDeletion && (
         <ConfirmDialog

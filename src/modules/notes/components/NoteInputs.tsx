@@ -11,17 +11,19 @@ import { SelectField } from "../../../shared/components/form/SelectField";
 import { TextField } from "../../../shared/components/form/TextField";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { TAG_STYLES } from "../tagStyles";
+import type { FullScreenMapState } from "../useFullScreenMap";
 import { PhotosInput } from "./PhotosInput";
 import { PinInput } from "./PinInput";
 
 interface NoteInputsProps {
   editor: NoteEditor;
   pin: NotePin;
+  fullScreenMap: FullScreenMapState;
   /** A note that was refused, perhaps for its field, can be moved to another. */
   isRefused: boolean;
 }
 
-export function NoteInputs({ editor, pin, isRefused }: NoteInputsProps) {
+export function NoteInputs({ editor, pin, fullScreenMap, isRefused }: NoteInputsProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { control, trigger } = editor.form;
@@ -84,7 +86,7 @@ export function NoteInputs({ editor, pin, isRefused }: NoteInputsProps) {
         )}
       />
       <PhotosInput editor={editor} />
-      {field && <PinInput field={field} tag={tag} pin={pin} />}
+      {field && <PinInput field={field} tag={tag} pin={pin} fullScreenMap={fullScreenMap} />}
     </>
   );
 }

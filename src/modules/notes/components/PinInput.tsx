@@ -1,6 +1,5 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { Field } from "../../../domain/fields/useFields";
 import { computeDistanceToBounds } from "../../../domain/location/computeDistanceToBounds";
@@ -15,6 +14,7 @@ import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { radii, spacing } from "../../../shared/styles/tokens";
 import { computeBounds, computeCenter, type Coordinate } from "../../../shared/utils/geometry";
 import { playHaptic } from "../../../shared/utils/haptics";
+import type { FullScreenMapState } from "../useFullScreenMap";
 import { FullScreenPinMap } from "./FullScreenPinMap";
 import { NotesMap } from "./NotesMap";
 
@@ -25,12 +25,12 @@ interface PinInputProps {
   field: Field;
   tag: NoteTag;
   pin: NotePin;
+  fullScreenMap: FullScreenMapState;
 }
 
-export function PinInput({ field, tag, pin }: PinInputProps) {
+export function PinInput({ field, tag, pin, fullScreenMap }: PinInputProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const [isFullScreen, setIsFullScreen] = useState(false);
   const { coordinate, gpsStatus } = pin;
   const fieldBounds = computeBounds(field.polygon);
   const distanceMeters = coordinate ? computeDistanceToBounds(coordinate, fieldBounds) : 0;
@@ -43,11 +43,6 @@ export function PinInput({ field, tag, pin }: PinInputProps) {
 
   function placePinAtCenter() {
     placePin(computeCenter(fieldBounds));
-  }
-
-  function openFullScreenMap() {
-    Keyboard.dismiss();
-    setIsFullScreen(true);
   }
 
   const pinProps = { id: "pin", tag, accessibilityLabel: t("notes.pin.name"), onDragEnd: placePin };
@@ -69,7 +64,7 @@ export function PinInput({ field, tag, pin }: PinInputProps) {
               variant="floating"
               icon="expand"
               label={t("notes.pin.expand")}
-              onPress={openFullScreenMap}
+              onPress={fullScreenMap.open}
             />
           </View>
           <View style={styles.controls}>
@@ -87,7 +82,7 @@ export function PinInput({ field, tag, pin }: PinInputProps) {
           </View>
         </NotesMap>
       </FormField>
-      {isFullScreen && <FullScreenPinMap {...mapProps} onClose={() => setIsFullScreen(false)} />}
+      {fullScreenMap.isOpen && <FullScreenPinMap {...mapProps} onClose={fullScreenMap.close} />}
       {gpsStatus === "denied" && (
         <Banner
           tone="warning"

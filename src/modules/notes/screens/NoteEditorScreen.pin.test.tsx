@@ -64,11 +64,11 @@ describe("with location denied", () => {
     await enterText("Süne var");
   });
 
-  test("saving asks for a pin", async () => {
+  test("saving opens the map to ask for a pin", async () => {
     await pressButton("Kaydet");
 
     expect(
-      await screen.findByText("Haritaya dokunarak notun yerini işaretleyin."),
+      await screen.findByRole("heading", { name: "Notun yerini işaretleyin" }),
     ).toBeOnTheScreen();
   });
 

@@ -1,5 +1,6 @@
 import { openBrowserAsync } from "expo-web-browser";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import type { InfoLink } from "../../../domain/usefulInfo/useUsefulInfo";
 import { IconTile } from "../../../shared/components/IconTile";
@@ -10,6 +11,9 @@ import { matchesSearch } from "../../../shared/utils/search";
 import { showToast } from "../../../shared/utils/toast";
 import { NoContentView } from "./NoContentView";
 
+// At a larger font scale, a host name needs the width of the tile to stay on one line.
+const MAX_FONT_SCALE_WITH_TILE = 1.3;
+
 function formatHostname(url: string): string {
   return new URL(url).hostname.replace(/^www\./, "");
 }
@@ -17,6 +21,7 @@ function formatHostname(url: string): string {
 export function InstitutionList({ links, searchText }: { links: InfoLink[]; searchText: string }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const matches = links.filter(({ name, url }) =>
     matchesSearch(searchText, [name, formatHostname(url)]),
   );
@@ -35,7 +40,9 @@ export function InstitutionList({ links, searchText }: { links: InfoLink[]; sear
       {matches.map(({ id, name, url }) => (
         <ListItem
           key={id}
-          leading={<IconTile icon="globe-outline" tone="info" />}
+          leading={
+            fontScale <= MAX_FONT_SCALE_WITH_TILE && <IconTile icon="globe-outline" tone="info" />
+          }
           title={name}
           subtitle={formatHostname(url)}
           actionIcon="open-outline"

@@ -11,22 +11,22 @@ beforeEach(() => {
   render(<AppMap accessibilityLabel="Harita" mapType="satellite" initialBounds={BOUNDS} />);
 });
 
-test("shows a notice when no tiles load within 10 seconds", () => {
-  act(() => jest.advanceTimersByTime(10_000));
+test("shows a notice when no tiles load within 10 seconds", async () => {
+  await act(async () => jest.advanceTimersByTime(10_000));
 
   expect(screen.getByText(NOTICE)).toBeOnTheScreen();
 });
 
-test("removes the notice when tiles load late", () => {
-  act(() => jest.advanceTimersByTime(10_000));
+test("removes the notice when tiles load late", async () => {
+  await act(async () => jest.advanceTimersByTime(10_000));
 
   fireEvent(screen.getByTestId("map"), "tilesLoad");
 
   expect(screen.queryByText(NOTICE)).toBeNull();
 });
 
-test("shows the notice at once when the phone goes offline", () => {
-  act(() => onlineManager.setOnline(false));
+test("shows the notice at once when the phone goes offline", async () => {
+  await act(async () => onlineManager.setOnline(false));
 
   expect(screen.getByText(NOTICE)).toBeOnTheScreen();
 });

@@ -25,8 +25,7 @@ export const tr = {
   },
   empty: {
     title: "İlk kaydınızı ekleyin",
-    message:
-      "Gelir ve giderlerinizi yazın, hangi üründen ne kazandığınızı görün. İnternet yokken de çalışır.",
+    message: "Gelir ve giderlerinizi yazın, hangi üründen ne kazandığınızı görün.",
     periodTitle: "Bu dönemde kayıt yok",
     goToLatest: "Son kayda git",
   },
@@ -52,7 +51,7 @@ export const tr = {
   },
   list: {
     title: "Kayıtlar",
-    search: "Ürün, not ya da tutar ara",
+    search: "Kayıtlarda ara",
     noResults: "Kayıt bulunamadı",
     searchAllPeriods: "Tüm dönemlerde ara",
     showAll: "Tüm kayıtları göster",
@@ -71,7 +70,7 @@ export const tr = {
     field: "Tarla (isteğe bağlı)",
     noField: "Tarlaya bağlı değil",
     note: "Not (isteğe bağlı)",
-    invalid: "İşaretli alanları kontrol edin.",
+    invalid: "Eksik ya da hatalı bilgi var.",
     productRequired: "Bir ürün seçin ya da yenisini ekleyin.",
     productDeleted: "Bu kaydın ürünü silinmiş. Başka bir ürün seçin.",
     categoryRequired: "Kategori seçin.",
@@ -109,7 +108,7 @@ export const tr = {
       animal: "Hayvansal",
     },
     name: "Ürün adı",
-    namePlaceholder: "Örneğin buğday ya da süt",
+    namePlaceholder: "Örnek: Buğday",
     nameRequired: "Ürünün adını yazın.",
     nameDuplicate: "Bu adla bir ürününüz zaten var.",
     emptyTitle: "Henüz ürününüz yok",
@@ -206,8 +205,7 @@ export const en: typeof tr = {
   },
   empty: {
     title: "Add your first entry",
-    message:
-      "Record your income and expenses to see what each product earns. It works without internet too.",
+    message: "Record your income and expenses to see what each product earns.",
     periodTitle: "No entries in this period",
     goToLatest: "Go to the latest entry",
   },
@@ -233,7 +231,7 @@ export const en: typeof tr = {
   },
   list: {
     title: "Entries",
-    search: "Product, note or amount",
+    search: "Search entries",
     noResults: "No entries found",
     searchAllPeriods: "Search all periods",
     showAll: "Show all entries",
@@ -252,7 +250,7 @@ export const en: typeof tr = {
     field: "Field (optional)",
     noField: "No field",
     note: "Note (optional)",
-    invalid: "Check the highlighted details.",
+    invalid: "Some details are missing or incorrect.",
     productRequired: "Choose a product or add a new one.",
     productDeleted: "The product of this entry was deleted. Choose another product.",
     categoryRequired: "Choose a category.",
@@ -290,7 +288,7 @@ export const en: typeof tr = {
       animal: "Animal",
     },
     name: "Product name",
-    namePlaceholder: "For example wheat or milk",
+    namePlaceholder: "Example: Wheat",
     nameRequired: "Enter the product’s name.",
     nameDuplicate: "You already have a product with this name.",
     emptyTitle: "You have no products yet",

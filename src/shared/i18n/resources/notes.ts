@@ -12,7 +12,7 @@ export const tr = {
   field: "Tarla",
   tag: "Konu",
   text: "Ne gördünüz?",
-  textPlaceholder: "Örnek: Alt yapraklarda sarı lekeler var.",
+  textPlaceholder: "Örnek: Yapraklarda sarı lekeler",
   saved: "Not kaydedildi",
   tags: {
     pest: "Zararlı",
@@ -24,7 +24,7 @@ export const tr = {
   errors: {
     contentRequired: "Bir not yazın ya da fotoğraf ekleyin.",
     tooLong: "Not en çok 1.000 karakter olabilir. {{excess}} karakter kısaltın.",
-    locationRequired: "Haritaya dokunarak notun yerini işaretleyin.",
+    locationRequired: "Notun yerini haritada işaretleyin.",
     fieldRequired: "Bu notun tarlası silinmiş. Başka bir tarla seçin.",
   },
   photos: {
@@ -46,7 +46,7 @@ export const tr = {
     label: "Tarladaki yeri",
     title: "Notun yerini işaretleyin",
     expand: "Haritayı büyüt",
-    zoomHint: "Yakınlaştırın, sonra yerine dokunun.",
+    zoomHint: "Yakınlaştırın ve notun yerine dokunun.",
     name: "Notun işareti",
     hint: "Yerini işaretlemek için haritaya dokunun.",
     locating: "Konumunuz aranıyor. Haritaya dokunarak da işaretleyebilirsiniz.",
@@ -79,7 +79,7 @@ export const en: typeof tr = {
   field: "Field",
   tag: "Topic",
   text: "What did you see?",
-  textPlaceholder: "Example: Yellow spots on the lower leaves.",
+  textPlaceholder: "Example: Yellow spots on leaves",
   saved: "Note saved",
   tags: { pest: "Pest", disease: "Disease", weed: "Weed", nutrient: "Nutrient", other: "Other" },
   errors: {
@@ -104,7 +104,7 @@ export const en: typeof tr = {
     unavailable: "This photo could not be downloaded yet. It opens as soon as it is available.",
   },
   pin: {
-    label: "Place in the field",
+    label: "Location in the field",
     title: "Place the pin",
     expand: "Enlarge the map",
     zoomHint: "Zoom in, then tap the spot.",
