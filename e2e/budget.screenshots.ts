@@ -66,6 +66,7 @@ defineScreenshots("first budget entry", async ({ app, page, t, captureScreen }) 
   await app.getButton(t("common.save")).click();
   await selectOption(page, t("budget.form.category"), t("budget.categories.fertilizer"));
   await app.getInput(t("budget.form.amount")).fill("987654321,99");
+  await app.getInput(t("budget.form.amount")).blur();
   await captureScreen("budget-first-large-amount");
   await app.getButton(t("budget.form.save.expense")).click();
   await app.getText(t("budget.report.productProfit")).waitFor();

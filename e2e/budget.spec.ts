@@ -73,7 +73,7 @@ test("the server accepts a product's deletion after its entries move", async ({
   await app.getButton("Taşı ve sil").click();
 
   expect(await (await deletion).json()).toMatchObject({ isDeleted: true });
-  await expect(budget.getRow("Bitkisel · 1 kayıt")).toContainText("Arpa");
+  await expect(budget.getRow("1 kayıt")).toContainText("Arpa");
 });
 
 test("the exported file holds the period's entries", async ({ page, budget }) => {

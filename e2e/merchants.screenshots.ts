@@ -20,7 +20,7 @@ defineScreenshots("merchants", async ({ app, page, t, captureScreen }) => {
   await page.getByRole("searchbox").fill("karaaslan");
   await app.getButton(/^Karaaslan/).click();
   await captureScreen("merchants-sheet-long-name");
-  await app.getButton(t("merchants.directions")).scrollIntoViewIfNeeded();
+  await app.getText(t("merchants.availableLimit")).scrollIntoViewIfNeeded();
   await captureScreen("merchants-sheet-scrolled");
   await app.getButton(t("common.close")).click();
 

@@ -93,3 +93,24 @@ test("the offline notice leaves every pin uncovered on a small phone", async ({ 
   const mapBox = await page.getByTestId("map").boundingBox();
   expect(noticeBox!.y + noticeBox!.height).toBeGreaterThan(mapBox!.y + mapBox!.height);
 });
+
+test("at 200% text, the pin sheet scrolls above its Directions button", async ({
+  app,
+  page,
+  t,
+}) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  await page.addInitScript(() => localStorage.setItem("fontScale", "2"));
+  await denyLocation(page);
+  await app.signInNewFarmer("minimal");
+  await openMerchantMap(app, t);
+  await app.getButton("Listeyi göster").click();
+  await page.getByRole("searchbox").fill("karaaslan");
+  await app.getButton(/^Karaaslan/).click();
+  await expect(app.getButton("Yol tarifi al")).toBeInViewport({ ratio: 1 });
+
+  await page.getByRole("heading", { name: /^Karaaslan/ }).hover();
+  await page.mouse.wheel(0, 500);
+
+  await expect(app.getText("₺65.000,00")).toBeInViewport({ ratio: 1 });
+});

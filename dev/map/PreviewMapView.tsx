@@ -33,19 +33,21 @@ export function PreviewMapView({
   onTilesLoad,
 }: MapViewProps) {
   const containerRef = useRef<HTMLDivElement>(null);
+  const fittedTopPaddingRef = useRef(padding.top);
   const [map, setMap] = useState<LeafletMap | null>(null);
   const [cameraTarget, setCameraTarget] = useState({ bounds: initialBounds });
 
   useImperativeHandle(ref, () => ({ fitBounds: (bounds) => setCameraTarget({ bounds }) }));
 
   const handlePress = useEffectEvent(({ lat, lng }: Coordinate) => onPress?.({ lat, lng }));
-  const fitCameraTarget = useEffectEvent((leafletMap: LeafletMap) =>
+  const fitCameraTarget = useEffectEvent((leafletMap: LeafletMap) => {
+    fittedTopPaddingRef.current = padding.top;
     leafletMap.fitBounds(toLatLngBounds(cameraTarget.bounds), {
       animate: false,
       paddingTopLeft: [0, padding.top],
       paddingBottomRight: [0, padding.bottom],
-    }),
-  );
+    });
+  });
   // As on phones, the reported bounds exclude the padding.
   const reportBounds = useEffectEvent((leafletMap: LeafletMap) => {
     const { x: width, y: height } = leafletMap.getSize();
@@ -100,6 +102,11 @@ export function PreviewMapView({
   useEffect(() => {
     if (map) fitCameraTarget(map);
   }, [map, cameraTarget]);
+
+  // A phone's map becomes ready after the layout that measures its header. This one may not.
+  useEffect(() => {
+    if (map && fittedTopPaddingRef.current === 0 && padding.top > 0) fitCameraTarget(map);
+  }, [map, padding.top]);
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useBudgetLabels } from "../../../domain/budget/budgetLabels";
 import type { CategoryTotals } from "../../../domain/budget/totals";
@@ -11,6 +11,8 @@ import { getCategoryTile } from "../budgetIcons";
 import { RowAmount } from "./RowAmount";
 import { SplitRow } from "./SplitRow";
 
+const PERCENT_WIDTH = 36;
+
 interface CategoryBreakdownProps {
   categoryTotals: CategoryTotals[];
   totalExpense: number;
@@ -19,27 +21,36 @@ interface CategoryBreakdownProps {
 export function CategoryBreakdown({ categoryTotals, totalExpense }: CategoryBreakdownProps) {
   const { formatPercent } = useFormatters();
   const { getCategoryName } = useBudgetLabels();
+  const { fontScale } = useWindowDimensions();
 
   return categoryTotals.map(({ category, expense }) => (
     <View key={category} accessible style={styles.row}>
       <IconTile {...getCategoryTile(category)} size={36} />
       <View style={styles.body}>
         <SplitRow>
-          <AppText>
-            {getCategoryName(category)}
-            <AppText variant="label" color="textSecondary">
-              {` · ${formatPercent((100 * expense) / totalExpense)}`}
-            </AppText>
-          </AppText>
+          <AppText>{getCategoryName(category)}</AppText>
           <RowAmount amount={expense} isSigned={false} />
         </SplitRow>
-        <ProgressBar
-          height={8}
-          segments={[
-            { value: expense, color: "series2" },
-            { value: totalExpense - expense, color: "surfaceMuted" },
-          ]}
-        />
+        <View style={styles.share}>
+          <View style={styles.bar}>
+            <ProgressBar
+              height={8}
+              segments={[
+                { value: expense, color: "series2" },
+                { value: totalExpense - expense, color: "surfaceMuted" },
+              ]}
+            />
+          </View>
+          <AppText
+            isTabular
+            variant="label"
+            color="textSecondary"
+            align="right"
+            style={{ minWidth: PERCENT_WIDTH * fontScale }}
+          >
+            {formatPercent((100 * expense) / totalExpense)}
+          </AppText>
+        </View>
       </View>
     </View>
   ));
@@ -47,5 +58,7 @@ export function CategoryBreakdown({ categoryTotals, totalExpense }: CategoryBrea
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  body: { flex: 1, gap: spacing.xs },
+  body: { flex: 1 },
+  share: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  bar: { flex: 1 },
 });

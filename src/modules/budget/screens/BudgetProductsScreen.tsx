@@ -1,22 +1,18 @@
-import { useState } from "react";
+import { Fragment, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { groupEntries, type Product } from "../../../domain/budget/budgetRecords";
+import { PRODUCT_KINDS } from "../../../domain/budget/useProductEditor";
 import { useRecords } from "../../../domain/sync/useRecords";
 import { AppBar } from "../../../shared/components/AppBar";
 import { Button } from "../../../shared/components/Button";
-import { IconButton } from "../../../shared/components/IconButton";
-import { IconTile } from "../../../shared/components/IconTile";
+import { GroupLabel } from "../../../shared/components/GroupLabel";
 import { ListGroup } from "../../../shared/components/ListGroup";
-import { ListItem } from "../../../shared/components/ListItem";
 import { Screen } from "../../../shared/components/Screen";
 import { StateView } from "../../../shared/components/StateView";
-import { SyncMark } from "../../../shared/components/SyncMark";
 import type { ScreenProps } from "../../../shared/navigation/routes";
-import { spacing } from "../../../shared/styles/tokens";
-import { PRODUCT_TILES } from "../budgetIcons";
 import { DeleteProductDialog } from "../components/DeleteProductDialog";
+import { ProductRow } from "../components/ProductRow";
 import { ProductSheet } from "../components/ProductSheet";
 
 type Dialog = { type: "edit"; product?: Product } | { type: "delete"; product: Product };
@@ -36,9 +32,25 @@ export function BudgetProductsScreen({ navigation }: ScreenProps<"BudgetProducts
     }
   }
 
-  function describeProduct({ id, kind }: Product): string {
-    const count = entriesByProduct.get(id)?.length ?? 0;
-    return `${t(`budget.products.kinds.${kind}`)} · ${t("budget.entryCount", { count })}`;
+  function renderGroup(kind: Product["kind"]) {
+    const group = products.filter((product) => product.kind === kind);
+    if (group.length === 0) return null;
+    return (
+      <Fragment key={kind}>
+        <GroupLabel text={t(`budget.products.kinds.${kind}`)} />
+        <ListGroup>
+          {group.map((product) => (
+            <ProductRow
+              key={product.id}
+              product={product}
+              entryCount={entriesByProduct.get(product.id)?.length ?? 0}
+              onEdit={() => setDialog({ type: "edit", product })}
+              onDelete={() => requestDeletion(product)}
+            />
+          ))}
+        </ListGroup>
+      </Fragment>
+    );
   }
 
   return (
@@ -59,27 +71,7 @@ export function BudgetProductsScreen({ navigation }: ScreenProps<"BudgetProducts
           message={t("budget.products.emptyMessage")}
         />
       ) : (
-        <ListGroup>
-          {products.map((product) => (
-            <View key={product.id} style={styles.row}>
-              <View style={styles.item}>
-                <ListItem
-                  leading={<IconTile {...PRODUCT_TILES[product.kind]} />}
-                  title={product.name}
-                  subtitle={describeProduct(product)}
-                  trailing={<SyncMark status={product.syncStatus} />}
-                  actionIcon="mci:pencil-outline"
-                  onPress={() => setDialog({ type: "edit", product })}
-                />
-              </View>
-              <IconButton
-                icon="trash-outline"
-                label={`${t("common.delete")}: ${product.name}`}
-                onPress={() => requestDeletion(product)}
-              />
-            </View>
-          ))}
-        </ListGroup>
+        PRODUCT_KINDS.map(renderGroup)
       )}
       {dialog?.type === "edit" && <ProductSheet product={dialog.product} onClose={closeDialog} />}
       {dialog?.type === "delete" && (
@@ -92,8 +84,3 @@ export function BudgetProductsScreen({ navigation }: ScreenProps<"BudgetProducts
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  item: { flex: 1 },
-});

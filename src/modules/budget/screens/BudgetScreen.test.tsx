@@ -2,7 +2,6 @@ import { screen, userEvent } from "@testing-library/react-native";
 
 import { buildBudgetEntry, buildProduct } from "../../../../test/builders/records";
 import { renderApp, signInFarmer } from "../../../../test/renderApp";
-import { selectPeriodOfDate } from "../../../domain/budget/periodStore";
 import { saveRecords } from "../../../domain/sync/recordActions";
 import { getDeviceAdapters } from "../../../shared/device/deviceAdapters";
 
@@ -13,6 +12,7 @@ async function pressButton(name: string | RegExp) {
 }
 
 beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date("2027-05-31T09:00:00Z") });
   await signInFarmer();
   await saveRecords("product", [WHEAT, buildProduct({ name: "Arpa" })]);
   await saveRecords("budget_entry", [
@@ -25,7 +25,6 @@ beforeEach(async () => {
       category: "sale",
     }),
   ]);
-  selectPeriodOfDate("2027-05-31");
 });
 
 describe("overview", () => {
@@ -126,8 +125,8 @@ describe("products", () => {
   });
 
   test.each([
-    ["Taşı ve ürünü sil", "Taşı ve sil", "Bitkisel · 2 kayıt"],
-    ["Kayıtlarıyla birlikte sil", "Sil", "Bitkisel · 0 kayıt"],
+    ["Taşı ve ürünü sil", "Taşı ve sil", "2 kayıt"],
+    ["Kayıtlarıyla birlikte sil", "Sil", "0 kayıt"],
   ])(
     "%s, confirmed by %s, leaves the selected product with %s",
     async (action, confirmation, expectedSubtitle) => {

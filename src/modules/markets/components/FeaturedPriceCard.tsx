@@ -28,7 +28,7 @@ export function FeaturedPriceCard({ item, isFavorite }: { item: PriceItem; isFav
         <View style={styles.heading}>
           <PriceName name={item.name} isFavorite={isFavorite} isOnHero />
           <AppText variant="label" color="onHeroSecondary" style={styles.shrinking}>
-            {item.source} ·&nbsp;{shortUpdateTime}
+            {item.source} · {shortUpdateTime}
           </AppText>
         </View>
         <View style={styles.body}>

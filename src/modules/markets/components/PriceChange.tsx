@@ -22,7 +22,13 @@ export function PriceChange({ changePct, color }: PriceChangeProps) {
   return (
     <View style={styles.change}>
       {icon && <Icon name={icon} size={14} color={color ?? tone} />}
-      <AppText variant="label" weight="semibold" color={color ?? tone} isTabular>
+      <AppText
+        variant="label"
+        weight="semibold"
+        color={color ?? tone}
+        isTabular
+        maxFontSizeMultiplier={1.6}
+      >
         {changePct === null
           ? t("markets.change.none")
           : formatPercent(changePct, { fractionDigits: 2, isSigned: true })}

@@ -58,7 +58,7 @@ export function PriceSearch() {
                     .map((category) => categoryLabels[category])
                     .join(", "),
                 })}
-                action={{ label: t("common.retry"), onPress: refetch }}
+                action={{ label: t("common.retry"), icon: "refresh", onPress: refetch }}
               />
             )}
             {matches.length === 0 && isPending && <ListSkeleton hasTrailingTile />}

@@ -11,7 +11,7 @@ export function StalePriceMark({ color = "warning" }: { color?: ColorName }) {
   return (
     <View style={styles.mark}>
       <Icon name="time" size={14} color={color} />
-      <AppText variant="label" weight="semibold" color={color}>
+      <AppText variant="label" weight="semibold" color={color} maxFontSizeMultiplier={1.6}>
         {t("markets.stale.label")}
       </AppText>
     </View>

@@ -33,7 +33,7 @@ async function renderMarkets() {
 
 async function searchPrices(text: string) {
   await userEvent.press(screen.getByRole("button", { name: "Ürün ara" }));
-  await userEvent.paste(screen.getByPlaceholderText("Tüm piyasalarda ara"), text);
+  await userEvent.paste(screen.getByPlaceholderText("Piyasalarda ara"), text);
 }
 
 beforeEach(() => {
@@ -96,7 +96,7 @@ test("search names the categories that it could not load", async () => {
 
   await searchPrices("mazot");
 
-  expect(await screen.findByText("Yüklenemediği için aranamayanlar: Akaryakıt")).toBeOnTheScreen();
+  expect(await screen.findByText(/^Akaryakıt fiyatları yüklenemedi/)).toBeOnTheScreen();
 });
 
 test("a favourite moves to the top", async () => {

@@ -34,11 +34,12 @@ export function MapFooterNotice({
           tone="warning"
           icon="cloud-offline"
           message={t("common.map.tilesUnavailable")}
-          action={{ label: t("merchants.openList"), onPress: onShowList }}
+          action={{ label: t("merchants.openList"), icon: "list", onPress: onShowList }}
         />
       );
     }
-    if (query.data && query.error) return <StaleDataBanner query={query} />;
+    if (!query.data) return null;
+    if (query.error) return <StaleDataBanner query={query} />;
     if (!isLocationDenied) return null;
     return (
       <Banner
@@ -47,6 +48,7 @@ export function MapFooterNotice({
         message={t("merchants.locationDenied")}
         action={{
           label: t("common.openSettings"),
+          icon: "settings-outline",
           onPress: () => getDeviceAdapters().openSystemSettings(),
         }}
       />

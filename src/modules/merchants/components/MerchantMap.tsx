@@ -23,7 +23,7 @@ import { MerchantSheet, type MerchantSelection } from "./MerchantSheet";
 
 const ATTRIBUTION_HEIGHT = 32;
 // Room for the selected pin between the header and the sheet.
-const MIN_VISIBLE_MAP_HEIGHT = 140;
+const MIN_VISIBLE_MAP_HEIGHT = 120;
 
 interface MerchantMapProps {
   mapRef: RefObject<MapHandle | null>;

@@ -9,7 +9,7 @@ export function MerchantsErrorBanner({ onRetry }: { onRetry: () => void }) {
       tone="warning"
       icon="cloud-offline"
       message={t("merchants.loadFailed")}
-      action={{ label: t("common.retry"), onPress: onRetry }}
+      action={{ label: t("common.retry"), icon: "refresh", onPress: onRetry }}
     />
   );
 }

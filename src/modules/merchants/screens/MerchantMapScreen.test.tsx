@@ -51,6 +51,7 @@ async function showList() {
 }
 
 beforeEach(async () => {
+  jest.useFakeTimers();
   api = createFakeApi();
   serveMerchants([FERTILIZER_MERCHANT, SEED_MERCHANT, ...NEIGHBOURING_MERCHANTS, DISTANT_MERCHANT]);
   jest.mocked(locateDevice).mockReset();

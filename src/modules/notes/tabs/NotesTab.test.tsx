@@ -19,6 +19,10 @@ function listNoteTexts() {
   return screen.getAllByText(/^Gözlem/).map((element) => element.props.children);
 }
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
 test("offers to add the first note", async () => {
   await renderNotes([]);
 

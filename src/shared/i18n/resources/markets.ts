@@ -18,10 +18,10 @@ export const tr = {
   search: {
     open: "Ürün ara",
     close: "Aramayı kapat",
-    placeholder: "Tüm piyasalarda ara",
+    placeholder: "Piyasalarda ara",
     emptyTitle: "Ürün bulunamadı",
     emptyMessage: "Yazımı kontrol edin ya da daha kısa bir ad deneyin.",
-    incomplete: "Yüklenemediği için aranamayanlar: {{categories}}",
+    incomplete: "{{categories}} fiyatları yüklenemedi. Sonuçlar eksik olabilir.",
   },
   favorite: { label: "Favori", add: "Favorilere ekle", remove: "Favorilerden çıkar" },
   change: {
@@ -79,7 +79,7 @@ export const en: typeof tr = {
     placeholder: "Search all markets",
     emptyTitle: "No items found",
     emptyMessage: "Check the spelling or try a shorter name.",
-    incomplete: "Not loaded, so not searched: {{categories}}",
+    incomplete: "Results may be incomplete. These prices did not load: {{categories}}",
   },
   favorite: { label: "Favourite", add: "Add to favourites", remove: "Remove from favourites" },
   change: {
