@@ -10,6 +10,7 @@ const KONYA_CENTER = { lat: 37.8727, lng: 32.4924 };
 const KARAMAN_POSITION = { lat: 37.1759, lng: 33.2287 };
 const BEREKET_TARIM_POSITION = { lat: 37.879, lng: 32.504 };
 const TOLERANCE_METERS = 200;
+const LEAFLET_RESIZE_DEBOUNCE_MS = 200;
 
 test("acceptance 3: with location denied, the map centres on Konya and its merchants", async ({
   app,
@@ -113,4 +114,20 @@ test("at 200% text, the pin sheet scrolls above its Directions button", async ({
   await page.mouse.wheel(0, 500);
 
   await expect(app.getText("₺65.000,00")).toBeInViewport({ ratio: 1 });
+});
+
+test("closing the map just after a window resize throws no error", async ({ app, page, t }) => {
+  await denyLocation(page);
+  await app.signInNewFarmer("minimal");
+  await openMerchantMap(app, t);
+  await app.getText("Konum izni kapalı.").waitFor();
+  await app.getButton("Listeyi göster").evaluate((button: HTMLElement) => {
+    addEventListener("resize", () => setTimeout(() => button.click(), 30), { once: true });
+  });
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.getByRole("searchbox").waitFor();
+  await page.waitForTimeout(LEAFLET_RESIZE_DEBOUNCE_MS);
+
+  expect(await page.pageErrors()).toEqual([]);
 });

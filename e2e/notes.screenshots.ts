@@ -30,6 +30,10 @@ defineScreenshots("notes", async ({ app, page, t, captureScreen }) => {
     "Pas üst yapraklara da geçmiş, bayrak yaprakta çizgiler var. ".repeat(9),
   );
   await captureScreen("notes-offline");
+  await getNoteCard(page, "Pas üst").click();
+  await app.getText(t("notes.pin.hint")).scrollIntoViewIfNeeded();
+  await captureScreen("note-editor-offline");
+  await app.getButton(t("common.close")).click();
 
   await app.goBack();
   await app.openField("Söğütlü", "notes");

@@ -15,6 +15,8 @@ import {
 } from "./previewLayers";
 
 const DEFAULT_MAX_ZOOM = 20;
+// The preview's status bar samples the background, and Leaflet's is light in both themes.
+const CONTAINER_STYLE = { background: "none" };
 
 /** The stand-in for Google Maps. End-to-end tests read its `data-bounds` attribute. */
 export function PreviewMapView({
@@ -110,7 +112,7 @@ export function PreviewMapView({
 
   return (
     <>
-      <div ref={containerRef} className="preview-map" data-testid="map" />
+      <div ref={containerRef} className="preview-map" style={CONTAINER_STYLE} data-testid="map" />
       {map && (
         <>
           <PreviewBaseLayer map={map} mapType={mapType} onLoad={onTilesLoad} />

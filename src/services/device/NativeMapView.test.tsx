@@ -3,6 +3,7 @@ import { createRef, useImperativeHandle, type Ref } from "react";
 import { View, type ViewProps } from "react-native";
 
 import type { MapHandle, MapMarker, MapViewProps } from "../../shared/device/map";
+import { ThemeProvider } from "../../shared/styles/ThemeProvider";
 import { toRegion } from "./mapCoordinates";
 import { NativeMapView } from "./NativeMapView";
 
@@ -132,6 +133,17 @@ test("stops redrawing a marker until its content key changes", () => {
   act(() => jest.runOnlyPendingTimers());
   expect(screen.getByTestId("Marker")).toHaveProp("tracksViewChanges", false);
   screen.rerender(<TestMap markers={[{ ...MARKER, contentKey: "selected" }]} />);
+
+  expect(screen.getByTestId("Marker")).toHaveProp("tracksViewChanges", true);
+});
+
+test("redraws a marker when the theme changes", () => {
+  jest.useFakeTimers();
+  const map = <TestMap markers={[MARKER]} />;
+  render(<ThemeProvider setting="light">{map}</ThemeProvider>);
+  act(() => jest.runOnlyPendingTimers());
+
+  screen.rerender(<ThemeProvider setting="dark">{map}</ThemeProvider>);
 
   expect(screen.getByTestId("Marker")).toHaveProp("tracksViewChanges", true);
 });

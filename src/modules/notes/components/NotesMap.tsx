@@ -1,8 +1,10 @@
 import { useMemo, type PropsWithChildren } from "react";
-import type { StyleProp, ViewStyle } from "react-native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import type { Field } from "../../../domain/fields/useFields";
 import type { NoteTag } from "../../../domain/notes/noteRules";
+import { Footnote } from "../../../shared/components/Footnote";
 import { AppMap } from "../../../shared/components/map/AppMap";
 import { buildPinAppearance } from "../../../shared/components/map/MapPin";
 import type { MapMarker } from "../../../shared/device/map";
@@ -35,6 +37,7 @@ export function NotesMap({
   isInteractive = false,
   ...mapProps
 }: PropsWithChildren<NotesMapProps>) {
+  const { t } = useTranslation();
   const bounds = useMemo(() => computeBounds(field.polygon, BOUNDS_MARGIN_RATIO), [field.polygon]);
   return (
     <AppMap
@@ -46,6 +49,17 @@ export function NotesMap({
       padding={MAP_PADDING}
       shapes={[{ id: field.id, points: field.polygon, ...BOUNDARY_STYLES.active }]}
       markers={pins.map(({ tag, ...pin }) => ({ ...pin, ...buildPinAppearance(TAG_STYLES[tag]) }))}
+      renderFooter={(hasTileFailure) =>
+        hasTileFailure && (
+          <View style={styles.notice}>
+            <Footnote icon="cloud-offline">{t("notes.tilesUnavailable")}</Footnote>
+          </View>
+        )
+      }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+});
