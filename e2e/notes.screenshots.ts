@@ -7,6 +7,8 @@ defineScreenshots("notes", async ({ app, page, t, captureScreen }) => {
   const firstPhotoLabel = t("notes.photos.position", { number: 1, total: 3 });
   await page.getByAltText(firstPhotoLabel).waitFor();
   await captureScreen("notes-full");
+  await page.getByTestId("map").last().scrollIntoViewIfNeeded();
+  await captureScreen("notes-map");
 
   await app.getButton(firstPhotoLabel).click();
   await captureScreen("notes-photo-viewer");
@@ -28,6 +30,10 @@ defineScreenshots("notes", async ({ app, page, t, captureScreen }) => {
     "Pas üst yapraklara da geçmiş, bayrak yaprakta çizgiler var. ".repeat(9),
   );
   await captureScreen("notes-offline");
+  await getNoteCard(page, "Pas üst").click();
+  await app.getText(t("notes.pin.hint")).scrollIntoViewIfNeeded();
+  await captureScreen("note-editor-offline");
+  await app.getButton(t("common.close")).click();
 
   await app.goBack();
   await app.openField("Söğütlü", "notes");

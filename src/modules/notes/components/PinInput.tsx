@@ -1,18 +1,20 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { Field } from "../../../domain/fields/useFields";
-import { computePinDistanceMeters, type NoteTag } from "../../../domain/notes/noteRules";
+import { computeDistanceToBounds } from "../../../domain/location/computeDistanceToBounds";
+import type { NoteTag } from "../../../domain/notes/noteRules";
 import type { NotePin } from "../../../domain/notes/useNotePin";
 import { Banner } from "../../../shared/components/Banner";
 import { FormField } from "../../../shared/components/form/FormField";
 import { IconButton } from "../../../shared/components/IconButton";
+import { LocateButton } from "../../../shared/components/map/LocateButton";
 import { getDeviceAdapters } from "../../../shared/device/deviceAdapters";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { radii, spacing } from "../../../shared/styles/tokens";
 import { computeBounds, computeCenter, type Coordinate } from "../../../shared/utils/geometry";
 import { playHaptic } from "../../../shared/utils/haptics";
+import type { FullScreenMapState } from "../useFullScreenMap";
 import { FullScreenPinMap } from "./FullScreenPinMap";
 import { NotesMap } from "./NotesMap";
 
@@ -23,14 +25,15 @@ interface PinInputProps {
   field: Field;
   tag: NoteTag;
   pin: NotePin;
+  fullScreenMap: FullScreenMapState;
 }
 
-export function PinInput({ field, tag, pin }: PinInputProps) {
+export function PinInput({ field, tag, pin, fullScreenMap }: PinInputProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const [isFullScreen, setIsFullScreen] = useState(false);
   const { coordinate, gpsStatus } = pin;
-  const distanceMeters = coordinate ? computePinDistanceMeters(coordinate, field.polygon) : 0;
+  const fieldBounds = computeBounds(field.polygon);
+  const distanceMeters = coordinate ? computeDistanceToBounds(coordinate, fieldBounds) : 0;
   const isLocating = gpsStatus === "locating";
 
   function placePin(target: Coordinate) {
@@ -39,12 +42,7 @@ export function PinInput({ field, tag, pin }: PinInputProps) {
   }
 
   function placePinAtCenter() {
-    placePin(computeCenter(computeBounds(field.polygon)));
-  }
-
-  function openFullScreenMap() {
-    Keyboard.dismiss();
-    setIsFullScreen(true);
+    placePin(computeCenter(fieldBounds));
   }
 
   const pinProps = { id: "pin", tag, accessibilityLabel: t("notes.pin.name"), onDragEnd: placePin };
@@ -66,7 +64,7 @@ export function PinInput({ field, tag, pin }: PinInputProps) {
               variant="floating"
               icon="expand"
               label={t("notes.pin.expand")}
-              onPress={openFullScreenMap}
+              onPress={fullScreenMap.open}
             />
           </View>
           <View style={styles.controls}>
@@ -76,17 +74,15 @@ export function PinInput({ field, tag, pin }: PinInputProps) {
               label={t("notes.pin.useCenter")}
               onPress={placePinAtCenter}
             />
-            <IconButton
-              variant="floating"
-              icon="locate"
+            <LocateButton
               label={t("notes.pin.useDevice")}
-              isLoading={isLocating}
+              isLocating={isLocating}
               onPress={pin.placePinAtDevice}
             />
           </View>
         </NotesMap>
       </FormField>
-      {isFullScreen && <FullScreenPinMap {...mapProps} onClose={() => setIsFullScreen(false)} />}
+      {fullScreenMap.isOpen && <FullScreenPinMap {...mapProps} onClose={fullScreenMap.close} />}
       {gpsStatus === "denied" && (
         <Banner
           tone="warning"
