@@ -2,12 +2,12 @@ import { AxeBuilder } from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
+import { darkColors, lightColors } from "../../src/shared/styles/colors";
 import type { AppDriver } from "./AppDriver";
 import { expect, test } from "./fixtures";
 import { listLayoutFaults } from "./layoutChecks";
 
 const SETTLE_TIME_MS = 400;
-const THEME_SWITCH_TIME_MS = 150;
 
 const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
@@ -39,6 +39,19 @@ async function listSeriousViolations(axe: AxeBuilder): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
 }
 
+/** Resolves once the app has rendered with the background colour of `colorScheme`. */
+async function switchTheme(page: Page, colorScheme: "light" | "dark"): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  const { background } = colorScheme === "dark" ? darkColors : lightColors;
+  await page.waitForFunction((color) => {
+    const { style } = document.createElement("div");
+    style.color = color;
+    return [...document.querySelectorAll("#root div")].some(
+      (element) => getComputedStyle(element).backgroundColor === style.color,
+    );
+  }, background);
+}
+
 async function captureLightTheme(page: Page, variant: string, name: string): Promise<void> {
   await page.waitForTimeout(SETTLE_TIME_MS);
   await page.screenshot({
@@ -50,15 +63,14 @@ async function captureLightTheme(page: Page, variant: string, name: string): Pro
 }
 
 async function captureDarkTheme(page: Page, variant: string, name: string): Promise<void> {
-  await page.emulateMedia({ colorScheme: "dark" });
-  await page.waitForTimeout(THEME_SWITCH_TIME_MS);
+  await switchTheme(page, "dark");
   await page.screenshot({
     path: `screenshots/${variant}-dark/${name}.png`,
     animations: "disabled",
   });
   const contrastCheck = new AxeBuilder({ page }).withRules("color-contrast");
   expect.soft(await listSeriousViolations(contrastCheck), `${name} (dark)`).toEqual([]);
-  await page.emulateMedia({ colorScheme: "light" });
+  await switchTheme(page, "light");
 }
 
 /** Runs `runScenario` once for each variant. */

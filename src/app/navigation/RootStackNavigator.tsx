@@ -40,9 +40,12 @@ import { TabNavigator } from "./TabNavigator";
 
 const RootStack = createNativeStackNavigator<RootStackParamList>();
 
+// On iOS 26, a rightward drag on a chart or a map would otherwise close the screen.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootStackNavigator() {
   return (
-    <RootStack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderGuardedScreen}>
+    <RootStack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderGuardedScreen}>
       <RootStack.Screen name="Tabs" component={TabNavigator} />
       <RootStack.Screen
         name="SignIn"

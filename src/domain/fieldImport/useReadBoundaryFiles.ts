@@ -1,8 +1,8 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import {
+  BoundaryFileError,
   fetchImportedShapes,
-  FileTooLargeError,
   pickBoundaryFiles,
   type ImportedShape,
 } from "../../services/fieldImport/boundaryFiles";
@@ -10,7 +10,7 @@ import { playHaptic } from "../../shared/utils/haptics";
 import { useFields } from "../fields/useFields";
 import { buildCandidates, type ImportCandidate } from "./importCandidates";
 
-export { FileTooLargeError };
+export { BoundaryFileError };
 
 /** Opens the file picker and has the server read each file. The result is empty on cancellation. */
 export function useReadBoundaryFiles(): UseMutationResult<ImportCandidate[], Error, void> {
@@ -19,7 +19,9 @@ export function useReadBoundaryFiles(): UseMutationResult<ImportCandidate[], Err
     async mutationFn() {
       const shapes: ImportedShape[] = [];
       // One at a time, so that each upload has a weak connection to itself.
-      for (const uri of await pickBoundaryFiles()) shapes.push(...(await fetchImportedShapes(uri)));
+      for (const file of await pickBoundaryFiles()) {
+        shapes.push(...(await fetchImportedShapes(file)));
+      }
       return buildCandidates(shapes, fields);
     },
     onError: () => playHaptic("error"),

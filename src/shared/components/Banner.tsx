@@ -1,3 +1,4 @@
+import { clsx } from "clsx";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useAnnouncement } from "../hooks/useAnnouncement";
@@ -23,7 +24,7 @@ interface BannerProps {
 export function Banner({ tone, icon, title, message, action }: BannerProps) {
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
-  useAnnouncement(tone === "danger" ? (title ?? message) : undefined);
+  useAnnouncement(tone === "danger" ? clsx(title, message) : undefined);
   return (
     <View
       role={tone === "danger" ? "alert" : "status"}

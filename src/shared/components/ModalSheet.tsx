@@ -58,6 +58,7 @@ export function ModalSheet({ title, onClose, children }: PropsWithChildren<Modal
             <IconButton icon="close" label={t("common.close")} onPress={onClose} />
           </View>
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.sm }]}
           >

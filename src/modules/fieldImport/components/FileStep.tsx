@@ -1,14 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { FileTooLargeError } from "../../../domain/fieldImport/useReadBoundaryFiles";
+import { BoundaryFileError } from "../../../domain/fieldImport/useReadBoundaryFiles";
 import { AppBar } from "../../../shared/components/AppBar";
 import { AppText } from "../../../shared/components/AppText";
 import { BalanceCard } from "../../../shared/components/BalanceCard";
 import { Banner } from "../../../shared/components/Banner";
-import { Button } from "../../../shared/components/Button";
 import { ErrorBanner } from "../../../shared/components/ErrorBanner";
 import { Footnote } from "../../../shared/components/Footnote";
+import { OnlineOnlyButton } from "../../../shared/components/form/OnlineOnlyButton";
 import { IconTile } from "../../../shared/components/IconTile";
 import { Landscape } from "../../../shared/components/Landscape";
 import { ListGroup } from "../../../shared/components/ListGroup";
@@ -17,6 +17,7 @@ import { Screen } from "../../../shared/components/Screen";
 import { useIsOnline } from "../../../shared/hooks/useIsOnline";
 import { useIsShortWindow } from "../../../shared/hooks/useIsShortWindow";
 import { spacing } from "../../../shared/styles/tokens";
+import { getErrorMessage } from "../../../shared/utils/getErrorMessage";
 
 const INSTRUCTIONS = [
   { name: "find", icon: "search", tone: "info" },
@@ -30,6 +31,13 @@ interface FileStepProps {
   onChooseFile: () => void;
 }
 
+function ReadErrorBanner({ error }: { error: unknown }) {
+  const { t } = useTranslation();
+  if (!(error instanceof BoundaryFileError)) return <ErrorBanner error={error} />;
+  const message = error.refusal ? getErrorMessage(error.refusal, t) : t("fieldImport.fileTooLarge");
+  return <Banner tone="danger" icon="alert-circle" title={error.fileName} message={message} />;
+}
+
 export function FileStep({ isReading, error, onChooseFile }: FileStepProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -38,29 +46,21 @@ export function FileStep({ isReading, error, onChooseFile }: FileStepProps) {
 
   return (
     <Screen
+      // A new error remounts the screen, which scrolls its banner into view.
+      key={String(error)}
       header={<AppBar navigationIcon="close" title={t("fieldImport.title")} />}
       footer={
-        <>
-          {error instanceof FileTooLargeError ? (
-            <Banner tone="danger" icon="alert-circle" message={t("fieldImport.fileTooLarge")} />
-          ) : (
-            <ErrorBanner error={error} />
-          )}
-          {!isOnline && (
-            <Footnote icon="information-circle-outline">
-              {t("fieldImport.needsConnection")}
-            </Footnote>
-          )}
-          <Button
-            icon={isOnline ? "folder-open-outline" : "cloud-offline-outline"}
-            label={t(isReading ? "fieldImport.reading" : "fieldImport.chooseFile")}
-            isDisabled={!isOnline}
-            isLoading={isReading}
-            onPress={onChooseFile}
-          />
-        </>
+        <OnlineOnlyButton
+          isBankReachable={isOnline}
+          offlineReason={t("fieldImport.needsConnection")}
+          icon="folder-open-outline"
+          label={t(isReading ? "fieldImport.reading" : "fieldImport.chooseFile")}
+          isLoading={isReading}
+          onPress={onChooseFile}
+        />
       }
     >
+      <ReadErrorBanner error={error} />
       {!isShortWindow && (
         <BalanceCard variant="hero" style={styles.card}>
           <Landscape offset={40} />

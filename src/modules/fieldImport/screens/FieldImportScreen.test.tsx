@@ -73,6 +73,12 @@ test("shows the server's reason for refusing a file", async () => {
   expect(await screen.findByText("Dosya bozuk.")).toBeOnTheScreen();
 });
 
+test("names the one of several files that is refused", async () => {
+  await chooseFiles([500, 5 * 1024 * 1024 + 1]);
+
+  expect(await screen.findByText("1.kml")).toBeOnTheScreen();
+});
+
 test("lists the shapes of several files together", async () => {
   api.setResponse("post", "/field-imports", [SHAPE]);
 

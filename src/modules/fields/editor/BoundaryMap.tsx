@@ -8,6 +8,7 @@ import type { Field } from "../../../domain/fields/useFields";
 import { Chip } from "../../../shared/components/Chip";
 import { IconButton } from "../../../shared/components/IconButton";
 import { AppMap } from "../../../shared/components/map/AppMap";
+import { LocateButton } from "../../../shared/components/map/LocateButton";
 import { MapLabel } from "../../../shared/components/map/MapLabel";
 import type { MapHandle } from "../../../shared/device/map";
 import { radii, sizes, spacing } from "../../../shared/styles/tokens";
@@ -96,13 +97,7 @@ export function BoundaryMap({ editor, otherFields, isInvalid, isCompact }: Bound
             />
           )}
         </View>
-        <IconButton
-          variant="floating"
-          icon="locate"
-          label={t("common.map.myLocation")}
-          isLoading={camera.isLocating}
-          onPress={camera.centerOnLocation}
-        />
+        <LocateButton isLocating={camera.isLocating} onPress={camera.centerOnLocation} />
       </View>
     </AppMap>
   );

@@ -26,11 +26,6 @@ export function EdgeLabel({ text }: { text: string }) {
   );
 }
 
-export function LocationDot() {
-  const styles = useStyles();
-  return <View style={[styles.corner, styles.location]} />;
-}
-
 const useStyles = createThemedStyles((colors) => ({
   target: {
     width: sizes.touchTarget,
@@ -49,7 +44,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.brand,
   },
   activeCorner: { width: 28, height: 28, backgroundColor: colors.accent },
-  location: { borderWidth: 3, backgroundColor: colors.series3 },
   edgeLabel: {
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,

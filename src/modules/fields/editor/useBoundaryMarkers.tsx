@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { listEdges } from "../../../domain/fields/ring";
 import type { BoundaryEditor } from "../../../domain/fields/useBoundaryEditor";
+import { LOCATION_DOT_APPEARANCE } from "../../../shared/components/map/LocationDot";
 import type { MapMarker } from "../../../shared/device/map";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { sizes } from "../../../shared/styles/tokens";
@@ -12,7 +13,7 @@ import {
   type Bounds,
   type Coordinate,
 } from "../../../shared/utils/geometry";
-import { CornerHandle, EdgeLabel, LocationDot, type CornerState } from "./markerViews";
+import { CornerHandle, EdgeLabel, type CornerState } from "./markerViews";
 
 // On an edge shorter than this part of the map's width, a label would cover the corners.
 const MIN_LABELLED_EDGE_RATIO = 0.3;
@@ -74,10 +75,9 @@ export function useBoundaryMarkers(
 
   function buildLocationMarker(coordinate: Coordinate): MapMarker {
     return {
-      ...HANDLE_SIZE,
+      ...LOCATION_DOT_APPEARANCE,
       id: "location",
       coordinate,
-      content: <LocationDot />,
       zIndex: 1,
       accessibilityLabel: t("fields.boundary.addAtLocation"),
       onPress: () => editor.addCorner(coordinate),

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState, type RefObject } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useDefaultField } from "../../../domain/fields/useFields";
+import { showLocationFailure } from "../../../domain/location/showLocationFailure";
 import { useLocateDevice } from "../../../domain/location/useLocateDevice";
 import { useProfile } from "../../../domain/session/sessionStore";
 import type { MapHandle } from "../../../shared/device/map";
@@ -11,7 +11,6 @@ import {
   type Bounds,
   type Coordinate,
 } from "../../../shared/utils/geometry";
-import { showToast } from "../../../shared/utils/toast";
 
 const LOCATION_RADIUS_METERS = 250;
 const PROVINCE_RADIUS_METERS = 600;
@@ -30,7 +29,6 @@ export function useEditorCamera(
   mapRef: RefObject<MapHandle | null>,
   polygon: Coordinate[],
 ): EditorCamera {
-  const { t } = useTranslation();
   const { provinceCenter } = useProfile();
   const defaultField = useDefaultField();
   const locator = useLocateDevice();
@@ -60,12 +58,7 @@ export function useEditorCamera(
 
   function centerOnLocation() {
     setIsLocationRequested(true);
-    locator.mutate(undefined, {
-      onSuccess({ status }) {
-        if (status === "denied") showToast("error", t("common.map.locationDenied"));
-        if (status === "unavailable") showToast("error", t("common.map.locationUnavailable"));
-      },
-    });
+    locator.mutate(undefined, { onSuccess: showLocationFailure });
   }
 
   return { initialBounds, location, isLocating: locator.isPending, centerOnLocation };
