@@ -3,7 +3,7 @@ export function listLayoutFaults(): string[] {
   const MIN_TARGET_SIZE = 47.5;
   const TARGET_SELECTOR = "button, [role=button], [role=tab], [role=radio], [role=checkbox]";
   const IGNORED_SELECTOR = "[aria-hidden=true], .status-bar, .leaflet-container, svg";
-  const AMOUNT_PATTERN = /₺[\d.,]+\d/g;
+  const AMOUNT_PATTERN = /[+−]?₺[\d.,]+\d/g;
   const RAW_VALUE_PATTERN = /^[a-z]+([._][a-z]\w*)+$|\{\{|\b(undefined|null|NaN|Invalid Date)\b/;
   const HOST_NAME_PATTERN = /\.(tr|com|org)$/;
 

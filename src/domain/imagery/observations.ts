@@ -1,19 +1,15 @@
 import type { Observation, OverlayReference } from "../../services/imagery/imageryApi";
 import type { ChartPoint } from "../../shared/components/chart/chartSeries";
-import { getIstanbulDate, parseCalendarDate } from "../../shared/utils/dates";
+import { getAgeDays } from "../../shared/utils/dates";
 
 export type { Observation };
 export type ProblemZone = Observation["problemZones"][number];
 
 const MAX_RECENT_AGE_DAYS = 14;
 
-export function computeAgeDays({ date }: Pick<Observation, "date">): number {
-  return parseCalendarDate(getIstanbulDate()).diff(parseCalendarDate(date), "day");
-}
-
 /** True when the field may no longer look as it does in `image`. */
 export function isOutdated(image: Pick<Observation, "date">): boolean {
-  return computeAgeDays(image) > MAX_RECENT_AGE_DAYS;
+  return getAgeDays(image.date) > MAX_RECENT_AGE_DAYS;
 }
 
 export function getWaterStressOverlay(observation: Observation): OverlayReference | undefined {

@@ -1,4 +1,4 @@
-import { parseCalendarDate, type CalendarDate } from "../../shared/utils/dates";
+import { countDaysBetween, type CalendarDate } from "../../shared/utils/dates";
 import type { Policy } from "./usePolicies";
 
 const RENEWAL_NOTICE_DAYS = 30;
@@ -18,8 +18,8 @@ export function computePolicyTerm(
   { status, startDate, endDate }: Pick<Policy, "status" | "startDate" | "endDate">,
   today: CalendarDate,
 ): PolicyTerm {
-  const elapsedDays = parseCalendarDate(today).diff(parseCalendarDate(startDate), "day");
-  const remainingDays = parseCalendarDate(endDate).diff(parseCalendarDate(today), "day");
+  const elapsedDays = countDaysBetween(startDate, today);
+  const remainingDays = countDaysBetween(today, endDate);
 
   function getPhase(): PolicyPhase {
     if (status !== "active") return status;

@@ -1,9 +1,8 @@
 import type { ChartPoint } from "../../shared/components/chart/chartSeries";
 import {
-  getIstanbulDate,
+  getAgeDays,
   parseCalendarDate,
   serializeCalendarDate,
-  type CalendarDate,
   type Instant,
 } from "../../shared/utils/dates";
 import type { PriceItem } from "./usePrices";
@@ -18,10 +17,6 @@ export interface PriceHistory {
   lowPrice: number;
   highPrice: number;
   changePct: number;
-}
-
-export function getAgeDays(date: CalendarDate, now: Instant): number {
-  return parseCalendarDate(getIstanbulDate(now)).diff(parseCalendarDate(date), "day");
 }
 
 export function isStalePrice(item: Pick<PriceItem, "quotedOn">, now: Instant): boolean {

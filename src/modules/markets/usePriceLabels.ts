@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
-import { getAgeDays, isStalePrice } from "../../domain/markets/priceHistory";
+import { isStalePrice } from "../../domain/markets/priceHistory";
 import { useFormatPrice } from "../../domain/markets/useFormatPrice";
 import type { PriceItem } from "../../domain/markets/usePrices";
 import { useCurrentTime } from "../../shared/hooks/useCurrentTime";
 import { useFormatters } from "../../shared/i18n/useFormatters";
-import { getIstanbulDate } from "../../shared/utils/dates";
+import { getAgeDays, getIstanbulDate } from "../../shared/utils/dates";
 import { getTrend } from "./getTrend";
 
 const MAX_AGE_DAYS_WITHOUT_YEAR = 180;

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import type { WeatherCondition } from "../../domain/weather/advisory";
 import { useFormatters } from "../../shared/i18n/useFormatters";
 import {
+  countDaysBetween,
   getIstanbulDate,
-  parseCalendarDate,
   type CalendarDate,
   type Instant,
 } from "../../shared/utils/dates";
@@ -47,7 +47,7 @@ export function useDayFormatters(today: CalendarDate) {
   const { formatDate, formatTime } = useFormatters();
 
   function formatDay(date: CalendarDate, style: "weekday" | "shortWeekday" = "weekday"): string {
-    const dayOffset = parseCalendarDate(date).diff(parseCalendarDate(today), "day");
+    const dayOffset = countDaysBetween(today, date);
     if (dayOffset === 0) return t("weather.today");
     return dayOffset === 1 && style === "weekday" ? t("weather.tomorrow") : formatDate(date, style);
   }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
+import { useScaledWindowSize } from "../hooks/useScaledWindowSize";
 import { createThemedStyles } from "../styles/ThemeProvider";
 import { spacing } from "../styles/tokens";
 import { AmountText } from "./AmountText";
@@ -17,8 +18,7 @@ interface Statistic {
 /** The divided figures at the bottom of a hero `BalanceCard`. */
 export function BalanceStatistics({ statistics }: { statistics: Statistic[] }) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const hasColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+  const hasColumns = useScaledWindowSize().width >= MIN_TWO_COLUMN_WIDTH;
   return (
     <View style={[styles.statistics, hasColumns && styles.row]}>
       {statistics.map(({ label, value, leading }, index) => (

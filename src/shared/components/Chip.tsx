@@ -1,3 +1,5 @@
+import { useWindowDimensions } from "react-native";
+
 import { createThemedStyles } from "../styles/ThemeProvider";
 import { radii, shadows, sizes, spacing } from "../styles/tokens";
 import { playHaptic } from "../utils/haptics";
@@ -17,6 +19,7 @@ interface ChipProps {
 
 export function Chip({ label, icon, isSelected, isFloating, onPress }: ChipProps) {
   const styles = useStyles();
+  const maxWidth = useWindowDimensions().width - 2 * spacing.lg;
   const displayedIcon = isSelected ? "checkmark" : icon;
 
   function handlePress() {
@@ -29,7 +32,12 @@ export function Chip({ label, icon, isSelected, isFloating, onPress }: ChipProps
       role={isSelected === undefined ? "button" : "checkbox"}
       aria-checked={isSelected}
       onPress={handlePress}
-      style={[styles.chip, isSelected && styles.selected, isFloating && styles.floating]}
+      style={[
+        styles.chip,
+        { maxWidth },
+        isSelected && styles.selected,
+        isFloating && styles.floating,
+      ]}
     >
       {displayedIcon && (
         <Icon name={displayedIcon} size={20} color={isSelected ? "onPrimary" : "primary"} />
@@ -49,7 +57,6 @@ export function Chip({ label, icon, isSelected, isFloating, onPress }: ChipProps
 const useStyles = createThemedStyles((colors) => ({
   chip: {
     minHeight: sizes.touchTarget,
-    maxWidth: 280,
     flexDirection: "row",
     alignItems: "center",
     gap: 6,

@@ -1,6 +1,7 @@
 import "dayjs/locale/tr";
 
 import {
+  getAgeDays,
   getIstanbulDate,
   parseCalendarDate,
   toIstanbulTime,
@@ -100,7 +101,7 @@ export function createFormatters(language: Language) {
   /** Gives `bugün 09:40`, `dün 18:05` or `3 May 2027 09:40`. */
   function formatTimestamp(instant: Instant): string {
     const date = getIstanbulDate(instant);
-    const ageDays = parseCalendarDate(getIstanbulDate()).diff(parseCalendarDate(date), "day");
+    const ageDays = getAgeDays(date);
     const day = [t("common.today"), t("common.yesterday")][ageDays] ?? formatDate(date, "medium");
     return `${day} ${formatTime(instant)}`;
   }

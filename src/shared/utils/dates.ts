@@ -28,3 +28,12 @@ export function serializeCalendarDate(date: Dayjs): CalendarDate {
 export function getIstanbulDate(instant: Instant = Date.now()): CalendarDate {
   return serializeCalendarDate(toIstanbulTime(instant));
 }
+
+/** Negative when `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  return parseCalendarDate(endDate).diff(parseCalendarDate(startDate), "day");
+}
+
+export function getAgeDays(date: CalendarDate, now: Instant = Date.now()): number {
+  return countDaysBetween(date, getIstanbulDate(now));
+}

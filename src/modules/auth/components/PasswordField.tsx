@@ -1,18 +1,19 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "../../../shared/components/AppText";
 import { TextField, type TextFieldProps } from "../../../shared/components/form/TextField";
 import { Icon } from "../../../shared/components/Icon";
 import { Touchable } from "../../../shared/components/Touchable";
+import { useScaledWindowSize } from "../../../shared/hooks/useScaledWindowSize";
 import { sizes, spacing } from "../../../shared/styles/tokens";
 
 const MIN_WIDTH_FOR_TOGGLE_TEXT = 300;
 
 export function PasswordField(fieldProps: TextFieldProps) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const hasToggleText = useScaledWindowSize().width >= MIN_WIDTH_FOR_TOGGLE_TEXT;
   const [isVisible, setIsVisible] = useState(false);
   const toggleLabel = t(isVisible ? "auth.hidePassword" : "auth.showPassword");
 
@@ -30,7 +31,7 @@ export function PasswordField(fieldProps: TextFieldProps) {
           style={styles.toggle}
         >
           <Icon name={isVisible ? "eye-off-outline" : "eye-outline"} color="primary" />
-          {width / fontScale >= MIN_WIDTH_FOR_TOGGLE_TEXT && (
+          {hasToggleText && (
             <AppText weight="semibold" color="primary">
               {toggleLabel}
             </AppText>

@@ -1,11 +1,12 @@
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { AppText } from "../../../shared/components/AppText";
 import { HeroHeader } from "../../../shared/components/HeroHeader";
 import { IconButton } from "../../../shared/components/IconButton";
 import { Landscape } from "../../../shared/components/Landscape";
 import { Logo } from "../../../shared/components/Logo";
+import { useScaledWindowSize } from "../../../shared/hooks/useScaledWindowSize";
 import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
 import { radii, spacing } from "../../../shared/styles/tokens";
 
@@ -15,8 +16,7 @@ const MIN_HEIGHT_FOR_LANDSCAPE = 720;
 export function SignInHero({ onClose }: { onClose: () => void }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
-  const hasLandscape = height / fontScale >= MIN_HEIGHT_FOR_LANDSCAPE;
+  const hasLandscape = useScaledWindowSize().height >= MIN_HEIGHT_FOR_LANDSCAPE;
 
   return (
     <View>

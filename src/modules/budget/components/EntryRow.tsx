@@ -11,7 +11,7 @@ import { Touchable } from "../../../shared/components/Touchable";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { spacing } from "../../../shared/styles/tokens";
-import { getIstanbulDate, parseCalendarDate } from "../../../shared/utils/dates";
+import { getAgeDays } from "../../../shared/utils/dates";
 import { getCategoryTile } from "../budgetIcons";
 import { RowAmount } from "./RowAmount";
 import { SplitRow } from "./SplitRow";
@@ -27,7 +27,7 @@ export function EntryRow({ entry, labels, showsNote }: EntryRowProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useAppNavigation();
-  const ageDays = parseCalendarDate(getIstanbulDate()).diff(parseCalendarDate(entry.date), "day");
+  const ageDays = getAgeDays(entry.date);
   const day =
     [t("budget.today"), t("budget.yesterday")][ageDays] ?? formatDate(entry.date, "short");
 

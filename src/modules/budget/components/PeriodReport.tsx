@@ -27,9 +27,7 @@ export const PeriodReport = memo(function PeriodReport({ report }: { report: Bud
   return (
     <>
       <ReportCard title={t("budget.report.productProfit")} period={period}>
-        <ExpandableRows rows={productTotals}>
-          {(rows) => <ProductProfitChart productTotals={rows} />}
-        </ExpandableRows>
+        <ProductProfitChart productTotals={productTotals} />
       </ReportCard>
       <SectionHeader
         title={t("budget.report.recentEntries")}

@@ -9,6 +9,7 @@ import { Card } from "../../../shared/components/Card";
 import { MapLabel } from "../../../shared/components/map/MapLabel";
 import { SyncMark } from "../../../shared/components/SyncMark";
 import { Touchable } from "../../../shared/components/Touchable";
+import { useScaledWindowSize } from "../../../shared/hooks/useScaledWindowSize";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { spacing } from "../../../shared/styles/tokens";
@@ -31,8 +32,7 @@ interface FieldCardProps {
 function FieldDescription({ field, isDefault }: FieldCardProps) {
   const { t } = useTranslation();
   const { formatArea } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
-  const hasTwoColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+  const hasTwoColumns = useScaledWindowSize().width >= MIN_TWO_COLUMN_WIDTH;
   const crop = t(`crops.names.${field.crop}`);
   const area = formatArea(field.areaHa);
 

@@ -11,6 +11,7 @@ import { ListItem } from "../../../shared/components/ListItem";
 import { PullToRefresh } from "../../../shared/components/PullToRefresh";
 import { Screen } from "../../../shared/components/Screen";
 import { TabHeader } from "../../../shared/components/TabHeader";
+import { useScaledWindowSize } from "../../../shared/hooks/useScaledWindowSize";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { sizes, spacing } from "../../../shared/styles/tokens";
 import { SyncBanner } from "../../sync/components/SyncBanner";
@@ -28,8 +29,8 @@ export function FieldsScreen() {
   const navigation = useAppNavigation();
   const fields = useFields();
   const defaultField = useDefaultField();
-  const { width, fontScale } = useWindowDimensions();
-  const isHeaderFixed = width / fontScale >= MIN_FIXED_HEADER_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  const isHeaderFixed = useScaledWindowSize().width >= MIN_FIXED_HEADER_WIDTH;
 
   if (!defaultField) return <EmptyFields />;
   const header = (

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useDefaultField } from "../../../domain/fields/useFields";
 import { getDayPeriod } from "../../../domain/home/getDayPeriod";
@@ -12,6 +12,7 @@ import { ListGroup } from "../../../shared/components/ListGroup";
 import { ListItem } from "../../../shared/components/ListItem";
 import { Touchable } from "../../../shared/components/Touchable";
 import { useCurrentTime } from "../../../shared/hooks/useCurrentTime";
+import { useScaledWindowSize } from "../../../shared/hooks/useScaledWindowSize";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { spacing } from "../../../shared/styles/tokens";
 import { WeatherIcon } from "../../weather/components/WeatherIcon";
@@ -48,8 +49,7 @@ export function WeatherCard({ weather }: { weather: HomeWeather | null }) {
   const navigation = useAppNavigation();
   const { formatTemperature, formatCondition, formatDepth } = useWeatherFormatters();
   const now = useCurrentTime();
-  const { width, fontScale } = useWindowDimensions();
-  const hasOneRow = width / fontScale >= MIN_WIDTH_FOR_ONE_ROW;
+  const hasOneRow = useScaledWindowSize().width >= MIN_WIDTH_FOR_ONE_ROW;
   if (!weather || now - Date.parse(weather.at) > MAX_WEATHER_AGE_MS) return <MissingWeatherCard />;
 
   const { fieldId, rainStartsAt } = weather;

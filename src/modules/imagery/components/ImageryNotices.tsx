@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { computeAgeDays, isOutdated, type Observation } from "../../../domain/imagery/observations";
+import { isOutdated, type Observation } from "../../../domain/imagery/observations";
 import type { ImageryState } from "../../../domain/imagery/useFieldImagery";
 import { AppText } from "../../../shared/components/AppText";
 import { Banner } from "../../../shared/components/Banner";
@@ -9,6 +9,7 @@ import { Footnote } from "../../../shared/components/Footnote";
 import { StaleDataBanner } from "../../../shared/components/StaleDataBanner";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { spacing } from "../../../shared/styles/tokens";
+import { getAgeDays } from "../../../shared/utils/dates";
 
 const MIN_REPORTED_HIDDEN_PERCENT = 1;
 
@@ -41,7 +42,7 @@ export function ImageryBanners({ imagery, observation }: NoticeProps) {
         <Banner
           tone="info"
           icon="cloudy"
-          message={t("imagery.notices.oldImage", { dayCount: computeAgeDays(latest) })}
+          message={t("imagery.notices.oldImage", { dayCount: getAgeDays(latest.date) })}
         />
       )}
       {observation.isLowConfidence && (
@@ -59,7 +60,7 @@ export function ImageryBanners({ imagery, observation }: NoticeProps) {
 export function ImageryFootnotes({ imagery, observation }: NoticeProps) {
   const { t } = useTranslation();
   const { formatDate, formatPercent } = useFormatters();
-  const dayCount = Math.max(0, computeAgeDays(observation));
+  const dayCount = Math.max(0, getAgeDays(observation.date));
   const age =
     [t("common.today"), t("common.yesterday")][dayCount] ??
     t("imagery.notices.daysAgo", { dayCount });

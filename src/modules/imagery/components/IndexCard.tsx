@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../../shared/components/AppText";
 import { Card } from "../../../shared/components/Card";
 import type { ChartPoint } from "../../../shared/components/chart/chartSeries";
 import { Icon } from "../../../shared/components/Icon";
+import { useScaledWindowSize } from "../../../shared/hooks/useScaledWindowSize";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { spacing } from "../../../shared/styles/tokens";
 import type { CalendarDate } from "../../../shared/utils/dates";
@@ -32,8 +33,7 @@ interface IndexCardProps {
 }
 
 function useHasTwoColumns(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+  return useScaledWindowSize().width >= MIN_TWO_COLUMN_WIDTH;
 }
 
 function IndexChange({ point, previousPoint, isHigherBetter }: IndexChangeProps) {

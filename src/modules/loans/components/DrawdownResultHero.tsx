@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 
 import { formatDrawdownTime } from "../../../domain/loans/buildReceiptHtml";
@@ -9,6 +9,7 @@ import { AmountText } from "../../../shared/components/AmountText";
 import { AppText } from "../../../shared/components/AppText";
 import { HeroHeader } from "../../../shared/components/HeroHeader";
 import { IconButton } from "../../../shared/components/IconButton";
+import { useScaledWindowSize } from "../../../shared/hooks/useScaledWindowSize";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
@@ -23,8 +24,7 @@ export function DrawdownResultHero({ drawdown }: { drawdown: Drawdown }) {
   const formatters = useFormatters();
   const formatBalance = useFormatBalance();
   const navigation = useAppNavigation();
-  const { height, fontScale } = useWindowDimensions();
-  const markSize = (height / fontScale) * MARK_HEIGHT_RATIO;
+  const markSize = useScaledWindowSize().height * MARK_HEIGHT_RATIO;
 
   return (
     <HeroHeader overlap={CARD_OVERLAP}>

@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import type { Quote } from "../../../domain/loans/useQuotes";
 import { AppText } from "../../../shared/components/AppText";
 import { ListGroup } from "../../../shared/components/ListGroup";
 import { SectionHeader } from "../../../shared/components/SectionHeader";
+import { useScaledWindowSize } from "../../../shared/hooks/useScaledWindowSize";
 import type { Formatters } from "../../../shared/i18n/formatters";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
@@ -25,8 +26,7 @@ export function RepaymentSchedule({ schedule, formatAmount, nextDueDate }: Repay
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
-  const hasColumns = width / fontScale >= MIN_WIDTH_FOR_COLUMNS;
+  const hasColumns = useScaledWindowSize().width >= MIN_WIDTH_FOR_COLUMNS;
   return (
     <>
       <SectionHeader title={t("loans.cost.schedule")} />

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { getAgeDays } from "../../../domain/markets/priceHistory";
 import { useFormatPrice } from "../../../domain/markets/useFormatPrice";
 import type { PriceItem } from "../../../domain/markets/usePrices";
 import { AppText } from "../../../shared/components/AppText";
@@ -9,9 +8,13 @@ import { useCurrentTime } from "../../../shared/hooks/useCurrentTime";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
 import { radii, spacing } from "../../../shared/styles/tokens";
+import { getAgeDays } from "../../../shared/utils/dates";
 import { getTrend } from "../getTrend";
 import { PriceChange } from "./PriceChange";
 import { UnitPrice } from "./UnitPrice";
+
+// A line may otherwise break between a sign and the currency symbol.
+const WORD_JOINER = "\u2060";
 
 export function PriceHeadline({ item }: { item: PriceItem }) {
   const { t } = useTranslation();
@@ -26,7 +29,7 @@ export function PriceHeadline({ item }: { item: PriceItem }) {
     const amount =
       price === quote.price
         ? t("markets.change.zero")
-        : formatPrice(price - quote.price, { isSigned: true });
+        : formatPrice(price - quote.price, { isSigned: true }).replace("₺", `${WORD_JOINER}₺`);
     return isYesterday
       ? t("markets.change.sinceYesterday", { amount })
       : t("markets.change.sinceDate", { amount, date: formatDate(quote.date, "dayMonth") });

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { computePriceHistory, getAgeDays } from "../../../domain/markets/priceHistory";
+import { computePriceHistory } from "../../../domain/markets/priceHistory";
 import { useFormatPrice } from "../../../domain/markets/useFormatPrice";
 import type { PriceItem } from "../../../domain/markets/usePrices";
 import { KeyValueRow } from "../../../shared/components/KeyValueRow";
@@ -8,6 +8,7 @@ import { ListGroup } from "../../../shared/components/ListGroup";
 import { useCurrentTime } from "../../../shared/hooks/useCurrentTime";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import type { CalendarDate } from "../../../shared/utils/dates";
+import { getAgeDays } from "../../../shared/utils/dates";
 
 export function PriceStatistics({ item }: { item: PriceItem }) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useHasAccess, useProfile } from "../../../domain/session/sessionStore";
 import { AppText } from "../../../shared/components/AppText";
@@ -7,6 +7,7 @@ import { Avatar } from "../../../shared/components/Avatar";
 import { Button } from "../../../shared/components/Button";
 import { HeroHeader } from "../../../shared/components/HeroHeader";
 import { Rings } from "../../../shared/components/Rings";
+import { useScaledWindowSize } from "../../../shared/hooks/useScaledWindowSize";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
 import { spacing } from "../../../shared/styles/tokens";
@@ -56,8 +57,7 @@ function GuestSummary() {
 export function MoreHero() {
   const { t } = useTranslation();
   const isFarmer = useHasAccess("localData");
-  const { width, fontScale } = useWindowDimensions();
-  const hasOneRow = width / fontScale >= MIN_WIDTH_FOR_ONE_ROW;
+  const hasOneRow = useScaledWindowSize().width >= MIN_WIDTH_FOR_ONE_ROW;
   return (
     <HeroHeader>
       <Rings opacity={0.06} />

@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import Animated from "react-native-reanimated";
 
 import { AppText } from "../../../shared/components/AppText";
 import { Icon } from "../../../shared/components/Icon";
 import { ListItem } from "../../../shared/components/ListItem";
 import { Touchable } from "../../../shared/components/Touchable";
+import { useScaledWindowSize } from "../../../shared/hooks/useScaledWindowSize";
 import { controlTransition } from "../../../shared/styles/motion";
 import { createThemedStyles } from "../../../shared/styles/ThemeProvider";
 import { radii, spacing } from "../../../shared/styles/tokens";
@@ -26,8 +27,7 @@ interface SwitchRowProps {
 export function SwitchRow({ title, leading, isOn, isDisabled, onChange }: SwitchRowProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const showsStateText = width / fontScale >= MIN_WIDTH_FOR_STATE_TEXT;
+  const showsStateText = useScaledWindowSize().width >= MIN_WIDTH_FOR_STATE_TEXT;
 
   function toggleSwitch() {
     playHaptic("selection");

@@ -6,6 +6,7 @@ import type { CurrentAdvice, ForecastDay } from "../../../domain/weather/advisor
 import { AppText } from "../../../shared/components/AppText";
 import { Card } from "../../../shared/components/Card";
 import { Divider } from "../../../shared/components/Divider";
+import { useScaledWindowSize } from "../../../shared/hooks/useScaledWindowSize";
 import { sizes, spacing } from "../../../shared/styles/tokens";
 import { useDayFormatters, useWeatherFormatters } from "../useWeatherFormatters";
 import { TemperatureBar, type TemperatureRange } from "./TemperatureBar";
@@ -25,8 +26,9 @@ function ForecastRow({ advice, day, scale }: ForecastRowProps) {
   const { t } = useTranslation();
   const { formatDay } = useDayFormatters(advice.today);
   const { formatTemperature, formatDepth, formatCondition } = useWeatherFormatters();
-  const { width, fontScale } = useWindowDimensions();
-  const dayStyle = width / fontScale >= MIN_WIDTH_FOR_FULL_DAY_NAMES ? "weekday" : "shortWeekday";
+  const { fontScale } = useWindowDimensions();
+  const dayStyle =
+    useScaledWindowSize().width >= MIN_WIDTH_FOR_FULL_DAY_NAMES ? "weekday" : "shortWeekday";
   const temperatureColumn = { minWidth: COLUMN_WIDTHS.temperature * fontScale };
   const min = formatTemperature(day.minTempC);
   const max = formatTemperature(day.maxTempC);
