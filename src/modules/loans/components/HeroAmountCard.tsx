@@ -5,7 +5,7 @@ import { AmountText } from "../../../shared/components/AmountText";
 import { AppText } from "../../../shared/components/AppText";
 import { BalanceCard } from "../../../shared/components/BalanceCard";
 import { ListSkeleton, Skeleton } from "../../../shared/components/Skeleton";
-import { radii, spacing } from "../../../shared/styles/tokens";
+import { radii, sizes, spacing } from "../../../shared/styles/tokens";
 
 const CARD_HEIGHT = 122;
 
@@ -26,18 +26,18 @@ export function HeroAmountCard({
 }: PropsWithChildren<HeroAmountCardProps>) {
   return (
     <BalanceCard variant="hero">
-      <View style={styles.row}>
-        <AppText color="onHeroSecondary" style={styles.label}>
+      <View accessible>
+        <AppText color="onHeroSecondary" style={Boolean(action) && styles.labelBesideAction}>
           {label}
         </AppText>
-        {action ? <View style={styles.action}>{action}</View> : null}
+        <AmountText text={amount} color="onHero" />
+        {caption ? (
+          <AppText variant="label" color="onHeroSecondary">
+            {caption}
+          </AppText>
+        ) : null}
       </View>
-      <AmountText text={amount} color="onHero" />
-      {caption ? (
-        <AppText variant="label" color="onHeroSecondary">
-          {caption}
-        </AppText>
-      ) : null}
+      {action ? <View style={styles.action}>{action}</View> : null}
       {children}
     </BalanceCard>
   );
@@ -54,8 +54,7 @@ export function HeroAmountSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  label: { flex: 1 },
-  // The button reaches into the card's padding, so that the amount has the full width.
-  action: { marginTop: -spacing.sm, marginRight: -spacing.md, marginBottom: -spacing.xs },
+  // The button sits in the card's corner, above the amount, which keeps the full width.
+  action: { position: "absolute", top: spacing.sm, right: spacing.sm },
+  labelBesideAction: { paddingVertical: 6, paddingRight: sizes.iconTile },
 });
