@@ -1,3 +1,4 @@
+import { scrollToTop } from "./support/fields";
 import { getImageDate, openComparison, overrideImagery, waitForBackfill } from "./support/imagery";
 import { defineScreenshots } from "./support/screenshots";
 
@@ -9,9 +10,14 @@ defineScreenshots("imagery tabs", async ({ app, page, t, captureScreen }) => {
   for (const tab of ["health", "waterStress", "problems"] as const) {
     await page.getByRole("tab", { name: t(`fieldDetail.tabs.${tab}`) }).click();
     await captureScreen(`imagery-${tab}-full`);
+    await scrollToTop(getImageDate(page, t, 0));
+    await captureScreen(`imagery-${tab}-details`);
     await page.getByText(/Copernicus/).scrollIntoViewIfNeeded();
     await captureScreen(`imagery-${tab}-scrolled`);
   }
+  await app.getButton(t("imagery.problems.zone", { number: 1 })).click();
+  await captureScreen("imagery-problems-zone");
+
   await app.setOffline(true);
   await page.getByRole("tab", { name: t("fieldDetail.tabs.health") }).click();
   await getImageDate(page, t, 1).click();
@@ -20,7 +26,7 @@ defineScreenshots("imagery tabs", async ({ app, page, t, captureScreen }) => {
   await app.goBack();
 
   await app.openField("Söğütlü", "waterStress");
-  await app.getText(t("imagery.notAssessable")).waitFor();
+  await app.getText(t("imagery.notAssessable")).scrollIntoViewIfNeeded();
   await captureScreen("imagery-waterStress-not-assessable");
   await page.getByRole("tab", { name: t("fieldDetail.tabs.problems") }).click();
   await captureScreen("imagery-problems-none");
@@ -28,6 +34,9 @@ defineScreenshots("imagery tabs", async ({ app, page, t, captureScreen }) => {
 
   await openComparison(app, t);
   await captureScreen("compare-two");
+  await app.setOffline(true);
+  await captureScreen("compare-offline");
+  await app.setOffline(false);
   await page.getByRole("checkbox", { name: "Höyük Altı" }).click();
   await captureScreen("compare-one");
   for (const name of ["Höyük Altı", "Yol Üstü", "Söğütlü"]) {
@@ -36,27 +45,45 @@ defineScreenshots("imagery tabs", async ({ app, page, t, captureScreen }) => {
   await page.getByRole("radio", { name: t("imagery.compare.presets.year") }).click();
   await page.getByRole("radio", { name: t("imagery.compare.presets.custom") }).click();
   await captureScreen("compare-four");
+  await app.getText("Söğütlü").last().scrollIntoViewIfNeeded();
+  await captureScreen("compare-four-end");
 });
 
 defineScreenshots("imagery states", async ({ app, page, t, captureScreen }) => {
-  async function captureHealthTab(name: string) {
+  async function captureHealthTab(state: string) {
     await app.openField("Kuyubaşı", "health");
-    await captureScreen(`imagery-state-${name}`);
+    await captureScreen(`imagery-state-${state}`);
     await app.goBack();
-    await app.restoreApi();
+  }
+
+  async function captureComparison(state: string) {
+    await openComparison(app, t);
+    await captureScreen(`compare-${state}`);
+    await app.goBack();
   }
 
   await app.interceptApi(/\/analysis$/, "noResponse");
   await app.signInNewFarmer("populated");
+  await captureComparison("loading");
   await captureHealthTab("loading");
+
+  // The reload ends the unanswered requests, which would otherwise fill the cache.
   await app.interceptApi(/\/analysis$/, "serverError");
+  await page.reload();
+  await captureComparison("error");
   await captureHealthTab("error");
-  for (const status of ["analysing", "up_to_date", "delayed"] as const) {
+
+  for (const status of ["analysing", "up_to_date", "delayed", "unsupported"] as const) {
     await overrideImagery(page, status, () => []);
     await captureHealthTab(status);
   }
+  await captureComparison("empty");
+
   await overrideImagery(page, "delayed", (observations) =>
     observations.slice(0, -4).map((observation) => ({ ...observation, isLowConfidence: true })),
   );
-  await captureHealthTab("notices");
+  await app.openField("Kuyubaşı", "health");
+  await scrollToTop(app.getText(t("imagery.notices.delayed")));
+  await captureScreen("imagery-state-notices");
+  await app.restoreApi();
 });

@@ -10,6 +10,7 @@ const KONYA_CENTER = { lat: 37.8727, lng: 32.4924 };
 const KARAMAN_POSITION = { lat: 37.1759, lng: 33.2287 };
 const BEREKET_TARIM_POSITION = { lat: 37.879, lng: 32.504 };
 const TOLERANCE_METERS = 200;
+const LEAFLET_RESIZE_DEBOUNCE_MS = 200;
 
 test("acceptance 3: with location denied, the map centres on Konya and its merchants", async ({
   app,
@@ -75,4 +76,58 @@ test("the list is searchable after a restart without the server", async ({ app, 
 
   await expect(app.getText("Işık Ziraat")).toBeVisible();
   await expect(app.getText("Bereket Tarım")).toBeHidden();
+});
+
+test("the offline notice leaves every pin uncovered on a small phone", async ({ app, page, t }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await denyLocation(page);
+  await app.signInNewFarmer("minimal");
+  await openMerchantMap(app, t);
+  await app
+    .getButton(/^\d+ iş yeri$/)
+    .first()
+    .waitFor();
+
+  await app.setOffline(true);
+
+  const noticeBox = await app.getText("Harita yüklenemedi").boundingBox();
+  const mapBox = await page.getByTestId("map").boundingBox();
+  expect(noticeBox!.y + noticeBox!.height).toBeGreaterThan(mapBox!.y + mapBox!.height);
+});
+
+test("at 200% text, the pin sheet scrolls above its Directions button", async ({
+  app,
+  page,
+  t,
+}) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  await page.addInitScript(() => localStorage.setItem("fontScale", "2"));
+  await denyLocation(page);
+  await app.signInNewFarmer("minimal");
+  await openMerchantMap(app, t);
+  await app.getButton("Listeyi göster").click();
+  await page.getByRole("searchbox").fill("karaaslan");
+  await app.getButton(/^Karaaslan/).click();
+  await expect(app.getButton("Yol tarifi al")).toBeInViewport({ ratio: 1 });
+
+  await page.getByRole("heading", { name: /^Karaaslan/ }).hover();
+  await page.mouse.wheel(0, 500);
+
+  await expect(app.getText("₺65.000,00")).toBeInViewport({ ratio: 1 });
+});
+
+test("closing the map just after a window resize throws no error", async ({ app, page, t }) => {
+  await denyLocation(page);
+  await app.signInNewFarmer("minimal");
+  await openMerchantMap(app, t);
+  await app.getText("Konum izni kapalı.").waitFor();
+  await app.getButton("Listeyi göster").evaluate((button: HTMLElement) => {
+    addEventListener("resize", () => setTimeout(() => button.click(), 30), { once: true });
+  });
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.getByRole("searchbox").waitFor();
+  await page.waitForTimeout(LEAFLET_RESIZE_DEBOUNCE_MS);
+
+  expect(await page.pageErrors()).toEqual([]);
 });

@@ -1,6 +1,8 @@
 import { expect, test } from "./support/fixtures";
 import { getSprayingHours } from "./support/weather";
 
+const HOUR_CELL_WIDTH = 60;
+
 test.beforeEach(({ app }) => app.signInNewFarmer("populated"));
 
 test("acceptance 9: an hour with 6 m/s wind is not marked suitable", async ({ app, page }) => {
@@ -10,6 +12,19 @@ test("acceptance 9: an hour with 6 m/s wind is not marked suitable", async ({ ap
 
   await expect(windyHour).toHaveAccessibleName(/Uygun değil\. Rüzgâr 4\sm\/sn sınırını aşıyor/);
   await expect(getSprayingHours(page).first()).toHaveAccessibleName(/İlaçlamaya uygun/);
+});
+
+test("the spraying hours render as the strip scrolls", async ({ app, page }) => {
+  await app.openField("Kuyubaşı", "operations");
+  const thirdHour = getSprayingHours(page).nth(2);
+  const time = await thirdHour.getByText(/^\d\d:00$/).innerText();
+  await thirdHour.hover();
+
+  await page.mouse.wheel(24 * HOUR_CELL_WIDTH, 0);
+
+  const sameHourNextDay = getSprayingHours(page).filter({ hasText: time }).last();
+  await expect(sameHourNextDay).toBeInViewport();
+  await expect(sameHourNextDay).not.toHaveAccessibleName(/^Bugün/);
 });
 
 test("Operations shows the irrigation need with its inputs", async ({ app }) => {

@@ -15,6 +15,8 @@ import {
 } from "./previewLayers";
 
 const DEFAULT_MAX_ZOOM = 20;
+// The preview's status bar samples the background, and Leaflet's is light in both themes.
+const CONTAINER_STYLE = { background: "none" };
 
 /** The stand-in for Google Maps. End-to-end tests read its `data-bounds` attribute. */
 export function PreviewMapView({
@@ -33,19 +35,21 @@ export function PreviewMapView({
   onTilesLoad,
 }: MapViewProps) {
   const containerRef = useRef<HTMLDivElement>(null);
+  const fittedTopPaddingRef = useRef(padding.top);
   const [map, setMap] = useState<LeafletMap | null>(null);
   const [cameraTarget, setCameraTarget] = useState({ bounds: initialBounds });
 
   useImperativeHandle(ref, () => ({ fitBounds: (bounds) => setCameraTarget({ bounds }) }));
 
   const handlePress = useEffectEvent(({ lat, lng }: Coordinate) => onPress?.({ lat, lng }));
-  const fitCameraTarget = useEffectEvent((leafletMap: LeafletMap) =>
+  const fitCameraTarget = useEffectEvent((leafletMap: LeafletMap) => {
+    fittedTopPaddingRef.current = padding.top;
     leafletMap.fitBounds(toLatLngBounds(cameraTarget.bounds), {
       animate: false,
       paddingTopLeft: [0, padding.top],
       paddingBottomRight: [0, padding.bottom],
-    }),
-  );
+    });
+  });
   // As on phones, the reported bounds exclude the padding.
   const reportBounds = useEffectEvent((leafletMap: LeafletMap) => {
     const { x: width, y: height } = leafletMap.getSize();
@@ -68,6 +72,8 @@ export function PreviewMapView({
       zoomAnimation: false,
       fadeAnimation: false,
       keyboard: false,
+      // Leaflet's own resize handler fires `moveend` from a timer that outlives the map.
+      trackResize: false,
       doubleClickZoom: false,
       minZoom: 4,
       maxZoom: DEFAULT_MAX_ZOOM,
@@ -99,9 +105,14 @@ export function PreviewMapView({
     if (map) fitCameraTarget(map);
   }, [map, cameraTarget]);
 
+  // A phone's map becomes ready after the layout that measures its header. This one may not.
+  useEffect(() => {
+    if (map && fittedTopPaddingRef.current === 0 && padding.top > 0) fitCameraTarget(map);
+  }, [map, padding.top]);
+
   return (
     <>
-      <div ref={containerRef} className="preview-map" data-testid="map" />
+      <div ref={containerRef} className="preview-map" style={CONTAINER_STYLE} data-testid="map" />
       {map && (
         <>
           <PreviewBaseLayer map={map} mapType={mapType} onLoad={onTilesLoad} />

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useBudgetLabels } from "../../../domain/budget/budgetLabels";
 import type { CategoryTotals } from "../../../domain/budget/totals";
@@ -8,7 +8,10 @@ import { ProgressBar } from "../../../shared/components/ProgressBar";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
 import { spacing } from "../../../shared/styles/tokens";
 import { getCategoryTile } from "../budgetIcons";
+import { RowAmount } from "./RowAmount";
 import { SplitRow } from "./SplitRow";
+
+const PERCENT_WIDTH = 36;
 
 interface CategoryBreakdownProps {
   categoryTotals: CategoryTotals[];
@@ -16,31 +19,38 @@ interface CategoryBreakdownProps {
 }
 
 export function CategoryBreakdown({ categoryTotals, totalExpense }: CategoryBreakdownProps) {
-  const { formatAmount, formatPercent } = useFormatters();
+  const { formatPercent } = useFormatters();
   const { getCategoryName } = useBudgetLabels();
+  const { fontScale } = useWindowDimensions();
 
   return categoryTotals.map(({ category, expense }) => (
     <View key={category} accessible style={styles.row}>
       <IconTile {...getCategoryTile(category)} size={36} />
       <View style={styles.body}>
         <SplitRow>
-          <AppText>
-            {getCategoryName(category)}
-            <AppText variant="label" color="textSecondary">
-              {` · ${formatPercent((100 * expense) / totalExpense)}`}
-            </AppText>
-          </AppText>
-          <AppText isTabular weight="semibold">
-            {formatAmount(expense)}
-          </AppText>
+          <AppText>{getCategoryName(category)}</AppText>
+          <RowAmount amount={expense} isSigned={false} />
         </SplitRow>
-        <ProgressBar
-          height={8}
-          segments={[
-            { value: expense, color: "series2" },
-            { value: totalExpense - expense, color: "surfaceMuted" },
-          ]}
-        />
+        <View style={styles.share}>
+          <View style={styles.bar}>
+            <ProgressBar
+              height={8}
+              segments={[
+                { value: expense, color: "series2" },
+                { value: totalExpense - expense, color: "surfaceMuted" },
+              ]}
+            />
+          </View>
+          <AppText
+            isTabular
+            variant="label"
+            color="textSecondary"
+            align="right"
+            style={{ minWidth: PERCENT_WIDTH * fontScale }}
+          >
+            {formatPercent((100 * expense) / totalExpense)}
+          </AppText>
+        </View>
       </View>
     </View>
   ));
@@ -48,5 +58,7 @@ export function CategoryBreakdown({ categoryTotals, totalExpense }: CategoryBrea
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  body: { flex: 1, gap: spacing.xs },
+  body: { flex: 1 },
+  share: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  bar: { flex: 1 },
 });

@@ -1,11 +1,13 @@
 import { useTranslation } from "react-i18next";
 
+import { refreshFields } from "../../../domain/fields/refreshFields";
 import { refreshImagery, type ImageryState } from "../../../domain/imagery/useFieldImagery";
 import { QueryView } from "../../../shared/components/QueryView";
-import { ScrollContent } from "../../../shared/components/ScrollContent";
 import { Skeleton } from "../../../shared/components/Skeleton";
 import { StateView } from "../../../shared/components/StateView";
+import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { radii, sizes } from "../../../shared/styles/tokens";
+import { AdvisoryContent } from "../../fields/components/AdvisoryContent";
 import { UnsyncedFieldView } from "../../fields/components/UnsyncedFieldView";
 import { useMapHeight } from "./OverlayMap";
 
@@ -19,20 +21,27 @@ const STATUS_STYLES = {
 /** What an imagery tab shows while the field has no observation. */
 export function ImageryPlaceholder({ imagery }: { imagery: ImageryState }) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const mapHeight = useMapHeight();
   const { query, status } = imagery;
   if (status === "not_synced") {
     return (
-      <ScrollContent>
+      <AdvisoryContent onRefresh={refreshFields}>
         <UnsyncedFieldView field={imagery.field} />
-      </ScrollContent>
+      </AdvisoryContent>
     );
   }
+  const editAction = {
+    variant: "secondary",
+    label: t("fieldDetail.editField"),
+    onPress: () => navigation.navigate("FieldEditor", { fieldId: imagery.field.id }),
+  } as const;
   const statusView = status && (
     <StateView
       {...STATUS_STYLES[status]}
       title={t(`imagery.empty.${status}.title`)}
       message={t(`imagery.empty.${status}.message`)}
+      action={status === "unsupported" ? editAction : undefined}
     />
   );
   const skeleton = (
@@ -43,13 +52,13 @@ export function ImageryPlaceholder({ imagery }: { imagery: ImageryState }) {
   );
 
   return (
-    <ScrollContent
+    <AdvisoryContent
       hero={query.isPending && <Skeleton height={mapHeight} radius={0} />}
       onRefresh={refreshImagery}
     >
       <QueryView query={query} skeleton={skeleton}>
         {() => statusView}
       </QueryView>
-    </ScrollContent>
+    </AdvisoryContent>
   );
 }

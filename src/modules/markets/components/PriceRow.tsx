@@ -3,17 +3,18 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useFormatPrice } from "../../../domain/markets/useFormatPrice";
 import type { PriceItem } from "../../../domain/markets/usePrices";
 import { AppText } from "../../../shared/components/AppText";
-import { Icon } from "../../../shared/components/Icon";
-import { Touchable } from "../../../shared/components/Touchable";
-import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { sizes, spacing } from "../../../shared/styles/tokens";
 import { getTrend } from "../getTrend";
 import { usePriceLabels } from "../usePriceLabels";
 import { PriceChange } from "./PriceChange";
+import { PriceLink } from "./PriceLink";
+import { PriceName } from "./PriceName";
 import { Sparkline } from "./Sparkline";
 import { StalePriceMark } from "./StalePriceMark";
 
 const MIN_NAME_WIDTH = 96;
+// A nine-digit price with four decimals still fits one line.
+const MAX_PRICE_FONT_SCALE = 1.6;
 const NARROW_WINDOW_WIDTH = 360;
 
 interface PriceRowProps {
@@ -24,30 +25,15 @@ interface PriceRowProps {
 }
 
 export function PriceRow({ item, isFavorite, caption }: PriceRowProps) {
-  const navigation = useAppNavigation();
   const formatPrice = useFormatPrice();
   const { width, fontScale } = useWindowDimensions();
   const { accessibilityLabel, isStale, shortUpdateTime } = usePriceLabels(item, isFavorite);
 
   return (
-    <Touchable
-      aria-label={accessibilityLabel}
-      onPress={() =>
-        navigation.navigate("PriceDetail", { category: item.category, itemId: item.id })
-      }
-      style={styles.row}
-    >
+    <PriceLink item={item} aria-label={accessibilityLabel} style={styles.row}>
       <View style={styles.columns}>
         <View style={[styles.texts, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
-          <AppText weight="semibold">
-            {item.name}
-            {isFavorite && (
-              <>
-                &nbsp;
-                <Icon name="star" size={14} color="warning" />
-              </>
-            )}
-          </AppText>
+          <PriceName name={item.name} isFavorite={isFavorite} />
           <AppText variant="label" color="textSecondary">
             {item.unit} · {shortUpdateTime}
           </AppText>
@@ -60,7 +46,12 @@ export function PriceRow({ item, isFavorite, caption }: PriceRowProps) {
             color={isStale ? "borderStrong" : getTrend(item.changePct).tone}
           />
           <View style={styles.price}>
-            <AppText weight="bold" color={isStale ? "textSecondary" : "text"} isTabular>
+            <AppText
+              weight="bold"
+              color={isStale ? "textSecondary" : "text"}
+              isTabular
+              maxFontSizeMultiplier={MAX_PRICE_FONT_SCALE}
+            >
               {formatPrice(item.price)}
             </AppText>
             {isStale ? <StalePriceMark /> : <PriceChange changePct={item.changePct} />}
@@ -72,7 +63,7 @@ export function PriceRow({ item, isFavorite, caption }: PriceRowProps) {
           {caption}
         </AppText>
       ) : null}
-    </Touchable>
+    </PriceLink>
   );
 }
 
@@ -86,6 +77,13 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   texts: { flexGrow: 1, flexShrink: 1 },
-  figures: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  figures: {
+    flexShrink: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: spacing.sm,
+  },
   price: { minWidth: 82, alignItems: "flex-end" },
 });

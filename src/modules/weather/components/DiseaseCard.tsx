@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { getRiskResult, type DiseaseForecast } from "../../../domain/weather/diseaseRisks";
 import { AppText } from "../../../shared/components/AppText";
@@ -10,16 +10,24 @@ import { Icon } from "../../../shared/components/Icon";
 import { StatusBadge } from "../../../shared/components/StatusBadge";
 import { Touchable } from "../../../shared/components/Touchable";
 import { useTheme } from "../../../shared/styles/ThemeProvider";
-import { radii, spacing } from "../../../shared/styles/tokens";
+import { radii, sizes, spacing } from "../../../shared/styles/tokens";
 import type { CalendarDate } from "../../../shared/utils/dates";
 import { playHaptic } from "../../../shared/utils/haptics";
 import { RISK_APPEARANCE } from "../appearance";
 import { useDayFormatters } from "../useWeatherFormatters";
 import { RiskCause } from "./RiskCause";
 
+// In a narrower window, five touch targets fit only by using the card's padding.
+const MIN_PADDED_WINDOW_WIDTH = 360;
+// At the default font scale.
+const DAY_WIDTH = 46;
+
 export function DiseaseCard({ todayRisk, dailyRisks }: DiseaseForecast) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < MIN_PADDED_WINDOW_WIDTH;
+  const flexBasis = Math.max(sizes.touchTarget, DAY_WIDTH * fontScale);
   const { formatDay } = useDayFormatters(todayRisk.date);
   const [selectedDate, setSelectedDate] = useState(todayRisk.date);
   const selectedRisk = dailyRisks.find((risk) => risk.date === selectedDate) ?? todayRisk;
@@ -45,7 +53,7 @@ export function DiseaseCard({ todayRisk, dailyRisks }: DiseaseForecast) {
       <View
         role="radiogroup"
         aria-label={t("weather.diseaseRisk.days", { disease: name })}
-        style={styles.days}
+        style={[styles.days, isNarrow && styles.wideDays]}
       >
         {dailyRisks.map((risk) => {
           const { tone, icon } = RISK_APPEARANCE[getRiskResult(risk)];
@@ -59,7 +67,7 @@ export function DiseaseCard({ todayRisk, dailyRisks }: DiseaseForecast) {
               aria-checked={risk === selectedRisk}
               aria-label={`${formatDay(risk.date)}: ${level}`}
               onPress={() => selectDate(risk.date)}
-              style={[styles.day, { backgroundColor, borderColor }]}
+              style={[styles.day, { flexBasis, backgroundColor, borderColor }]}
             >
               <AppText variant="caption">{formatDay(risk.date, "shortWeekday")}</AppText>
               <Icon name={icon} size={20} color={tone} />
@@ -88,9 +96,9 @@ const styles = StyleSheet.create({
   header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   days: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
+  wideDays: { marginHorizontal: -spacing.sm, gap: 2 },
   day: {
     flexGrow: 1,
-    minWidth: "18%",
     alignItems: "center",
     gap: 2,
     paddingVertical: 6,

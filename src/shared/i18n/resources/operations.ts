@@ -37,7 +37,7 @@ export const tr = {
       suitable: "İlaçlamaya uygun.",
       high_wind: "Rüzgâr 4\u00a0m/sn sınırını aşıyor.",
       low_wind: "Hava durgun, ilaç havada asılı kalır.",
-      rain: "Sonraki 4 saatte yağış var.",
+      rain: "4 saat içinde yağış var.",
       high_temperature: "Sıcaklık 25° üzerinde.",
       low_temperature: "Sıcaklık 10° altında.",
       low_humidity: "Hava kuru, ilaç çabuk buharlaşır.",
@@ -82,7 +82,7 @@ export const en: typeof tr = {
   },
   tractor: {
     title: "Tractor access",
-    tomorrowMorning: "Tomorrow 08:00",
+    tomorrowMorning: "Tomorrow, 08:00",
     reasons: {
       dry_ground: "Ground is dry",
       damp_ground: "Ground may be wet",
