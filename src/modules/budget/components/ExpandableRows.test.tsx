@@ -1,24 +1,24 @@
-import { render, screen, userEvent } from "@testing-library/react-native";
+import { renderAsync, screen, userEvent } from "@testing-library/react-native";
 import { Text } from "react-native";
 
 import { ExpandableRows } from "./ExpandableRows";
 
 function renderRows(rows: string) {
-  render(
+  return renderAsync(
     <ExpandableRows rows={[...rows]}>
       {(visibleRows) => <Text>{visibleRows.join("")}</Text>}
     </ExpandableRows>,
   );
 }
 
-test("shows the first five of eight rows", () => {
-  renderRows("ABCDEFGH");
+test("shows the first five of eight rows", async () => {
+  await renderRows("ABCDEFGH");
 
   expect(screen.getByText("ABCDE")).toBeOnTheScreen();
 });
 
 test("expands to every row", async () => {
-  renderRows("ABCDEFGH");
+  await renderRows("ABCDEFGH");
 
   await userEvent.press(screen.getByRole("button", { name: "Tümünü göster (8)" }));
 

@@ -8,11 +8,11 @@ import { useRemainingFieldCount } from "../../../domain/fields/useFields";
 import { createRecordIdentity } from "../../../domain/sync/recordActions";
 import { useRecord } from "../../../domain/sync/useRecords";
 import { DiscardDraftGuard } from "../../../shared/components/form/DiscardDraftGuard";
+import { StepGuard } from "../../../shared/components/form/StepGuard";
 import type { ScreenProps } from "../../../shared/navigation/routes";
 import { showToast } from "../../../shared/utils/toast";
 import { FieldLimitView } from "../components/FieldLimitView";
 import { showFirstError } from "../components/showFirstError";
-import { StepGuard } from "../components/StepGuard";
 import { BoundaryStep } from "../editor/BoundaryStep";
 import { DetailsStep } from "../editor/DetailsStep";
 

@@ -1,3 +1,4 @@
+import { StackActions } from "@react-navigation/native";
 import { onlineManager } from "@tanstack/react-query";
 import { act, cleanup, screen, userEvent, waitFor } from "@testing-library/react-native";
 
@@ -211,11 +212,20 @@ test("a drawdown that completes after the farmer left is reported on Home", asyn
   );
   await drawLoan();
   await waitFor(() => expect(api.listRequests("post", DRAWDOWNS_PATH)).toHaveLength(1));
-  await act(async () => navigationRef.goBack());
+  await act(async () => navigationRef.dispatch(StackActions.popToTop()));
 
   await act(async () => deliverResponse());
 
   expect(await screen.findByText("₺10.000,00 hesabınıza geçti.")).toBeOnTheScreen();
+});
+
+test("a swipe back from the schedule returns to the amount", async () => {
+  await enterAmount("10.000");
+  await screen.findByRole("button", { name: "Onayla ve SMS kodu iste" });
+
+  await act(async () => navigationRef.dispatch(StackActions.pop()));
+
+  expect(await screen.findByLabelText("Kullanılacak tutar")).toHaveDisplayValue("10.000");
 });
 
 test("offers the form again once the result has been shown", async () => {

@@ -114,7 +114,7 @@ describe("price detail", () => {
   test("compares with the previous quoted day across missing days", async () => {
     await renderApp("PriceDetail", { category: "exchange", itemId: WHEAT.id });
 
-    expect(await screen.findByText("10 Mayıs fiyatına göre +₺0,20")).toBeOnTheScreen();
+    expect(await screen.findByText("10 Mayıs fiyatına göre +\u2060₺0,20")).toBeOnTheScreen();
   });
 
   test("summarizes the chart with the dates of its quotes", async () => {

@@ -1,7 +1,7 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useEffect } from "react";
 
-import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
+import { useAppNavigation } from "../../navigation/useAppNavigation";
 
 // The back button and Android back dispatch GO_BACK; the iOS swipe dispatches POP.
 const BACK_ACTION_TYPES = ["GO_BACK", "POP"];
@@ -10,7 +10,7 @@ interface StepGuardProps {
   /** Undefined on the first step. */
   onStepBack: (() => void) | undefined;
   /** True closes the screen. */
-  isComplete: boolean;
+  isComplete?: boolean;
 }
 
 /** Makes every way back return to the previous step of a screen instead of closing it. */
