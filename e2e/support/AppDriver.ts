@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
-import type { ModuleId } from "../../src/shared/navigation/appModules";
+import type { ModuleId } from "../../src/shared/navigation/moduleIds";
 import type { FieldDetailTab, TabParamList } from "../../src/shared/navigation/routes";
 
 export interface Login {

@@ -118,7 +118,7 @@ export class FieldsDriver {
     const fileChooser = this.page.waitForEvent("filechooser");
     await this.app.getButton(this.t("fieldImport.chooseFile")).click();
     const file = {
-      name: "parsel.json",
+      name: "Parsel 112.json",
       mimeType: "application/json",
       buffer: Buffer.from(content),
     };

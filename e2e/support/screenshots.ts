@@ -8,6 +8,7 @@ import { expect, test } from "./fixtures";
 import { listLayoutFaults } from "./layoutChecks";
 
 const SETTLE_TIME_MS = 400;
+const THEME_TIMEOUT_MS = 5000;
 
 const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
@@ -39,17 +40,25 @@ async function listSeriousViolations(axe: AxeBuilder): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
 }
 
-/** Resolves once the app has rendered with the background colour of `colorScheme`. */
+/** Runs in the page. */
+function hasBackgroundColor(color: string): boolean {
+  const { style } = document.createElement("div");
+  style.color = color;
+  return [...document.querySelectorAll("#root div")].some(
+    (element) => getComputedStyle(element).backgroundColor === style.color,
+  );
+}
+
+/** Resolves once the app has rendered in `colorScheme`. */
 async function switchTheme(page: Page, colorScheme: "light" | "dark"): Promise<void> {
-  await page.emulateMedia({ colorScheme });
   const { background } = colorScheme === "dark" ? darkColors : lightColors;
-  await page.waitForFunction((color) => {
-    const { style } = document.createElement("div");
-    style.color = color;
-    return [...document.querySelectorAll("#root div")].some(
-      (element) => getComputedStyle(element).backgroundColor === style.color,
-    );
-  }, background);
+  // Chromium fires no change event if a render reads the media query first, so the switch repeats.
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: colorScheme === "dark" ? "light" : "dark" });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.emulateMedia({ colorScheme });
+    await page.waitForFunction(hasBackgroundColor, background, { timeout: THEME_TIMEOUT_MS });
+  }).toPass();
 }
 
 async function captureLightTheme(page: Page, variant: string, name: string): Promise<void> {

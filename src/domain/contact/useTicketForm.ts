@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { createTicket } from "../../services/contact/ticketApi";
-import { MODULE_IDS } from "../../shared/navigation/appModules";
+import { MODULE_IDS, type ModuleId } from "../../shared/navigation/moduleIds";
 import { invalidateTopics } from "../cache/queryClient";
 import { prepareAttempt, requestAttemptSchema } from "../drafts/requestAttempt";
 import { useDraftForm } from "../drafts/useDraftForm";
@@ -14,13 +14,6 @@ const MIN_MESSAGE_LENGTH = 10;
 export const MAX_MESSAGE_LENGTH = 2000;
 
 type TicketSchema = ReturnType<typeof createTicketSchema>;
-
-const EMPTY_VALUES: z.input<TicketSchema> = {
-  type: "request",
-  module: null,
-  message: "",
-  lastAttempt: null,
-};
 
 /** Counts code points without the surrounding whitespace, as the server does. */
 export function countMessageCharacters(message: string): number {
@@ -49,11 +42,17 @@ function createTicketSchema(t: TFunction) {
   });
 }
 
-export function useTicketForm() {
+export function useTicketForm(moduleId: ModuleId | undefined) {
   const { t } = useTranslation();
+  const defaultValues: z.input<TicketSchema> = {
+    type: "request",
+    module: moduleId ?? null,
+    message: "",
+    lastAttempt: null,
+  };
   const draftForm = useDraftForm({
     draftKey: "ticket",
-    defaultValues: EMPTY_VALUES,
+    defaultValues,
     resolver: zodResolver(createTicketSchema(t)),
   });
   const { form, discardDraft } = draftForm;
@@ -65,7 +64,7 @@ export function useTicketForm() {
       return createTicket({ ...content, clientRequestId: attempt.clientRequestId });
     },
     onSuccess() {
-      form.reset(EMPTY_VALUES);
+      form.reset(defaultValues);
       discardDraft();
       void invalidateTopics(["contact"]);
     },

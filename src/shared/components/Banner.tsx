@@ -24,14 +24,19 @@ interface BannerProps {
 export function Banner({ tone, icon, title, message, action }: BannerProps) {
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
+  const actionIcon = width < NARROW_WINDOW_WIDTH ? action?.icon : undefined;
   useAnnouncement(tone === "danger" ? clsx(title, message) : undefined);
   return (
     <View
       role={tone === "danger" ? "alert" : "status"}
-      style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}
+      style={[
+        styles.banner,
+        actionIcon && styles.narrowBanner,
+        { backgroundColor: colors[`${tone}Tint`] },
+      ]}
     >
       <Icon name={icon} color={tone} />
-      <View style={styles.body}>
+      <View style={[styles.body, actionIcon && styles.narrowBody]}>
         <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           {title ? (
             <AppText weight="semibold" color={tone}>
@@ -50,8 +55,8 @@ export function Banner({ tone, icon, title, message, action }: BannerProps) {
             onPress={() => action.onPress()}
             style={styles.action}
           >
-            {action.icon && width < NARROW_WINDOW_WIDTH ? (
-              <Icon name={action.icon} color={tone} />
+            {actionIcon ? (
+              <Icon name={actionIcon} color={tone} />
             ) : (
               <AppText weight="semibold" color={tone}>
                 {action.label}
@@ -80,12 +85,14 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: spacing.md,
   },
+  narrowBanner: { gap: spacing.sm, paddingLeft: spacing.md, paddingRight: 0 },
+  narrowBody: { columnGap: 0 },
   texts: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
   action: {
     flexShrink: 1,
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    alignItems: "flex-end",
+    alignItems: "center",
     justifyContent: "center",
   },
 });

@@ -1,21 +1,8 @@
 import type { IconName } from "../components/Icon";
 import type { Tone } from "../styles/colors";
+import type { ModuleId } from "./moduleIds";
 import type { AccessLevel } from "./routeAccess";
 import type { AppNavigation } from "./useAppNavigation";
-
-export const MODULE_IDS = [
-  "card_loan",
-  "banking",
-  "fields",
-  "budget",
-  "markets",
-  "insurance",
-  "news",
-  "useful_info",
-  "contact",
-] as const;
-
-export type ModuleId = (typeof MODULE_IDS)[number];
 
 interface AppModule {
   icon: IconName;

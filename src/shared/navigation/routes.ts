@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { Coordinate } from "../utils/geometry";
+import type { ModuleId } from "./moduleIds";
 
 export type FieldDetailTab =
   "health" | "problems" | "waterStress" | "disease" | "weather" | "operations" | "notes";
@@ -57,7 +58,8 @@ export type RootStackParamList = {
   News: undefined;
   Article: { newsId: string };
   UsefulInfo: undefined;
-  Contact: undefined;
+  /** `moduleId` preselects the message's topic. */
+  Contact: { moduleId: ModuleId } | undefined;
   Tickets: undefined;
 };
 

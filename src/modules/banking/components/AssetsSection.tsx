@@ -58,7 +58,7 @@ export function AssetsSection({ accounts }: { accounts: Account[] }) {
             leading={<IconTile icon="wallet" tone="neutral" />}
             title={t("banking.noAccountsTitle")}
             subtitle={t("banking.noAccountsMessage")}
-            onPress={() => navigation.navigate("Contact")}
+            onPress={() => navigation.navigate("Contact", { moduleId: "banking" })}
           />
         )}
       </ListGroup>

@@ -85,7 +85,7 @@ export function LiabilityDetailScreen({ navigation, route }: ScreenProps<"Liabil
                   leading={<IconTile icon="calendar" tone="neutral" />}
                   title={t("banking.liability.noScheduleTitle")}
                   subtitle={t("banking.liability.noScheduleMessage")}
-                  onPress={() => navigation.navigate("Contact")}
+                  onPress={() => navigation.navigate("Contact", { moduleId: "banking" })}
                 />
               </ListGroup>
             )}

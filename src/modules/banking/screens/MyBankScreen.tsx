@@ -40,7 +40,7 @@ export function MyBankScreen() {
           action={isCurrent ? refreshAction : undefined}
         />
       }
-      footer={<ApplyForLoanButton isBankReachable={isBankReachable} />}
+      footer={!query.isLoadingError && <ApplyForLoanButton isBankReachable={isBankReachable} />}
     >
       <DrawdownAttemptBanner />
       <QueryView

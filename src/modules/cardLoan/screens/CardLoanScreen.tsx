@@ -59,7 +59,7 @@ export function CardLoanScreen({ navigation }: ScreenProps<"CardLoan">) {
             action={{
               variant: "secondary",
               label: t("cardLoan.emptyAction"),
-              onPress: () => navigation.navigate("Contact"),
+              onPress: () => navigation.navigate("Contact", { moduleId: "card_loan" }),
             }}
           />
         }

@@ -23,19 +23,20 @@ import { SectionHeader } from "../../../shared/components/SectionHeader";
 import { SegmentedControl } from "../../../shared/components/SegmentedControl";
 import { useIsOnline } from "../../../shared/hooks/useIsOnline";
 import { useFormatters } from "../../../shared/i18n/useFormatters";
-import { APP_MODULES, MODULE_IDS } from "../../../shared/navigation/appModules";
+import { APP_MODULES } from "../../../shared/navigation/appModules";
+import { MODULE_IDS, type ModuleId } from "../../../shared/navigation/moduleIds";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { playHaptic } from "../../../shared/utils/haptics";
 import { showToast } from "../../../shared/utils/toast";
 import { CallCenterCard } from "./CallCenterCard";
 
 /** The Contact screen of a signed-in farmer. */
-export function TicketComposer() {
+export function TicketComposer({ moduleId }: { moduleId: ModuleId | undefined }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
-  const { form, hasDraft, discardDraft, submission } = useTicketForm();
+  const { form, hasDraft, discardDraft, submission } = useTicketForm(moduleId);
 
   function handleSent() {
     Keyboard.dismiss();

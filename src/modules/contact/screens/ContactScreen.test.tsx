@@ -39,6 +39,14 @@ beforeEach(() => {
   api.setResponse("get", "/contact-info", { phone: "0850 000 00 00" });
 });
 
+test("preselects the module that the farmer came from", async () => {
+  await signInFarmer();
+
+  await renderApp("Contact", { moduleId: "insurance" });
+
+  expect(await screen.findByRole("button", { name: "İlgili bölüm: Sigorta" })).toBeOnTheScreen();
+});
+
 test("a guest can call the contact centre", async () => {
   const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
   await renderApp("Contact");

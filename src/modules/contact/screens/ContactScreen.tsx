@@ -9,10 +9,10 @@ import type { ScreenProps } from "../../../shared/navigation/routes";
 import { CallCenterCard } from "../components/CallCenterCard";
 import { TicketComposer } from "../components/TicketComposer";
 
-export function ContactScreen({ navigation }: ScreenProps<"Contact">) {
+export function ContactScreen({ navigation, route }: ScreenProps<"Contact">) {
   const { t } = useTranslation();
   const isSignedIn = useHasAccess("signedIn");
-  if (isSignedIn) return <TicketComposer />;
+  if (isSignedIn) return <TicketComposer moduleId={route.params?.moduleId} />;
 
   return (
     <Screen

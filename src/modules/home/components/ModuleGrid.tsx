@@ -8,7 +8,8 @@ import { Card } from "../../../shared/components/Card";
 import { IconTile } from "../../../shared/components/IconTile";
 import { LockBadge } from "../../../shared/components/LockBadge";
 import { Touchable } from "../../../shared/components/Touchable";
-import { APP_MODULES, MODULE_IDS, type ModuleId } from "../../../shared/navigation/appModules";
+import { APP_MODULES } from "../../../shared/navigation/appModules";
+import { MODULE_IDS, type ModuleId } from "../../../shared/navigation/moduleIds";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { spacing } from "../../../shared/styles/tokens";
 

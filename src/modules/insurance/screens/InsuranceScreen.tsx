@@ -66,7 +66,7 @@ export function InsuranceScreen({ navigation }: ScreenProps<"Insurance">) {
             action={{
               variant: "secondary",
               label: t("insurance.writeToUs"),
-              onPress: () => navigation.navigate("Contact"),
+              onPress: () => navigation.navigate("Contact", { moduleId: "insurance" }),
             }}
           />
         }

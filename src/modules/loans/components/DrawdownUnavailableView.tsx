@@ -34,7 +34,10 @@ export function DrawdownUnavailableView({ query }: { query: UseQueryResult<Drawd
       icon="wallet"
       title={t("loans.draw.noAccountTitle")}
       message={t("loans.draw.noAccountMessage")}
-      action={{ label: t("loans.draw.contactUs"), onPress: () => navigation.navigate("Contact") }}
+      action={{
+        label: t("loans.draw.contactUs"),
+        onPress: () => navigation.navigate("Contact", { moduleId: "banking" }),
+      }}
     />
   );
 }

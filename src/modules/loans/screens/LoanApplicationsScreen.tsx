@@ -21,7 +21,7 @@ export function LoanApplicationsScreen() {
     <Screen
       isScrollable={false}
       header={<AppBar title={t("loans.applications.title")} />}
-      footer={<ApplyForLoanButton isBankReachable={isBankReachable} />}
+      footer={!query.isLoadingError && <ApplyForLoanButton isBankReachable={isBankReachable} />}
     >
       <PagedList
         query={query}

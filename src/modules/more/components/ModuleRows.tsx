@@ -10,7 +10,8 @@ import { useFormatBalance } from "../../../domain/settings/useFormatBalance";
 import { IconTile } from "../../../shared/components/IconTile";
 import { ListItem } from "../../../shared/components/ListItem";
 import { LockBadge } from "../../../shared/components/LockBadge";
-import { APP_MODULES, type ModuleId } from "../../../shared/navigation/appModules";
+import { APP_MODULES } from "../../../shared/navigation/appModules";
+import type { ModuleId } from "../../../shared/navigation/moduleIds";
 import { useAppNavigation } from "../../../shared/navigation/useAppNavigation";
 import { getIstanbulDate } from "../../../shared/utils/dates";
 

@@ -16,7 +16,7 @@ export function NoContentView({ icon, title }: { icon: IconName; title: string }
       action={{
         variant: "secondary",
         label: t("usefulInfo.contactUs"),
-        onPress: () => navigation.navigate("Contact"),
+        onPress: () => navigation.navigate("Contact", { moduleId: "useful_info" }),
       }}
     />
   );
