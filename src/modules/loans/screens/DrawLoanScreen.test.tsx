@@ -1,76 +1,33 @@
 import { StackActions } from "@react-navigation/native";
 import { onlineManager } from "@tanstack/react-query";
-import { act, cleanup, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, userEvent } from "@testing-library/react-native";
 
+import { buildAccount } from "../../../../test/builders/banking";
+import type { FakeApi } from "../../../../test/fakeApi";
 import {
-  buildAccount,
-  buildDrawdown,
-  buildOffer,
-  buildQuote,
-} from "../../../../test/builders/banking";
-import { createFakeApi, type FakeApi } from "../../../../test/fakeApi";
+  CHALLENGE,
+  CHALLENGES_PATH,
+  createDrawLoanApi,
+  DRAWDOWN,
+  DRAWDOWNS_PATH,
+  drawLoan,
+  enterAmount,
+  enterCode,
+  pasteCode,
+  pressButton,
+} from "../../../../test/loans/drawLoan";
 import { renderApp, signInFarmer } from "../../../../test/renderApp";
-import { failStorageMethod } from "../../../../test/storageFaults";
 import { navigationRef } from "../../../app/navigation/navigationRef";
-import { invalidateTopics } from "../../../domain/cache/queryClient";
-import { expireSession, signOut } from "../../../domain/session/sessionLifecycle";
+import { expireSession } from "../../../domain/session/sessionLifecycle";
 import { useSessionStore } from "../../../domain/session/sessionStore";
-
-const DRAWDOWNS_PATH = "/offers/{offer_id}/drawdowns";
-const CHALLENGES_PATH = "/offers/{offer_id}/drawdown-challenges";
-const RESOLUTIONS_PATH = "/offers/{offer_id}/drawdown-resolutions";
-const DRAWDOWN = buildDrawdown();
-const CHALLENGE = {
-  challengeId: "challenge-1",
-  maskedPhone: "0532 ••• •• 47",
-  resendDelaySeconds: 0,
-};
-const PENDING_TITLE = "İşleminizin sonucu bekleniyor";
 
 let api: FakeApi;
 let userId: string;
 
 beforeEach(async () => {
-  api = createFakeApi();
-  api.setResponse("get", "/accounts", [buildAccount()]);
-  api.setResponse("get", "/liabilities", []);
-  api.setResponse("get", "/offers", [buildOffer()]);
-  api.setResponse("get", "/offers/{offer_id}/quote", buildQuote());
-  api.setResponse("post", CHALLENGES_PATH, CHALLENGE);
+  api = createDrawLoanApi();
   userId = (await signInFarmer()).id;
 });
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole("button", { name, disabled: false }));
-}
-
-async function enterAmount(amount: string) {
-  await renderApp("DrawLoan", { offerId: "offer-1" });
-  await userEvent.paste(await screen.findByLabelText("Kullanılacak tutar"), amount);
-  await pressButton("Devam et");
-}
-
-async function pasteCode() {
-  await userEvent.paste(await screen.findByLabelText("SMS kodu"), "123456");
-}
-
-async function enterCode(amount = "10.000") {
-  await enterAmount(amount);
-  await pressButton("Onayla ve SMS kodu iste");
-  await pasteCode();
-}
-
-async function drawLoan(amount?: string) {
-  await enterCode(amount);
-  await pressButton("Krediyi kullan");
-}
-
-async function reopenAsFarmer(id: string) {
-  cleanup();
-  await signOut();
-  await signInFarmer({ id });
-  await renderApp("DrawLoan", { offerId: "offer-1" });
-}
 
 test("shows the schedule before any SMS is sent", async () => {
   await enterAmount("10.000");
@@ -176,49 +133,6 @@ test("accepts the right code after a wrong one", async () => {
   expect(await screen.findByText(DRAWDOWN.reference)).toBeOnTheScreen();
 });
 
-test.each([502, 408])("resolves a proxy's %i by the request's id", async (status) => {
-  api.setProblem("post", DRAWDOWNS_PATH, { status });
-  api.setResponse("post", RESOLUTIONS_PATH, { status: "completed", drawdown: DRAWDOWN });
-  await drawLoan();
-
-  await pressButton("Dekontu gör");
-
-  expect(await screen.findByText(DRAWDOWN.reference)).toBeOnTheScreen();
-  expect(api.listRequests("post", RESOLUTIONS_PATH)[0]?.body).toEqual({
-    clientRequestId: api.listRequests("post", DRAWDOWNS_PATH)[0]?.body.clientRequestId,
-    challengeId: "challenge-1",
-  });
-});
-
-test("resolves a request that got a 401 on Home, after the next sign-in", async () => {
-  api.setProblem("post", DRAWDOWNS_PATH, { status: 401, code: "invalid_session" });
-  await drawLoan();
-  await screen.findByLabelText("Şifre");
-  cleanup();
-  api.setResponse("post", RESOLUTIONS_PATH, { status: "completed", drawdown: DRAWDOWN });
-
-  await signInFarmer({ id: userId });
-  await renderApp("Tabs");
-
-  expect(await screen.findByText("₺10.000,00 hesabınıza geçti.")).toBeOnTheScreen();
-});
-
-test("a drawdown that completes after the farmer left is reported on Home", async () => {
-  let deliverResponse = () => {};
-  api.setResponse(
-    "post",
-    DRAWDOWNS_PATH,
-    () => new Promise((resolve) => (deliverResponse = () => resolve(DRAWDOWN))),
-  );
-  await drawLoan();
-  await waitFor(() => expect(api.listRequests("post", DRAWDOWNS_PATH)).toHaveLength(1));
-  await act(async () => navigationRef.dispatch(StackActions.popToTop()));
-
-  await act(async () => deliverResponse());
-
-  expect(await screen.findByText("₺10.000,00 hesabınıza geçti.")).toBeOnTheScreen();
-});
-
 test("a swipe back from the schedule returns to the amount", async () => {
   await enterAmount("10.000");
   await screen.findByRole("button", { name: "Onayla ve SMS kodu iste" });
@@ -226,70 +140,6 @@ test("a swipe back from the schedule returns to the amount", async () => {
   await act(async () => navigationRef.dispatch(StackActions.pop()));
 
   expect(await screen.findByLabelText("Kullanılacak tutar")).toHaveDisplayValue("10.000");
-});
-
-test("offers the form again once the result has been shown", async () => {
-  api.setResponse("post", DRAWDOWNS_PATH, DRAWDOWN);
-  await drawLoan();
-  await screen.findByText(DRAWDOWN.reference);
-
-  await reopenAsFarmer(userId);
-
-  expect(await screen.findByLabelText("Kullanılacak tutar")).toHaveDisplayValue("");
-});
-
-test("offers no second drawdown while an outcome is unknown, even after a new sign-in", async () => {
-  api.simulateTimeout("post", DRAWDOWNS_PATH);
-  await drawLoan();
-  await screen.findByText(PENDING_TITLE);
-
-  await reopenAsFarmer(userId);
-
-  expect(await screen.findByText(PENDING_TITLE)).toBeOnTheScreen();
-  expect(screen.queryByLabelText("Kullanılacak tutar")).toBeNull();
-});
-
-test("does not show one farmer's pending request to the next", async () => {
-  api.simulateTimeout("post", DRAWDOWNS_PATH);
-  await drawLoan();
-  await screen.findByText(PENDING_TITLE);
-
-  await reopenAsFarmer("another-farmer");
-
-  expect(await screen.findByLabelText("Kullanılacak tutar")).toHaveDisplayValue("");
-});
-
-test("restores the typed amount after a request resolves as failed", async () => {
-  api.simulateTimeout("post", DRAWDOWNS_PATH);
-  api.setResponse("post", RESOLUTIONS_PATH, { status: "failed", drawdown: null });
-  await drawLoan();
-
-  await pressButton("Anladım");
-
-  expect(await screen.findByLabelText("Kullanılacak tutar")).toHaveDisplayValue("10.000");
-});
-
-test("a refetch does not resolve a request that is still in flight", async () => {
-  api.setResponse("post", DRAWDOWNS_PATH, async () => {
-    void invalidateTopics(["banking"]);
-    await new Promise((resolve) => setImmediate(resolve));
-    return DRAWDOWN;
-  });
-
-  await drawLoan();
-
-  await screen.findByText(DRAWDOWN.reference);
-  expect(api.listRequests("post", RESOLUTIONS_PATH)).toEqual([]);
-});
-
-test("sends nothing when the request cannot be stored first", async () => {
-  await enterCode();
-  failStorageMethod("multiSet");
-
-  await pressButton("Krediyi kullan");
-
-  expect(await screen.findByText(/^Telefona kaydedilemedi/)).toBeOnTheScreen();
-  expect(api.listRequests("post", DRAWDOWNS_PATH)).toEqual([]);
 });
 
 test("disables drawing when the phone goes offline at the code", async () => {
