@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 
-import { buildField } from "../../../test/builders/records";
+import { buildField, buildNote } from "../../../test/builders/records";
 import { signInFarmer } from "../../../test/renderApp";
 import { restartApp } from "../../../test/restartApp";
-import { readStoredDraftKeys, setDraft } from "../drafts/draftStore";
+import { readStoredDraftKeys, setDraft, useDraftStore } from "../drafts/draftStore";
 import { saveRecords } from "./recordActions";
 
 async function listDraftKeysAfterRestart(userId: string, draftKey: string) {
@@ -30,7 +30,7 @@ test.each(["field/new", "ticket", `drawdown/${randomUUID()}`])(
   },
 );
 
-test("the draft of an existing record is kept", async () => {
+test("the draft of an existing field is kept", async () => {
   const { id: userId } = await signInFarmer();
   const field = buildField();
   await saveRecords("field", [field]);
@@ -38,4 +38,15 @@ test("the draft of an existing record is kept", async () => {
   const draftKeys = await listDraftKeysAfterRestart(userId, `field/${field.id}`);
 
   expect(draftKeys).toEqual([`field/${field.id}`]);
+});
+
+test("the draft of an existing note keeps its values", async () => {
+  const { id: userId } = await signInFarmer();
+  const note = buildNote();
+  await saveRecords("note", [note]);
+  setDraft(userId, `note/${note.id}`, { text: "Süne" });
+
+  await restartApp();
+
+  expect(useDraftStore.getState()[`note/${note.id}`]).toEqual({ text: "Süne" });
 });
