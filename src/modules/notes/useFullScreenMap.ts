@@ -3,17 +3,17 @@ import { Keyboard } from "react-native";
 
 export interface FullScreenMapState {
   isOpen: boolean;
-  open: () => void;
-  close: () => void;
+  openMap: () => void;
+  closeMap: () => void;
 }
 
 export function useFullScreenMap(): FullScreenMapState {
   const [isOpen, setIsOpen] = useState(false);
 
-  function open() {
+  function openMap() {
     Keyboard.dismiss();
     setIsOpen(true);
   }
 
-  return { isOpen, open, close: () => setIsOpen(false) };
+  return { isOpen, openMap, closeMap: () => setIsOpen(false) };
 }

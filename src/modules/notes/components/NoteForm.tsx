@@ -46,7 +46,7 @@ export function NoteForm({ params, note }: NoteFormProps) {
   function handleInvalidForm({ location, ...otherErrors }: FieldErrors<NoteFormValues>) {
     playHaptic("error");
     // The inline map is usually below the fold or behind the keyboard.
-    if (location && Object.keys(otherErrors).length === 0) fullScreenMap.open();
+    if (location && Object.keys(otherErrors).length === 0) fullScreenMap.openMap();
   }
 
   const submitForm = form.handleSubmit(

@@ -64,7 +64,7 @@ export function PinInput({ field, tag, pin, fullScreenMap }: PinInputProps) {
               variant="floating"
               icon="expand"
               label={t("notes.pin.expand")}
-              onPress={fullScreenMap.open}
+              onPress={fullScreenMap.openMap}
             />
           </View>
           <View style={styles.controls}>
@@ -82,7 +82,7 @@ export function PinInput({ field, tag, pin, fullScreenMap }: PinInputProps) {
           </View>
         </NotesMap>
       </FormField>
-      {fullScreenMap.isOpen && <FullScreenPinMap {...mapProps} onClose={fullScreenMap.close} />}
+      {fullScreenMap.isOpen && <FullScreenPinMap {...mapProps} onClose={fullScreenMap.closeMap} />}
       {gpsStatus === "denied" && (
         <Banner
           tone="warning"
